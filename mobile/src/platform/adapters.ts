@@ -1,8 +1,37 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface EnumerableStorage extends KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** Calls `listener` on each change and returns the function that unsubscribes it. */
+export type SubscribeToFlag = (listener: (value: boolean) => void) => () => void;
+
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+  playError(): void;
+}
+
 /** Device capabilities. Each entry point passes its own implementations to `<App>`. */
 export interface PlatformAdapters {
   /** The text input to use inside a bottom sheet. */
   SheetTextInput: ComponentType<TextInputProps>;
+  /** Encrypted storage for small secrets, readable by background tasks. */
+  secureStorage: KeyValueStorage;
+  storage: EnumerableStorage;
+  subscribeToOnlineStatus: SubscribeToFlag;
+  subscribeToForegroundStatus: SubscribeToFlag;
+  haptics: Haptics;
+  /** Returns a random UUID. */
+  createId: () => string;
+  /** Records an error that the user cannot act on. */
+  reportError: (error: unknown) => void;
 }

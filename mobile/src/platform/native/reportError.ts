@@ -1,0 +1,6 @@
+import { captureException } from '@sentry/react-native';
+
+export function reportError(error: unknown): void {
+  console.error(error);
+  captureException(error);
+}

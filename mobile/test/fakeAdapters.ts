@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+
+import type { PlatformAdapters } from '../src/platform/adapters';
+
+export function createMemoryStorage() {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    removeItem: async (key: string) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
+  return {
+    SheetTextInput: TextInput,
+    secureStorage: createMemoryStorage(),
+    storage: createMemoryStorage(),
+    subscribeToOnlineStatus: () => () => {},
+    subscribeToForegroundStatus: () => () => {},
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
+    createId: randomUUID,
+    reportError: jest.fn(),
+    ...overrides,
+  };
+}
