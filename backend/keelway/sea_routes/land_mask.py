@@ -1,0 +1,27 @@
+"""A world raster of land and sea at one arcminute, stored as run lengths."""
+
+from functools import cache
+from pathlib import Path
+
+import numpy as np
+from numpy.typing import NDArray
+
+LAND_MASK_PATH = Path(__file__).parent / "data" / "land_mask.npz"
+CELLS_PER_DEGREE = 60
+COLUMN_COUNT = 360 * CELLS_PER_DEGREE
+ROW_COUNT = 180 * CELLS_PER_DEGREE
+
+
+@cache
+def _load_run_ends() -> NDArray[np.uint32]:
+    """Return the row-major cell index after each run. Runs alternate, starting with sea."""
+    with np.load(LAND_MASK_PATH) as archive:
+        return np.cumsum(archive["run_lengths"], dtype=np.uint32)
+
+
+def is_land(lats: NDArray[np.float64], lons: NDArray[np.float64]) -> NDArray[np.bool_]:
+    """Return for each position whether it is on land. Lakes, rivers and canals count as land."""
+    rows = np.clip((90 - lats) * CELLS_PER_DEGREE, 0, ROW_COUNT - 1).astype(np.uint32)
+    columns = ((lons + 540) * CELLS_PER_DEGREE).astype(np.uint32) % COLUMN_COUNT
+    run_indexes = np.searchsorted(_load_run_ends(), rows * COLUMN_COUNT + columns, side="right")
+    return (run_indexes & 1).astype(np.bool_)
