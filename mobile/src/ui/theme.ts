@@ -1,6 +1,8 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 export type Tone = 'neutral' | 'brand' | 'success' | 'warning' | 'info' | 'error';
+export type TextTone = Tone | 'secondary';
 
 const lightColors = {
   primary: '#C9301C',
@@ -17,6 +19,10 @@ const lightColors = {
   secondaryText: '#5B6472',
   cardBorder: '#E4E7EC',
   inputBorder: '#D5D9E0',
+  track: '#E4E7EC',
+  danger: '#B91C1C',
+  positiveMark: '#15803D',
+  pendingMark: '#F59E0B',
 };
 
 const darkColors: typeof lightColors = {
@@ -30,6 +36,8 @@ const darkColors: typeof lightColors = {
   secondaryText: '#A3ACB9',
   cardBorder: '#2A313C',
   inputBorder: '#39414D',
+  track: '#2A313C',
+  positiveMark: '#22C55E',
 };
 
 export interface Theme {
@@ -64,10 +72,66 @@ export const darkTheme: Theme = {
   },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+function createInverseTheme(surface: string, mutedSurface: string): Theme {
+  return {
+    ...darkTheme,
+    colors: {
+      ...darkColors,
+      background: surface,
+      card: surface,
+      mutedSurface,
+      track: mutedSurface,
+      cardBorder: mutedSurface,
+    },
+    tones: { ...darkTheme.tones, neutral: { text: darkColors.text, tint: mutedSurface } },
+  };
+}
+
+/** The themes of content inside an `InverseSurface`, by system colour scheme. */
+export const inverseThemes = {
+  light: createInverseTheme(lightColors.inverseSurface, '#2A313C'),
+  dark: createInverseTheme(darkColors.inverseSurface, '#343D4A'),
+};
+
+const CATEGORY_COLORS = [
+  '#F59E0B',
+  '#38A3F1',
+  '#22B573',
+  '#A879F7',
+  '#F472A6',
+  '#2CC5C0',
+  '#A3B82E',
+  '#C08457',
+] as const;
+
+/** Returns the colour of the data series at `index`; the palette repeats after eight series. */
+export function getCategoryColor(index: number): string {
+  return CATEGORY_COLORS[index % CATEGORY_COLORS.length] ?? CATEGORY_COLORS[0];
+}
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export type Spacing = keyof typeof spacing;
 export const radius = { card: 12, hero: 16, full: 999 } as const;
 export const MIN_TOUCH_TARGET = 44;
+export const CONTROL_HEIGHT = 48;
+export const MAX_CONTENT_WIDTH = 720;
+
+export const InverseContext = createContext(false);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const isDark = useColorScheme() === 'dark';
+  const isInverse = useContext(InverseContext);
+  if (isInverse) return isDark ? inverseThemes.dark : inverseThemes.light;
+  return isDark ? darkTheme : lightTheme;
+}
+
+export function getTextColor(theme: Theme, tone: TextTone): string {
+  return tone === 'secondary' ? theme.colors.secondaryText : theme.tones[tone].text;
 }

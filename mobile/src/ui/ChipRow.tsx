@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from './theme';
+
+/** Chips in one line that scrolls to the screen's edges, or in several lines if `wrap` is set. */
+export function ChipRow({ children, wrap }: { children: ReactNode; wrap?: boolean }): ReactNode {
+  if (wrap) return <View style={styles.wrapping}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  scroller: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.xs,
+  },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { spacing, type Tone } from './theme';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A caption above the title. */
+  overline?: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing` or `selected`. */
+  chevron?: boolean;
+  selected?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  overline,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  selected,
+  chevron = Boolean(onPress) && !trailing && selected === undefined,
+  destructive,
+  disabled,
+  accessibilityLabel,
+  testID,
+}: ListRowProps): ReactNode {
+  const destructiveTone = destructive ? 'error' : undefined;
+  const containerProps = { testID, 'aria-label': accessibilityLabel, style: styles.row };
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={destructiveTone ?? tone} />)}
+      <Stack gap="none" fill>
+        {overline ? <Text variant="footnote">{overline}</Text> : null}
+        <Text variant={overline ? 'price' : 'bodyStrong'} tone={destructiveTone}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Stack>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {selected && <Icon icon={Check} tone="brand" />}
+      {chevron && <Icon icon={ChevronRight} tone="secondary" size={18} />}
+    </>
+  );
+  if (!onPress) return <View {...containerProps}>{content}</View>;
+  return (
+    <Touchable
+      {...containerProps}
+      aria-selected={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+});

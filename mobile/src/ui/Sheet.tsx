@@ -1,0 +1,160 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { MAX_CONTENT_WIDTH, spacing, useTheme } from './theme';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called when the user closes the sheet; it must set `visible` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Set to false for a full-height sheet whose content is a `BottomSheetFlatList`. */
+  scroll?: boolean;
+  /** Set to false to ignore the backdrop, drag, close button and Android back button. */
+  dismissible?: boolean;
+}
+
+/**
+ * A modal bottom sheet. Its content renders at `UiProvider`, so it cannot read a React context
+ * that is provided between `UiProvider` and the sheet.
+ */
+export function Sheet({ visible, ...sheetProps }: SheetProps): ReactNode {
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  children,
+  footer,
+  scroll = true,
+  dismissible = true,
+}: Omit<SheetProps, 'visible'>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (dismissible) onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dismissible, onClose]);
+
+  function handleDismiss(): void {
+    // Unmounting also ends in onDismiss, when the caller may already have opened another sheet.
+    if (modalRef.current) onClose();
+  }
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[
+        styles.content,
+        !scroll && styles.fill,
+        { paddingBottom: insets.bottom + spacing.lg },
+      ]}
+    >
+      <Row>
+        <Stack gap="none" fill>
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </Stack>
+        <IconButton icon={X} label={t('actions.close')} disabled={!dismissible} onPress={onClose} />
+      </Row>
+      {children}
+      {footer}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      enableDynamicSizing={scroll}
+      snapPoints={scroll ? undefined : FULL_HEIGHT_SNAP_POINTS}
+      enablePanDownToClose={dismissible}
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      backdropComponent={dismissible ? ClosingBackdrop : StaticBackdrop}
+      backgroundComponent={SheetBackground}
+      handleIndicatorStyle={{ width: 36, backgroundColor: colors.inputBorder }}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+    >
+      {scroll ? (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      ) : (
+        content
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground(): ReactNode {
+  return <View style={[styles.background, { backgroundColor: useTheme().colors.card }]} />;
+}
+
+function ClosingBackdrop(props: BottomSheetBackdropProps & { pressBehavior?: number }): ReactNode {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function StaticBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  // Snapping to the current index, unlike 'none', keeps touches from reaching the screen behind.
+  return <ClosingBackdrop {...props} pressBehavior={0} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  background: {
+    ...StyleSheet.absoluteFill,
+    borderTopLeftRadius: spacing.xl,
+    borderTopRightRadius: spacing.xl,
+    pointerEvents: 'none',
+  },
+});

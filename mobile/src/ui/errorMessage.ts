@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+
+import { ApiError, NetworkError } from '../core/api/errors';
+
+export type ErrorKind = 'offline' | 'network' | 'timeout' | 'forbidden' | 'notFound' | 'unexpected';
+
+export function getErrorKind(error: unknown): ErrorKind {
+  if (error instanceof NetworkError) return error.isTimeout ? 'timeout' : 'network';
+  if (error instanceof ApiError && error.status === 403) return 'forbidden';
+  if (error instanceof ApiError && error.status === 404) return 'notFound';
+  return 'unexpected';
+}
+
+/**
+ * Returns user-facing text for `error`: the server's message for an `ApiError`, and never the
+ * technical message of another exception. `t` may be bound to any namespace.
+ */
+export function getErrorMessage(error: unknown, t: { $TFunctionBrand: unknown }): string {
+  if (error instanceof ApiError && error.message) return error.message;
+  return (t as TFunction)(`errors.${getErrorKind(error)}.message`, { ns: 'common' });
+}
