@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +15,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 /** The element that every `Screen` renders below its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
-interface ScreenProps {
+export interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
   /** Fixed above the keyboard and the bottom safe area. */
@@ -23,6 +24,7 @@ interface ScreenProps {
   scroll?: boolean;
   gap?: Spacing;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   testID?: string;
 }
 
@@ -33,6 +35,7 @@ export function Screen({
   scroll = true,
   gap = 'lg',
   onRefresh,
+  scrollRef,
   testID,
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
@@ -75,6 +78,7 @@ export function Screen({
       {scroll ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -24,6 +24,12 @@ import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from './theme';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+const InSheetContext = createContext(false);
+
+export function useIsInSheet(): boolean {
+  return useContext(InSheetContext);
+}
 
 export interface SheetProps {
   visible: boolean;
@@ -101,8 +107,10 @@ function PresentedSheet({
         </Stack>
         <IconButton icon={X} label={t('actions.close')} disabled={!dismissible} onPress={onClose} />
       </Row>
-      {children}
-      {footer}
+      <InSheetContext value>
+        {children}
+        {footer}
+      </InSheetContext>
     </View>
   );
 

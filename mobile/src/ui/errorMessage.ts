@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { Namespace, TFunction } from 'i18next';
 
 import { ApiError, NetworkError } from '../core/api/errors';
 
@@ -15,7 +15,7 @@ export function getErrorKind(error: unknown): ErrorKind {
  * Returns user-facing text for `error`: the server's message for an `ApiError`, and never the
  * technical message of another exception. `t` may be bound to any namespace.
  */
-export function getErrorMessage(error: unknown, t: { $TFunctionBrand: unknown }): string {
+export function getErrorMessage(error: unknown, t: TFunction<Namespace>): string {
   if (error instanceof ApiError && error.message) return error.message;
-  return (t as TFunction)(`errors.${getErrorKind(error)}.message`, { ns: 'common' });
+  return t(`errors.${getErrorKind(error)}.message`, { ns: 'common' });
 }
