@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -24,7 +24,7 @@ export interface ScreenProps {
   scroll?: boolean;
   gap?: Spacing;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   testID?: string;
 }
 

@@ -23,6 +23,9 @@ const lightColors = {
   danger: '#B91C1C',
   positiveMark: '#15803D',
   pendingMark: '#F59E0B',
+  hull: '#111418',
+  hullDetail: '#39414D',
+  deckFitting: '#5B6472',
 };
 
 const darkColors: typeof lightColors = {
@@ -38,6 +41,9 @@ const darkColors: typeof lightColors = {
   inputBorder: '#39414D',
   track: '#2A313C',
   positiveMark: '#22C55E',
+  hull: '#4A5565',
+  hullDetail: '#222A35',
+  deckFitting: '#8791A0',
 };
 
 export interface Theme {
