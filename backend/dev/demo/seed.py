@@ -1,0 +1,27 @@
+"""Creates the demo data through the services, with dates relative to today."""
+
+from collections.abc import Callable
+
+from sqlalchemy import delete
+
+from dev.demo.context import Demo
+from dev.demo.logins import DEMO_LOGINS
+from dev.demo.organizations import seed_organizations
+from keelway.accounts.users import find_user_by_email
+from keelway.core.database import db
+from keelway.core.outbox import OutboxMessage
+
+STEPS: list[Callable[[Demo], None]] = [
+    seed_organizations,
+]
+
+
+def seed_demo_data() -> None:
+    """Seed once, in one transaction, without delivering mail or events."""
+    if find_user_by_email(DEMO_LOGINS[0].email):
+        return
+    demo = Demo()
+    for seed_step in STEPS:
+        seed_step(demo)
+    db.session.execute(delete(OutboxMessage))
+    db.session.commit()

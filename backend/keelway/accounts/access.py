@@ -1,0 +1,62 @@
+"""Route decorators for requests that need no organization."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import wraps
+from typing import Any
+
+from flask import request
+from sqlalchemy import select
+
+from keelway.accounts.models import UserSession
+from keelway.accounts.sessions import decode_session_id
+from keelway.core.clock import get_now
+from keelway.core.database import db
+from keelway.core.errors import UnauthorizedError
+
+View = Callable[..., Any]
+
+
+@dataclass(frozen=True)
+class Identity:
+    user_id: str
+    session_id: str
+
+
+def get_bearer_token() -> str:
+    scheme, _separator, token = request.headers.get("Authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
+        raise UnauthorizedError
+    return token
+
+
+def authenticate_token(token: str) -> Identity:
+    session_id = decode_session_id(token)
+    user_id = db.session.scalar(
+        select(UserSession.user_id).where(
+            UserSession.id == session_id, UserSession.expires_at > get_now()
+        )
+    )
+    if user_id is None:
+        raise UnauthorizedError
+    return Identity(user_id, session_id)
+
+
+def declare_security(view: View, *schemes: str) -> View:
+    """Record the OpenAPI security schemes of `view`."""
+    view.security_schemes = schemes  # type: ignore[attr-defined]
+    return view
+
+
+def allow_anonymous(view: View) -> View:
+    return declare_security(view)
+
+
+def require_session(view: View) -> View:
+    """Pass the signed-in user to `view` as `identity`."""
+
+    @wraps(view)
+    def authenticate_request(**kwargs: Any) -> Any:
+        return view(identity=authenticate_token(get_bearer_token()), **kwargs)
+
+    return declare_security(authenticate_request, "session")

@@ -1,0 +1,84 @@
+from pathlib import Path
+from typing import Literal
+
+from apiflask import APIFlask
+from flask.typing import ResponseReturnValue
+from flask_compress import Compress
+from flask_migrate import Migrate
+
+from keelway.core.database import db
+from keelway.core.error_handlers import register_error_handlers
+from keelway.core.jobs import init_celery
+from keelway.core.openapi import complete_spec
+from keelway.core.rate_limits import limiter
+from keelway.core.settings import Settings
+from keelway.core.sockets import socketio
+from keelway.core.transactions import run_in_transaction
+from keelway.features import import_feature_modules
+from keelway.integrations.mail import mail
+from keelway.integrations.registry import Integrations
+
+API_PREFIX = "/api/v1"
+JSON_BODY_LIMIT_BYTES = 2**20
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+class TransactionalApp(APIFlask):
+    def dispatch_request(self) -> ResponseReturnValue:
+        return run_in_transaction(super().dispatch_request)
+
+
+def create_app(
+    settings: Settings,
+    integrations: Integrations,
+    socket_mode: Literal["threading", "gevent"] = "threading",
+) -> APIFlask:
+    app = TransactionalApp("keelway", title="Keelway API", version="1", docs_path=None)
+    app.extensions.update(settings=settings, integrations=integrations)
+    _configure_app(app, settings)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+    mail.init_app(app)
+    limiter.init_app(app)
+    init_celery(app, settings.redis_url)
+    register_error_handlers(app)
+    app.spec_processor(complete_spec)
+    _register_features(app)
+    # Sockets authenticate with a bearer token, not a cookie, so the origin grants nothing.
+    socketio.init_app(
+        app, async_mode=socket_mode, message_queue=settings.redis_url, cors_allowed_origins="*"
+    )
+    return app
+
+
+def _configure_app(app: APIFlask, settings: Settings) -> None:
+    app.config.update(
+        SECRET_KEY=settings.secret_key,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        MAX_CONTENT_LENGTH=JSON_BODY_LIMIT_BYTES,
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        MAIL_SERVER=settings.mail_server,
+        MAIL_PORT=settings.mail_port,
+        MAIL_USE_TLS=settings.mail_use_tls,
+        MAIL_USERNAME=settings.mail_username,
+        MAIL_PASSWORD=settings.mail_password,
+        MAIL_DEFAULT_SENDER=settings.mail_default_sender,
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+        AUTO_404_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+    )
+
+
+def _register_features(app: APIFlask) -> None:
+    for module_name in ("models", "tasks", "socket_handlers"):
+        import_feature_modules(module_name)
+    for module in import_feature_modules("routes"):
+        app.register_blueprint(module.blueprint, url_prefix=API_PREFIX)
+    for module in import_feature_modules("pages"):
+        app.register_blueprint(module.blueprint)
+    for module in import_feature_modules("commands"):
+        app.cli.add_command(module.commands)

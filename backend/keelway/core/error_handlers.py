@@ -1,0 +1,67 @@
+import logging
+
+from apiflask import APIFlask, HTTPError
+from flask import Response, jsonify, request
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from keelway.core.errors import ApiError, NotFoundError, UnavailableError
+from keelway.core.i18n import Message, _, get_request_language
+from keelway.core.validation_messages import get_field_messages
+
+logger = logging.getLogger(__name__)
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(OperationalError, _handle_database_error)
+    app.register_error_handler(PoolTimeoutError, _handle_database_error)
+    app.error_processor(_handle_http_error)
+
+
+def _handle_api_error(error: ApiError) -> Response:
+    return _build_response(error.status_code, error.code, error.message, error.fields)
+
+
+def _handle_database_error(error: Exception) -> Response:
+    logger.error("Database operation failed", exc_info=error)
+    return _handle_api_error(UnavailableError())
+
+
+def _handle_http_error(error: HTTPError) -> Response:
+    if isinstance(error.__cause__, ValidationError):
+        fields = get_field_messages(error.__cause__)
+        message = next(iter(fields.values())) if len(fields) == 1 else _("Check the marked fields.")
+        return _build_response(422, "validation_failed", message, fields)
+    if error.status_code == 404:
+        return _handle_api_error(NotFoundError())
+    response = _build_response(error.status_code, *_describe_status(error.status_code), {})
+    response.headers.update(error.headers)
+    return response
+
+
+def _describe_status(status_code: int) -> tuple[str, Message]:
+    match status_code:
+        case 413:
+            limit_mb = (request.max_content_length or 0) // 2**20
+            return "too_large", _("This is too large. The limit is {limit} MB.", limit=limit_mb)
+        case 429:
+            return "rate_limited", _("Too many attempts. Wait a few minutes and try again.")
+        case _ if status_code < 500:
+            return "bad_request", _("This request isn’t valid.")
+        case _:
+            return "internal_error", _("Something went wrong on our side. Try again.")
+
+
+def _build_response(
+    status_code: int, code: str, message: Message, fields: dict[str, Message]
+) -> Response:
+    language = get_request_language()
+    response = jsonify(
+        code=code,
+        message=message.render(language),
+        fields={field: text.render(language) for field, text in fields.items()},
+    )
+    response.status_code = status_code
+    return response

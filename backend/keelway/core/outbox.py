@@ -1,0 +1,104 @@
+"""Transactional outbox: side effects are stored with the change and delivered after its commit.
+
+Delivery is at least once. A delivered message is deleted.
+"""
+
+import logging
+from collections.abc import Callable
+from datetime import datetime, timedelta
+from functools import partial
+from typing import Any
+
+from celery import shared_task
+from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy import JSON, String, select
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keelway.core.clock import get_now
+from keelway.core.columns import ID
+from keelway.core.database import Entity, db
+from keelway.core.ids import generate_id
+from keelway.core.jobs import register_periodic_job
+from keelway.core.transactions import call_after_commit, run_in_transaction
+
+logger = logging.getLogger(__name__)
+
+RETRY_INTERVAL = timedelta(seconds=10)
+MAX_RETRY_DELAY = timedelta(minutes=5)
+RETRY_BATCH_SIZE = 1000
+
+OutboxHandler = Callable[..., None]
+_handlers: dict[str, OutboxHandler] = {}
+
+
+class OutboxMessage(Entity):
+    __tablename__ = "outbox_messages"
+
+    kind: Mapped[str] = mapped_column(String(32))
+    payload: Mapped[dict[str, Any]] = mapped_column(JSON)
+    # The user whose personal data the payload holds, for the purge.
+    user_id: Mapped[str | None] = mapped_column(ID)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    retry_at: Mapped[datetime] = mapped_column(index=True)
+
+
+def register_outbox_handler(kind: str) -> Callable[[OutboxHandler], OutboxHandler]:
+    """Register the function that receives each `kind` payload as keyword arguments."""
+
+    def register(handler: OutboxHandler) -> OutboxHandler:
+        _handlers[kind] = handler
+        return handler
+
+    return register
+
+
+def enqueue_message(kind: str, payload: dict[str, Any], user_id: str | None = None) -> None:
+    message = OutboxMessage(
+        id=generate_id(),
+        kind=kind,
+        payload=payload,
+        user_id=user_id,
+        retry_at=get_now() + RETRY_INTERVAL,
+    )
+    db.session.add(message)
+    db.session.info.setdefault("outbox_ids", []).append(message.id)
+    call_after_commit(_dispatch_enqueued_messages)
+
+
+def _dispatch_enqueued_messages() -> None:
+    try:
+        deliver_messages.delay(db.session.info.pop("outbox_ids"))
+    except BrokerError:
+        logger.warning("Broker unavailable; retry_due_messages will deliver", exc_info=True)
+
+
+@shared_task
+def deliver_messages(message_ids: list[str]) -> None:
+    for message_id in message_ids:
+        run_in_transaction(partial(_deliver_message, message_id))
+
+
+@register_periodic_job(RETRY_INTERVAL)
+def retry_due_messages() -> None:
+    message_ids = db.session.scalars(
+        select(OutboxMessage.id)
+        .where(OutboxMessage.retry_at <= get_now())
+        .order_by(OutboxMessage.retry_at)
+        .limit(RETRY_BATCH_SIZE)
+    )
+    deliver_messages(list(message_ids))
+
+
+def _deliver_message(message_id: str) -> None:
+    message = db.session.get(OutboxMessage, message_id, with_for_update={"skip_locked": True})
+    if message is None:
+        return
+    try:
+        with db.session.begin_nested():
+            _handlers[message.kind](**message.payload)
+    except Exception:
+        logger.exception("Outbox message %s of kind %s failed", message.id, message.kind)
+        message.attempt_count += 1
+        message.retry_at = get_now() + min(RETRY_INTERVAL * message.attempt_count, MAX_RETRY_DELAY)
+    else:
+        db.session.delete(message)

@@ -1,0 +1,79 @@
+"""Keyset pagination. A cursor holds the sort key of the previous page's last row."""
+
+import base64
+from collections.abc import Sequence
+from typing import Any, Generic, TypeVar
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import ColumnElement, Row, Select, and_, or_
+from sqlalchemy.orm import QueryableAttribute
+
+from keelway.core.database import db
+from keelway.core.errors import FieldError
+from keelway.core.i18n import _
+from keelway.core.schemas import RequestModel, ResponseModel
+
+ItemT = TypeVar("ItemT")
+SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
+
+
+class PageQuery(RequestModel):
+    limit: int = Field(default=20, ge=1, le=100)
+    cursor: str | None = Field(default=None, max_length=1000)
+
+
+class Page(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+def fetch_page(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    *sort_columns: SortColumn,
+    is_descending: bool = True,
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """Return one page of rows and the next cursor.
+
+    `sort_columns` must be non-null and unique together. Each row ends with their values.
+    """
+    if query.cursor:
+        values = _decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(_build_after_condition(sort_columns, values, is_descending))
+    statement = (
+        statement.add_columns(
+            *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns))
+        )
+        .order_by(*(column.desc() if is_descending else column.asc() for column in sort_columns))
+        .limit(query.limit + 1)
+    )
+    rows = db.session.execute(statement).all()
+    if len(rows) <= query.limit:
+        return rows, None
+    last_values = list(rows[query.limit - 1][-len(sort_columns) :])
+    return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_values)).decode()
+
+
+def _build_after_condition(
+    columns: Sequence[SortColumn], values: Sequence[object], is_descending: bool
+) -> ColumnElement[bool]:
+    # MySQL does not use an index range for a row comparison such as (a, b) > (1, 2).
+    column, value = columns[0], values[0]
+    is_after = column < value if is_descending else column > value
+    if len(columns) == 1:
+        return is_after
+    is_after_on_tie = _build_after_condition(columns[1:], values[1:], is_descending)
+    return or_(is_after, and_(column == value, is_after_on_tie))
+
+
+def _decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> list[object]:
+    try:
+        return [
+            TypeAdapter(column.type.python_type).validate_python(value)
+            for column, value in zip(
+                columns, from_json(base64.urlsafe_b64decode(cursor)), strict=True
+            )
+        ]
+    except (ValueError, TypeError) as error:
+        raise FieldError("cursor", _("This list has changed. Refresh it.")) from error

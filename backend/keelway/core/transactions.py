@@ -1,0 +1,54 @@
+"""The commit boundary: one transaction per request or job step."""
+
+from collections.abc import Callable
+from typing import TypeVar
+
+from pymysql.constants import ER
+from sqlalchemy.exc import OperationalError
+
+from keelway.core.database import db
+
+MAX_ATTEMPT_COUNT = 4
+
+ResultT = TypeVar("ResultT")
+
+
+def run_in_transaction(operation: Callable[[], ResultT]) -> ResultT:
+    """Run `operation`, commit, then run the `call_after_commit` callbacks.
+
+    Any exception rolls back. A deadlock victim runs again, so `operation` must have no side
+    effect outside the database that is unsafe to repeat.
+    """
+    for _ in range(MAX_ATTEMPT_COUNT - 1):
+        try:
+            return _run_once(operation)
+        except OperationalError as error:
+            if get_error_number(error) != ER.LOCK_DEADLOCK:
+                raise
+    return _run_once(operation)
+
+
+def call_after_commit(callback: Callable[[], None]) -> None:
+    """Register `callback` to run once if the current transaction commits."""
+    callbacks = db.session.info.setdefault("after_commit", [])
+    if callback not in callbacks:
+        callbacks.append(callback)
+
+
+def get_error_number(error: OperationalError) -> int | None:
+    return error.orig.args[0] if error.orig and error.orig.args else None
+
+
+def _run_once(operation: Callable[[], ResultT]) -> ResultT:
+    session = db.session()
+    try:
+        result = operation()
+        session.commit()
+    except Exception:
+        session.rollback()
+        session.info.clear()
+        raise
+    for callback in session.info.pop("after_commit", []):
+        callback()
+    session.info.clear()
+    return result

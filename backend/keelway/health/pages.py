@@ -1,0 +1,19 @@
+from typing import Literal
+
+from apiflask import APIBlueprint
+
+from keelway.accounts.access import allow_anonymous
+from keelway.core.schemas import ResponseModel
+
+blueprint = APIBlueprint("health", __name__)
+
+
+class HealthResponse(ResponseModel):
+    status: Literal["ok"] = "ok"
+
+
+@blueprint.get("/health")
+@allow_anonymous
+@blueprint.output(HealthResponse)
+def get_health() -> HealthResponse:
+    return HealthResponse()

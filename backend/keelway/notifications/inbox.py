@@ -1,0 +1,39 @@
+from sqlalchemy import func, select, update
+
+from keelway.core.database import db, get_entity
+from keelway.core.errors import NotFoundError
+from keelway.core.pagination import PageQuery, fetch_page
+from keelway.notifications.models import Notification
+from keelway.notifications.schemas import NotificationPage
+from keelway.organizations.access import Actor
+
+
+def list_notifications(actor: Actor, query: PageQuery) -> NotificationPage:
+    statement = select(Notification.__table__).filter_by(user_id=actor.user_id, org_id=actor.org_id)
+    rows, next_cursor = fetch_page(statement, query, Notification.id)
+    return NotificationPage(items=rows, next_cursor=next_cursor)
+
+
+def count_unread_by_organization(user_id: str) -> dict[str, int]:
+    rows = db.session.execute(
+        select(Notification.org_id, func.count())
+        .filter_by(user_id=user_id, read=False)
+        .group_by(Notification.org_id)
+    )
+    return {org_id: unread_count for org_id, unread_count in rows}  # noqa: C416
+
+
+def mark_notification_read(actor: Actor, notification_id: str) -> Notification:
+    notification = get_entity(Notification, notification_id)
+    if (notification.user_id, notification.org_id) != (actor.user_id, actor.org_id):
+        raise NotFoundError
+    notification.read = True
+    return notification
+
+
+def mark_all_notifications_read(actor: Actor) -> None:
+    db.session.execute(
+        update(Notification)
+        .filter_by(user_id=actor.user_id, org_id=actor.org_id, read=False)
+        .values(read=True)
+    )

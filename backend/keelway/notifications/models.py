@@ -1,0 +1,28 @@
+from datetime import datetime
+
+from sqlalchemy import ForeignKey, Index, String, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keelway.core.clock import get_now
+from keelway.core.columns import ID
+from keelway.core.database import Entity
+from keelway.core.status_events import EntityType
+
+
+class Notification(Entity):
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "org_id", "id"),
+        Index(None, "user_id", "read", "org_id"),
+    )
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    org_id: Mapped[str] = mapped_column(ID)
+    # "<category>.<event>", such as "booking.confirmed".
+    kind: Mapped[str] = mapped_column(String(64))
+    entity_type: Mapped[EntityType]
+    entity_id: Mapped[str] = mapped_column(ID)
+    title: Mapped[str] = mapped_column(Text)
+    body: Mapped[str] = mapped_column(Text)
+    read: Mapped[bool] = mapped_column(default=False)
+    at: Mapped[datetime] = mapped_column(default=get_now)

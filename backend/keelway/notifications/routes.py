@@ -1,0 +1,46 @@
+from apiflask import APIBlueprint
+
+from keelway.accounts.access import Identity, require_session
+from keelway.core.pagination import PageQuery
+from keelway.notifications import inbox
+from keelway.notifications.models import Notification
+from keelway.notifications.schemas import (
+    NotificationPage,
+    NotificationResponse,
+    UnreadCountsResponse,
+)
+from keelway.organizations.access import Actor, require_permission
+from keelway.organizations.permissions import Permission
+
+blueprint = APIBlueprint("notifications", __name__)
+
+
+@blueprint.get("/notifications")
+@require_permission(Permission.READ)
+@blueprint.input(PageQuery, "query", arg_name="query")
+@blueprint.output(NotificationPage)
+def list_notifications(actor: Actor, query: PageQuery) -> NotificationPage:
+    return inbox.list_notifications(actor, query)
+
+
+@blueprint.get("/notifications/unread-counts")
+@require_session
+@blueprint.output(UnreadCountsResponse)
+def count_unread_notifications(identity: Identity) -> UnreadCountsResponse:
+    return UnreadCountsResponse(
+        counts_by_org_id=inbox.count_unread_by_organization(identity.user_id)
+    )
+
+
+@blueprint.post("/notifications/<notification_id>/read")
+@require_permission(Permission.READ)
+@blueprint.output(NotificationResponse)
+def mark_notification_read(actor: Actor, notification_id: str) -> Notification:
+    return inbox.mark_notification_read(actor, notification_id)
+
+
+@blueprint.post("/notifications/read-all")
+@require_permission(Permission.READ)
+@blueprint.output({}, 204)
+def mark_all_notifications_read(actor: Actor) -> None:
+    inbox.mark_all_notifications_read(actor)

@@ -1,0 +1,73 @@
+"""Creates notifications in each recipient's language, and delivers them through the outbox."""
+
+from dataclasses import dataclass
+from urllib.parse import urlencode
+
+from keelway.accounts.models import User
+from keelway.core.database import insert_entity
+from keelway.core.i18n import Message
+from keelway.core.outbox import enqueue_message, register_outbox_handler
+from keelway.core.sockets import enqueue_socket_event, get_user_room
+from keelway.core.status_events import EntityType
+from keelway.integrations.registry import get_integrations
+from keelway.notifications.models import Notification
+from keelway.notifications.schemas import NotificationResponse
+from keelway.organizations.memberships import list_users_with_permission
+from keelway.organizations.permissions import Permission
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationContent:
+    kind: str
+    entity_type: EntityType
+    entity_id: str
+    title: Message
+    body: Message
+
+
+def notify_members(
+    org_id: str,
+    permission: Permission,
+    content: NotificationContent,
+    except_user_id: str | None = None,
+) -> None:
+    """Notify the members of `org_id` whose role has `permission`."""
+    for user in list_users_with_permission(org_id, permission):
+        if user.id != except_user_id:
+            notify_user(user, org_id, content)
+
+
+def notify_user(user: User, org_id: str, content: NotificationContent) -> None:
+    notification = insert_entity(
+        Notification(
+            user_id=user.id,
+            org_id=org_id,
+            kind=content.kind,
+            entity_type=content.entity_type,
+            entity_id=content.entity_id,
+            title=content.title.render(user.language),
+            body=content.body.render(user.language),
+        )
+    )
+    enqueue_socket_event(
+        [get_user_room(user.id)], "notification", NotificationResponse.model_validate(notification)
+    )
+    if get_integrations().push_sender:
+        push = {
+            "user_id": user.id,
+            "title": notification.title,
+            "body": notification.body,
+            "deep_link": _build_deep_link(notification),
+        }
+        enqueue_message("push", push, user.id)
+
+
+def _build_deep_link(notification: Notification) -> str:
+    query = urlencode({"orgId": notification.org_id})
+    return f"keelway://open/{notification.entity_type}/{notification.entity_id}?{query}"
+
+
+@register_outbox_handler("push")
+def deliver_push(user_id: str, title: str, body: str, deep_link: str) -> None:
+    if push_sender := get_integrations().push_sender:
+        push_sender.send_push(user_id, title, body, deep_link)

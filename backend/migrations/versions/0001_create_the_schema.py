@@ -1,0 +1,250 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("key_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("request_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", "key_digest"),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "shipper",
+                "owner",
+                "operator",
+                "broker",
+                name="organizationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column(
+            "verification_status",
+            sa.Enum(
+                "unverified",
+                "pending",
+                "verified",
+                "rejected",
+                name="verificationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("wallet_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "default_currency",
+            sa.Enum(
+                "USD",
+                "EUR",
+                "GBP",
+                "SGD",
+                "CNY",
+                "IDR",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("payload", sa.JSON(), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_retry_at"), "outbox_messages", ["retry_at"], unique=False
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("code_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("email"),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "status_events",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "entity_type",
+            sa.Enum(
+                "organization",
+                "vessel",
+                "voyage",
+                "cargo_order",
+                "enquiry",
+                "booking",
+                "freight_statement",
+                "transaction",
+                "document",
+                name="entitytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entity_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("from_status", sa.String(length=32), nullable=True),
+        sa.Column("to_status", sa.String(length=32), nullable=False),
+        sa.Column("actor_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_status_events_actor_id"), "status_events", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_status_events_entity_id_id"), "status_events", ["entity_id", "id"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("display_name", sa.String(length=120), nullable=False),
+        sa.Column("language", sa.String(length=8), nullable=False),
+        sa.Column("is_sharing_location", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("deletion_requested_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin", "manager", "operator", "viewer", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_invitations_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code_digest", name=op.f("uq_invitations_code_digest")),
+        sa.UniqueConstraint("org_id", "email", name=op.f("uq_invitations_org_id_email")),
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin", "manager", "operator", "viewer", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("active", "removed", name="membershipstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_memberships_org_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "org_id", name=op.f("uq_memberships_user_id_org_id")),
+    )
+    op.create_index(op.f("ix_memberships_org_id"), "memberships", ["org_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("kind", sa.String(length=64), nullable=False),
+        sa.Column(
+            "entity_type",
+            sa.Enum(
+                "organization",
+                "vessel",
+                "voyage",
+                "cargo_order",
+                "enquiry",
+                "booking",
+                "freight_statement",
+                "transaction",
+                "document",
+                name="entitytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entity_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_org_id_id"),
+        "notifications",
+        ["user_id", "org_id", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_read_org_id"),
+        "notifications",
+        ["user_id", "read", "org_id"],
+        unique=False,
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("device_name", sa.String(length=120), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)

@@ -1,0 +1,8 @@
+from tests.access.audiences import MEMBERS, USERS
+
+ROUTES = {
+    "GET /notifications": MEMBERS,
+    "GET /notifications/unread-counts": USERS,
+    "POST /notifications/<notification_id>/read": MEMBERS,
+    "POST /notifications/read-all": MEMBERS,
+}

@@ -1,0 +1,22 @@
+import pytest
+
+from dev.clock import clock as adjustable_clock
+from dev.mailbox import mailbox as memory_mailbox
+from tests.support import application
+
+
+@pytest.fixture(autouse=True)
+def _reset_application():
+    """Give each test an empty database, if an earlier test started the application."""
+    application.reset_state()
+
+
+@pytest.fixture
+def clock():
+    application.get_app()
+    return adjustable_clock
+
+
+@pytest.fixture
+def mailbox():
+    return memory_mailbox
