@@ -23,7 +23,7 @@ export function Card({
   children,
   variant = 'outlined',
   label,
-  gap = 'sm',
+  gap = variant === 'hero' ? 'md' : 'sm',
   padding = 'lg',
   onPress,
   accessibilityLabel,

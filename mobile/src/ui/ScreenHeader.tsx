@@ -37,7 +37,11 @@ export function ScreenHeader({ title, subtitle, trailing, onBack }: ScreenHeader
           </Text>
         ) : null}
       </Stack>
-      {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
+      {trailing ? (
+        <Row wrap justify="flex-end" style={styles.trailing}>
+          {trailing}
+        </Row>
+      ) : null}
     </Row>
   );
 }

@@ -22,6 +22,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from './theme';
+import { registerOpenSheet } from './toastStore';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -71,6 +72,7 @@ function PresentedSheet({
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
   useEffect(() => {

@@ -14,7 +14,7 @@ export interface StackProps extends ViewProps {
 
 export function Stack({
   gap = 'md',
-  padding = 'none',
+  padding,
   align,
   justify,
   fill,
@@ -27,10 +27,11 @@ export function Stack({
       style={[
         {
           gap: spacing[gap],
-          padding: spacing[padding],
+
           alignItems: align,
           justifyContent: justify,
         },
+        padding && { padding: spacing[padding] },
         fill && { flex: 1 },
         style,
       ]}

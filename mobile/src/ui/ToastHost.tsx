@@ -16,7 +16,7 @@ const DURATION_WITH_ACTION_MS = 10000;
 const BOTTOM_OFFSET = 84;
 
 export function ToastHost(): ReactNode {
-  const toast = useToastStore((state) => state.toast);
+  const { toast, openSheetCount } = useToastStore();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -28,8 +28,12 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { message, icon, action } = toast;
+  const isAtTop = openSheetCount > 0;
+  const position = isAtTop
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <KeyboardStickyView style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView enabled={!isAtTop} style={[styles.host, position]}>
       <InverseSurface style={[styles.toast, { pointerEvents: action ? 'auto' : 'none' }]}>
         {icon && <Icon icon={icon} size={18} />}
         <View style={styles.message}>
