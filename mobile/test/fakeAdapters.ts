@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
 import type { PlatformAdapters } from '../src/platform/adapters';
+import { FakeDateTimeDialog } from './FakeDateTimeDialog';
 
 export function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -16,6 +17,7 @@ export function createMemoryStorage() {
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   return {
     SheetTextInput: TextInput,
+    DateTimeDialog: FakeDateTimeDialog,
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     subscribeToOnlineStatus: () => () => {},

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -20,10 +20,23 @@ export interface Haptics {
   playError(): void;
 }
 
+/** Values are zone-free: `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
+export interface DateTimeDialogProps {
+  mode: 'date' | 'time';
+  title: string;
+  initialValue: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onPick: (value: string) => void;
+  onCancel: () => void;
+}
+
 /** Device capabilities. Each entry point passes its own implementations to `<App>`. */
 export interface PlatformAdapters {
   /** The text input to use inside a bottom sheet. */
-  SheetTextInput: ComponentType<TextInputProps>;
+  SheetTextInput: ComponentType<TextInputProps & { ref?: (input?: TextInput | null) => void }>;
+  /** Open while it is mounted. */
+  DateTimeDialog: ComponentType<DateTimeDialogProps>;
   /** Encrypted storage for small secrets, readable by background tasks. */
   secureStorage: KeyValueStorage;
   storage: EnumerableStorage;

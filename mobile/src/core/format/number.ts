@@ -48,6 +48,12 @@ export function formatNumberInput(value: BigSource, language: Language, minDecim
   return parseNumber(text, language).status === 'ambiguous' ? `${text}0` : text;
 }
 
+/** Groups digits with spaces, so that the two readings of `25.125` do not look alike. */
+export function formatNumberReading(value: BigSource, language: Language): string {
+  const { groupSeparator } = LOCALE_CONVENTIONS[language];
+  return formatNumber(value, language).split(groupSeparator).join('\u00A0');
+}
+
 export function formatMoney(
   amount: BigSource,
   currency: string,
