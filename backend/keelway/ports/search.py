@@ -49,17 +49,10 @@ def search_ports(query: str) -> tuple[Port, ...]:
     return tuple(entry.port for entry in matches)
 
 
-def _get_sort_key(entry: _IndexEntry, text: str, code: str) -> tuple[bool, bool, int, bool, bool]:
-    is_exact = f"| {text} |" in entry.terms
-    is_name_match = f" {text}" in entry.terms
-    # A query such as "Dubai" or "Brest" can be both a name and the code of an unrelated port.
-    return (
-        not (is_exact and entry.port.size_rank <= 1),
-        not (is_exact or entry.port.code == code or entry.port.size_rank == 0),
-        -1 if entry.port.code == code else entry.port.size_rank,
-        not is_name_match,
-        f"| {text}" not in entry.terms,
-    )
+def _get_sort_key(entry: _IndexEntry, text: str, code: str) -> tuple[bool, int, bool]:
+    """Order exact matches first, then larger ports, then names that start with `text`."""
+    is_exact = entry.port.code == code or f"| {text} |" in entry.terms
+    return (not is_exact, entry.port.size_rank, not entry.terms.startswith(f"| {text}"))
 
 
 @cache

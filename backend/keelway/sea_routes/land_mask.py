@@ -11,17 +11,28 @@ CELLS_PER_DEGREE = 60
 COLUMN_COUNT = 360 * CELLS_PER_DEGREE
 ROW_COUNT = 180 * CELLS_PER_DEGREE
 
+Cells = NDArray[np.uint32]
+
 
 @cache
-def _load_run_ends() -> NDArray[np.uint32]:
+def _load_run_ends() -> Cells:
     """Return the row-major cell index after each run. Runs alternate, starting with sea."""
     with np.load(LAND_MASK_PATH) as archive:
         return np.cumsum(archive["run_lengths"], dtype=np.uint32)
 
 
-def is_land(lats: NDArray[np.float64], lons: NDArray[np.float64]) -> NDArray[np.bool_]:
-    """Return for each position whether it is on land. Lakes, rivers and canals count as land."""
+def get_cell_indexes(lats: NDArray[np.float64], lons: NDArray[np.float64]) -> Cells:
+    """Return the row-major index of each position's cell. Longitudes may exceed ±180."""
     rows = np.clip((90 - lats) * CELLS_PER_DEGREE, 0, ROW_COUNT - 1).astype(np.uint32)
     columns = ((lons + 540) * CELLS_PER_DEGREE).astype(np.uint32) % COLUMN_COUNT
-    run_indexes = np.searchsorted(_load_run_ends(), rows * COLUMN_COUNT + columns, side="right")
+    return (rows * COLUMN_COUNT + columns).astype(np.uint32, copy=False)
+
+
+def is_land_cell(cell_indexes: Cells) -> NDArray[np.bool_]:
+    run_indexes = np.searchsorted(_load_run_ends(), cell_indexes, side="right")
     return (run_indexes & 1).astype(np.bool_)
+
+
+def is_land(lats: NDArray[np.float64], lons: NDArray[np.float64]) -> NDArray[np.bool_]:
+    """Return for each position whether it is on land. Lakes, rivers and canals count as land."""
+    return is_land_cell(get_cell_indexes(lats, lons))

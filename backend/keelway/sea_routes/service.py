@@ -1,27 +1,49 @@
-"""Sea routes between ports."""
+"""Sea routes between ports, calculated once and stored."""
 
-from dataclasses import dataclass
+from dataclasses import replace
 
-from searoute import searoute
+from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
 
+from keelway.core.database import db
 from keelway.ports.catalog import get_port
-from keelway.ports.distance import Position, calculate_path_nm
+from keelway.sea_routes.lanes import Canal
+from keelway.sea_routes.models import StoredSeaRoute
+from keelway.sea_routes.routing import SeaRoute, calculate_sea_route
 
+__all__ = ["SeaRoute", "get_sea_route"]
 
-@dataclass(frozen=True, slots=True)
-class SeaRoute:
-    waypoints: tuple[Position, ...]
-    """(latitude, longitude) pairs, starting and ending at the two ports."""
-    distance_nm: float
-    """The great-circle sum over `waypoints`, rounded to 0.1."""
+# Increment after a change to the calculation, the land mask or port positions.
+METHOD_VERSION = 1
 
 
 def get_sea_route(
     from_port: str, to_port: str, *, avoid_suez: bool = False, avoid_panama: bool = False
 ) -> SeaRoute:
-    """Return the shortest route by sea between two validated UN/LOCODEs."""
+    """Return the shortest route by sea between two validated UN/LOCODEs. Every pair has one."""
+    if from_port > to_port:
+        route = get_sea_route(to_port, from_port, avoid_suez=avoid_suez, avoid_panama=avoid_panama)
+        return replace(route, waypoints=route.waypoints[::-1])
+
+    key = {
+        "from_port": from_port,
+        "to_port": to_port,
+        "avoid_suez": avoid_suez,
+        "avoid_panama": avoid_panama,
+        "method_version": METHOD_VERSION,
+    }
+    stored = db.session.scalar(select(StoredSeaRoute).filter_by(**key))
+    if stored is not None:
+        return SeaRoute(tuple((lat, lon) for lat, lon in stored.waypoints), stored.inland_nm)
+
+    is_closed = {Canal.SUEZ: avoid_suez, Canal.PANAMA: avoid_panama}
+    closed_canals = [canal for canal in Canal if is_closed[canal]]
     start, end = get_port(from_port).position, get_port(to_port).position
-    restrictions = ["northwest"] + ["suez"] * avoid_suez + ["panama"] * avoid_panama
-    line = searoute(start[::-1], end[::-1], restrictions=restrictions).geometry.coordinates
-    waypoints = (start, *((lat, (lon + 180) % 360 - 180) for lon, lat in line), end)
-    return SeaRoute(waypoints, round(calculate_path_nm(waypoints), 1))
+    route = calculate_sea_route(start, end, closed_canals)
+    # A concurrent request may have stored the same route; the update then changes nothing.
+    db.session.execute(
+        insert(StoredSeaRoute)
+        .values(**key, waypoints=route.waypoints, inland_nm=route.inland_nm)
+        .on_duplicate_key_update(method_version=METHOD_VERSION)
+    )
+    return route

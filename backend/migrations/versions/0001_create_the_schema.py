@@ -89,6 +89,19 @@ def upgrade() -> None:
         op.f("ix_outbox_messages_retry_at"), "outbox_messages", ["retry_at"], unique=False
     )
     op.create_table(
+        "sea_routes",
+        sa.Column("from_port", sa.String(length=5), nullable=False),
+        sa.Column("to_port", sa.String(length=5), nullable=False),
+        sa.Column("avoid_suez", sa.Boolean(), nullable=False),
+        sa.Column("avoid_panama", sa.Boolean(), nullable=False),
+        sa.Column("method_version", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("waypoints", sa.JSON(), nullable=False),
+        sa.Column("inland_nm", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "from_port", "to_port", "avoid_suez", "avoid_panama", "method_version"
+        ),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
         sa.Column("code_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),

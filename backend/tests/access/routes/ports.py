@@ -1,0 +1,3 @@
+from tests.access.audiences import USERS
+
+ROUTES = {"GET /ports": USERS}
