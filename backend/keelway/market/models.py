@@ -1,0 +1,74 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import JSON, ForeignKey, Index, Numeric, String, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keelway.core.clock import get_now
+from keelway.core.columns import BINARY_COLLATION, ID, NAME, TONNES
+from keelway.core.database import Entity
+from keelway.core.shipping import Packaging, VesselType
+
+
+class MarketTab(StrEnum):
+    VESSELS = "vessels"
+    CARGO = "cargo"
+
+
+class ListingKind(StrEnum):
+    VOYAGE = "voyage"
+    VESSEL = "vessel"
+    CARGO = "cargo"
+
+
+class Listing(Entity):
+    """A row of the Market, rewritten in the transaction that changes its source record.
+
+    A voyage or cargo order has one row, under its own id. A vessel has one per availability
+    window, or one under its own id if it has no window.
+    """
+
+    __tablename__ = "listings"
+    __table_args__ = (
+        Index(None, "tab", "sort_date", "id"),
+        Index(None, "tab", "sort_rate", "id"),
+        Index(None, "tab", "listed_at", "id"),
+        Index(None, "tab", "load_port", "sort_date", "id"),
+        Index(None, "tab", "discharge_port", "sort_date", "id"),
+    )
+
+    source_id: Mapped[str] = mapped_column(ID, index=True)
+    tab: Mapped[MarketTab]
+    org_id: Mapped[str] = mapped_column(ID)
+    vessel_id: Mapped[str | None] = mapped_column(ID, index=True)
+    vessel_type: Mapped[VesselType | None]
+    packaging: Mapped[Packaging | None]
+    # For cargo, the deadweight that it needs.
+    dwt: Mapped[Decimal] = mapped_column(TONNES)
+    available_t: Mapped[Decimal] = mapped_column(TONNES)
+    load_port: Mapped[str | None] = mapped_column(String(5))
+    discharge_port: Mapped[str | None] = mapped_column(String(5))
+    # Both are date.max for a vessel without windows, which then sorts last and never expires.
+    sort_date: Mapped[date]
+    end_date: Mapped[date]
+    sort_rate: Mapped[Decimal] = mapped_column(Numeric(19, 2))
+    listed_at: Mapped[datetime] = mapped_column(default=get_now)
+    # Normalized words, each preceded by a space.
+    search_text: Mapped[str] = mapped_column(Text(collation=BINARY_COLLATION))
+    # ListingCard as JSON. Decoding one column is several times faster than decoding twenty.
+    card: Mapped[str] = mapped_column(Text)
+
+
+class SavedSearch(Entity):
+    __tablename__ = "saved_searches"
+    __table_args__ = (Index(None, "user_id", "org_id", "id"), Index(None, "tab", "load_port"))
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    org_id: Mapped[str] = mapped_column(ForeignKey("organizations.id"))
+    name: Mapped[str] = mapped_column(NAME)
+    tab: Mapped[MarketTab]
+    filters: Mapped[dict[str, Any]] = mapped_column(JSON)
+    # Copied from `filters`, so that a new listing is tested against few searches.
+    load_port: Mapped[str | None] = mapped_column(String(5))
