@@ -16,6 +16,7 @@ export function createMemoryStorage() {
 
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   return {
+    apiUrl: 'https://api.keelway.example',
     SheetTextInput: TextInput,
     DateTimeDialog: FakeDateTimeDialog,
     secureStorage: createMemoryStorage(),

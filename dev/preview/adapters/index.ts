@@ -7,6 +7,9 @@ import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserS
 import { createBrowserStorage } from './browserStorage';
 
 export const previewAdapters: PlatformAdapters = {
+  // Browser tests set `apiUrl`, so that one export serves a server on any port.
+  apiUrl:
+    localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5100',
   SheetTextInput: TextInput,
   DateTimeDialog: BrowserDateTimeDialog,
   secureStorage: createBrowserStorage('secure:'),

@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
@@ -74,6 +75,11 @@ export type RootStackParamList = {
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   RouteName
+>;
+
+export type TabScreenProps<TabName extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, TabName>,
+  NativeStackScreenProps<RootStackParamList>
 >;
 
 declare global {

@@ -33,6 +33,8 @@ export interface DateTimeDialogProps {
 
 /** Device capabilities. Each entry point passes its own implementations to `<App>`. */
 export interface PlatformAdapters {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
   /** The text input to use inside a bottom sheet. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: (input?: TextInput | null) => void }>;
   /** Open while it is mounted. */

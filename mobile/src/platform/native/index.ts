@@ -9,7 +9,11 @@ import { haptics } from './haptics';
 import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
 export const nativeAdapters: PlatformAdapters = {
+  apiUrl,
   SheetTextInput: BottomSheetTextInput,
   DateTimeDialog,
   secureStorage,

@@ -1,0 +1,72 @@
+import { createEmail, createOrganization, createUser, readSignInCode } from './support/actors';
+import { expect, test } from './support/fixtures';
+
+test('a new user signs in, creates an organization and reaches Home', async ({ openApp }) => {
+  const email = createEmail();
+  const page = await openApp(null);
+
+  await page.getByLabel('Work e-mail').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+  await page.getByLabel('Six-digit code').fill(await readSignInCode(email));
+
+  await page.getByLabel('Your name').fill('Inês Moura');
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await page.getByLabel('Company name').fill('Moura Grãos');
+  await page.getByText('Shipper', { exact: true }).click();
+  await page.getByLabel('Country').click();
+  await page.getByLabel('Search', { exact: true }).fill('portu');
+  await page.getByRole('radio', { name: 'Portugal' }).click();
+  await page.getByRole('button', { name: 'Create organization' }).click();
+
+  await expect(page.getByRole('heading', { name: /^Good \w+, Inês$/ })).toBeVisible();
+  await page.reload();
+  await expect(
+    page.getByRole('button', { name: 'Moura Grãos, switch organization' }),
+  ).toBeVisible();
+});
+
+test('an invitation link joins a second organization and activates it', async ({ openApp }) => {
+  const user = await createOrganization({ type: 'broker' });
+  const owner = await createOrganization({ type: 'owner', name: 'Tern Lines' });
+  const { inviteCode } = await owner.api.post('/api/v1/invitations', {
+    body: { email: user.email, role: 'manager' },
+  });
+  const page = await openApp(user, `/join?inviteCode=${inviteCode}`);
+
+  await page.getByRole('button', { name: 'Join organization' }).click();
+
+  await page.getByRole('button', { name: 'Tern Lines, switch organization' }).click();
+  await expect(page.getByText('Owner · Manager')).toBeVisible();
+});
+
+test('the drawer switches organization', async ({ openApp }) => {
+  const admin = await createUser();
+  await createOrganization({ type: 'owner', name: 'Second Lines', admin });
+  const page = await openApp(
+    await createOrganization({ type: 'shipper', name: 'First Grain', admin }),
+  );
+
+  await page.getByRole('button', { name: 'First Grain, switch organization' }).click();
+  await page.getByRole('button', { name: /^Second Lines/ }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Second Lines, switch organization' }),
+  ).toBeVisible();
+  await expect(page.getByText('First Grain')).toHaveCount(0);
+});
+
+test('signing out revokes the session on the server', async ({ openApp }) => {
+  const user = await createOrganization({ type: 'shipper' });
+  const page = await openApp(user);
+
+  await page.getByRole('button', { name: /switch organization/ }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(() =>
+    expect(user.api.get('/api/v1/me')).rejects.toMatchObject({ status: 401 }),
+  ).toPass();
+});

@@ -1,0 +1,75 @@
+import path from 'node:path';
+
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { fetchAccount } from '../../mobile/src/features/session/account';
+import { SESSION_KEY, TOKEN_KEY } from '../../mobile/src/features/session/storedSession';
+import type { Actor } from './actors';
+import { API_URL, PREVIEW_URL } from './environment';
+
+const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+
+/** Chromium logs these for a 4xx response or while offline; both are states the app handles. */
+const HANDLED_FAILURE = /status of 4\d\d|ERR_INTERNET_DISCONNECTED/;
+
+interface Fixtures {
+  /** Opens `url` on a device of its own, signed in as `actor`, or signed out if it is null. */
+  openApp(actor: Actor | null, url?: string): Promise<Page>;
+  /** Writes screenshots/<variant>/<name>.png once `page` has stopped loading. */
+  capture(page: Page, name: string): Promise<void>;
+}
+
+async function createLocalStorage(actor: Actor | null) {
+  const values: Record<string, string> = { apiUrl: API_URL };
+  if (actor) {
+    const account = await fetchAccount(actor.api);
+    const { organizationId, token } = actor;
+    values[`secure:${TOKEN_KEY}`] = token;
+    values[`storage:${SESSION_KEY}`] = JSON.stringify({ account, organizationId });
+  }
+  return Object.entries(values).map(([name, value]) => ({ name, value }));
+}
+
+export const test = base.extend<Fixtures>({
+  async openApp({ browser }, provide) {
+    const pages: Page[] = [];
+    const consoleErrors: string[] = [];
+
+    await provide(async (actor, url = '/') => {
+      const origins = [{ origin: PREVIEW_URL, localStorage: await createLocalStorage(actor) }];
+      const context = await browser.newContext({ storageState: { cookies: [], origins } });
+      const page = await context.newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !HANDLED_FAILURE.test(message.text())) {
+          consoleErrors.push(message.text());
+        }
+      });
+      await page.goto(url);
+      return page;
+    });
+
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(consoleErrors, 'console errors').toEqual([]);
+  },
+
+  async capture({}, provide, { project }) {
+    await provide(async (page, name) => {
+      await page.waitForLoadState('networkidle');
+      await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+      // Two equal frames in a row mean that sheets and transitions have finished moving.
+      let previousFrame = Buffer.alloc(0) as Buffer;
+      await expect(async () => {
+        const frame = await page.screenshot({
+          path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`),
+        });
+        const isStable = frame.equals(previousFrame);
+        previousFrame = frame;
+        expect(isStable, `${name} has stopped changing`).toBe(true);
+      }).toPass({ intervals: [250], timeout: 20_000 });
+    });
+  },
+});
+
+export { expect };

@@ -1,0 +1,58 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+
+import { useSession } from '../features/session';
+import { useQueryErrorToast } from '../features/session/useQueryErrorToast';
+import { useSessionLifecycle } from '../features/session/useSessionLifecycle';
+import { linking } from '../navigation/linking';
+import { UiProvider, useTheme } from '../ui';
+import { AppDrawer } from './AppDrawer';
+import { features } from './features';
+import { RootNavigator } from './RootNavigator';
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.primaryText,
+        background: colors.background,
+        card: colors.background,
+        text: colors.text,
+        border: colors.cardBorder,
+        notification: colors.primary,
+      },
+    }),
+    [isDark, colors],
+  );
+}
+
+function FeatureServices(): ReactNode {
+  return features.map(({ Service }, index) => Service && <Service key={index} />);
+}
+
+export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
+  const isSessionRestored = useSessionLifecycle();
+  const organizationId = useSession()?.organizationId;
+  const theme = useNavigationTheme();
+  useQueryErrorToast();
+
+  if (!isSessionRestored) return null;
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      <UiProvider>
+        <AppDrawer>
+          <RootNavigator />
+        </AppDrawer>
+        {organizationId && <FeatureServices key={organizationId} />}
+      </UiProvider>
+    </NavigationContainer>
+  );
+}

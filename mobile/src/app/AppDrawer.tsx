@@ -1,0 +1,64 @@
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
+
+import { useSession } from '../features/session';
+import { useTheme } from '../ui';
+import { DrawerContent } from './DrawerContent';
+
+const DOCKED_MIN_WINDOW_WIDTH = 900;
+const DRAWER_MAX_WIDTH = 320;
+const MIN_OVERLAY_WIDTH = 48;
+
+/** Opens the drawer. Null while the drawer is docked. */
+export const OpenDrawerContext = createContext<(() => void) | null>(null);
+
+export function AppDrawer({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation('app');
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const hasOrganization = Boolean(useSession()?.organizationId);
+  const [status, setStatus] = useState<'open' | 'closing' | 'closed'>('closed');
+  const isDocked = hasOrganization && width >= DOCKED_MIN_WINDOW_WIDTH;
+  const isAvailable = hasOrganization && !isDocked;
+  if (!isAvailable && status !== 'closed') setStatus('closed');
+  const isOpen = status === 'open';
+
+  const openDrawer = (): void => setStatus('open');
+  const closeDrawer = (): void =>
+    setStatus((current) => (current === 'open' ? 'closing' : current));
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStatus('closing');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <Drawer
+      open={isOpen}
+      onOpen={openDrawer}
+      onClose={closeDrawer}
+      onTransitionEnd={() => setStatus((current) => (current === 'closing' ? 'closed' : current))}
+      drawerType={isDocked ? 'permanent' : 'front'}
+      // An opening swipe would compete with the system's back gesture.
+      swipeEnabled={isOpen}
+      overlayAccessibilityLabel={t('drawer.close')}
+      drawerStyle={{
+        width: Math.min(DRAWER_MAX_WIDTH, width - MIN_OVERLAY_WIDTH),
+        backgroundColor: colors.inverseSurface,
+      }}
+      renderDrawerContent={() =>
+        (isDocked || status !== 'closed') && <DrawerContent onClose={closeDrawer} />
+      }
+    >
+      <StatusBar style={isOpen ? 'light' : 'auto'} />
+      <OpenDrawerContext value={isDocked ? null : openDrawer}>{children}</OpenDrawerContext>
+    </Drawer>
+  );
+}

@@ -1,0 +1,13 @@
+import { accountsFeature } from '../features/accounts/feature';
+import { homeFeature } from '../features/home/feature';
+import { notificationsFeature } from '../features/notifications/feature';
+import { organizationsFeature } from '../features/organizations/feature';
+import type { FeatureModule } from '../navigation/featureModule';
+
+/** Header buttons appear in the order of this list. */
+export const features: FeatureModule[] = [
+  accountsFeature,
+  homeFeature,
+  notificationsFeature,
+  organizationsFeature,
+];

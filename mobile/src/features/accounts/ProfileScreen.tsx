@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { Text } from '../../ui';
+import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/form';
+import { useUser } from '../session';
+import { AccountRow } from './AccountRow';
+import { useUpdateProfile } from './queries';
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
+  const { t } = useTranslation(['accounts', 'common']);
+  const { displayName } = useUser();
+  const fields = useFieldSchemas();
+  const form = useZodForm(z.object({ displayName: fields.text(120) }), { displayName });
+  const updateProfile = useUpdateProfile();
+  const isNewUser = !displayName;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(isNewUser ? 'profile.welcome' : 'profile.title')}
+      submitLabel={t(isNewUser ? 'common:actions.continue' : 'common:actions.save')}
+      onSubmit={(values) => updateProfile.mutateAsync(values)}
+      // For a new user, the navigator replaces this screen once the name is set.
+      onSuccess={() => !isNewUser && navigation.goBack()}
+    >
+      <Text tone="secondary">{t('profile.explanation')}</Text>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('profile.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoFocus={isNewUser}
+      />
+      {isNewUser && <AccountRow />}
+    </FormScreen>
+  );
+}

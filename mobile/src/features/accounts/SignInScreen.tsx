@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { Button, ErrorNotice, Logo, Screen, spacing, Stack, Text } from '../../ui';
+import { TextField, useFieldSchemas, useFormSubmit, useZodForm } from '../../ui/form';
+import { useSendSignInCode } from './queries';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation('accounts');
+  const fields = useFieldSchemas();
+  const form = useZodForm(z.object({ email: fields.email() }), { email: '' });
+  const sendCode = useSendSignInCode();
+  const { submit, error } = useFormSubmit(
+    form,
+    async ({ email }) => {
+      await sendCode.mutateAsync(email);
+      return email;
+    },
+    (email) => navigation.navigate('SignInCode', { email }),
+  );
+
+  return (
+    <Screen>
+      <Stack gap="lg" style={styles.column}>
+        <Stack align="center" style={styles.brand}>
+          <Logo size={64} wordmark="below" />
+          <Text variant="caption" align="center">
+            {t('signIn.tagline')}
+          </Text>
+        </Stack>
+        <Stack gap="sm">
+          <Text variant="pageTitle" role="heading">
+            {t('signIn.title')}
+          </Text>
+          <Text tone="secondary">{t('signIn.explanation')}</Text>
+        </Stack>
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('signIn.email')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={submit}
+        />
+        <ErrorNotice error={error} />
+        <Button label={t('signIn.sendCode')} loading={sendCode.isPending} onPress={submit} />
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingHorizontal: spacing.sm },
+  brand: { paddingTop: 64, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,4 @@
+import type { FeatureModule } from '../../navigation/featureModule';
+import { VerificationRequiredSheet } from './VerificationRequiredSheet';
+
+export const organizationsFeature: FeatureModule = { Service: VerificationRequiredSheet };

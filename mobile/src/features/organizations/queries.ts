@@ -1,0 +1,31 @@
+import { useRef } from 'react';
+
+import type { ApiClient } from '../../core/api/client';
+import type { Schema } from '../../core/api/types';
+import { useApiMutation, useSessionActions, type ApiMutation } from '../session';
+
+/** Activates the organization whose id `sendRequest` returns. */
+function useAddMembership<Body>(
+  sendRequest: (api: ApiClient, body: Body) => Promise<{ id: string }>,
+): ApiMutation<void, Body> {
+  const { refreshAccount } = useSessionActions();
+  // If only the refresh fails, a retry must not create a second organization.
+  const organizationId = useRef<string>(undefined);
+  return useApiMutation(
+    async (api, body) => {
+      organizationId.current ??= (await sendRequest(api, body)).id;
+      await refreshAccount(organizationId.current);
+    },
+    { invalidates: [] },
+  );
+}
+
+export function useCreateOrganization(): ApiMutation<void, Schema<'OrganizationRequest'>> {
+  return useAddMembership((api, body) => api.post('/api/v1/organizations', { body }));
+}
+
+export function useAcceptInvitation(): ApiMutation<void, Schema<'InvitationAcceptanceRequest'>> {
+  return useAddMembership(
+    async (api, body) => (await api.post('/api/v1/invitations/accept', { body })).organization,
+  );
+}

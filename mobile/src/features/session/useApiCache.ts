@@ -1,0 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { UntypedOptions } from '../../core/api/client';
+import type { ApiPath, GetParameters, ResponseBody } from '../../core/api/types';
+import { useApi } from './useApi';
+import { createQueryKey } from './useApiQuery';
+
+export interface ApiCache {
+  /** Refetches the queries whose URL starts with one of `urlPrefixes`, or all if it is omitted. */
+  invalidate(urlPrefixes?: readonly string[]): void;
+  /** Replaces the data of the `useApiQuery` that has this URL and these parameters. */
+  setData<Path extends ApiPath<'get'>>(
+    url: Path,
+    parameters: GetParameters<Path>,
+    data: ResponseBody<'get', Path>,
+  ): void;
+}
+
+/** The cached responses of the active user and organization. */
+export function useApiCache(): ApiCache {
+  const queryClient = useQueryClient();
+  const { scopeKey } = useApi();
+
+  return useMemo(
+    () => ({
+      invalidate(urlPrefixes) {
+        // Every organization of the user is included: a broker can be both parties to one record.
+        // The promise never rejects, because each query reports its own error.
+        void queryClient.invalidateQueries({
+          queryKey: [scopeKey[0]],
+          predicate: ({ queryKey: [, , url] }) =>
+            urlPrefixes?.some((prefix) => String(url).startsWith(prefix)) ?? true,
+        });
+      },
+      setData(url, parameters, data) {
+        queryClient.setQueryData(createQueryKey(scopeKey, url, parameters as UntypedOptions), data);
+      },
+    }),
+    [queryClient, scopeKey],
+  );
+}
