@@ -1,7 +1,9 @@
 from apiflask import APIBlueprint
 
 from keelway.accounts.access import Identity, require_session
-from keelway.ports.schemas import PortPage, PortQuery, get_port_summary
+from keelway.core.errors import NotFoundError
+from keelway.ports.catalog import find_port
+from keelway.ports.schemas import PortPage, PortQuery, PortSummary, get_port_summary
 from keelway.ports.search import search_ports
 
 blueprint = APIBlueprint("ports", __name__)
@@ -19,3 +21,12 @@ def list_ports(identity: Identity, query: PortQuery) -> PortPage:
         items=[get_port_summary(port.code) for port in ports[start:end]],
         next_cursor=str(end) if end < len(ports) else None,
     )
+
+
+@blueprint.get("/ports/<code>")
+@require_session
+@blueprint.output(PortSummary)
+def get_port(identity: Identity, code: str) -> PortSummary:
+    if find_port(code) is None:
+        raise NotFoundError
+    return get_port_summary(code)

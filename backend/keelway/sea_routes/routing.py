@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from keelway.ports.distance import Position, calculate_great_circle_nm, calculate_path_nm
 from keelway.sea_routes.approach import Approach
+from keelway.sea_routes.detours import add_detours
 from keelway.sea_routes.geometry import convert_to_degrees, convert_to_vectors
 from keelway.sea_routes.lanes import Canal, find_lane_path, load_lane_network
 from keelway.sea_routes.shortcuts import shorten_path
@@ -52,6 +53,10 @@ def _find_water_path(
     )
     local_cost = departure.find_cost(arrival.entrance)
     if local_cost is not None and local_cost <= lane_cost:
-        return departure.trace_path(arrival.entrance)
+        return departure.grid.trace_path(arrival.entrance)
     lane = [load_lane_network().positions[node] for node in nodes]
-    return [*departure.trace_path(lane[0]), *lane, *reversed(arrival.trace_path(lane[-1]))]
+    return [
+        *departure.grid.trace_path(lane[0]),
+        *add_detours(lane),
+        *reversed(arrival.grid.trace_path(lane[-1])),
+    ]

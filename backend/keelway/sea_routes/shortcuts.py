@@ -14,6 +14,7 @@ from keelway.sea_routes.land_mask import COLUMN_COUNT, Cells, get_cell_indexes, 
 
 _SAMPLE_STEP_NM = 1.0
 _CANDIDATE_STEP_NM = 15.0
+_ROUND_COUNT = 2
 # Shortcuts go no nearer to a pole than these latitudes, or than the original path does.
 _MIN_LAT, _MAX_LAT = -50.0, 60.0
 # Ships keep off the coast, except in the straits, harbors and canals that the path uses.
@@ -71,9 +72,11 @@ def _is_coastal_cell(cells: Cells) -> NDArray[np.bool_]:
 def shorten_path(path: Floats) -> Floats:
     """Return a path with the same ends as `path`, no longer and with few vertices."""
     obstacles = _Obstacles(path)
-    forward = _take_shortcuts(path, obstacles)
-    # The backward pass tightens the other side of every headland.
-    return _take_shortcuts(forward[::-1], obstacles)[::-1]
+    for _ in range(_ROUND_COUNT):
+        forward = _take_shortcuts(path, obstacles)
+        # The backward pass tightens the other side of every headland.
+        path = _take_shortcuts(forward[::-1], obstacles)[::-1]
+    return path
 
 
 def _take_shortcuts(path: Floats, obstacles: _Obstacles) -> Floats:

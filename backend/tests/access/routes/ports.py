@@ -1,3 +1,3 @@
 from tests.access.audiences import USERS
 
-ROUTES = {"GET /ports": USERS}
+ROUTES = {"GET /ports": USERS, "GET /ports/<code>": USERS}
