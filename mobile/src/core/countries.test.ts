@@ -12,3 +12,7 @@ test.each(LANGUAGES)('names every country in %s', (language) => {
 test('NA is Namibia', () => {
   expect(getCountryName('NA', 'en')).toBe('Namibia');
 });
+
+test('HK has its short name', () => {
+  expect(getCountryName('HK', 'en')).toBe('Hong Kong');
+});

@@ -17,6 +17,9 @@ const NAMES_BY_LANGUAGE: Record<Language, Record<string, string>> = {
 /** Two-letter CLDR territories that ISO 3166-1 does not assign. */
 const UNASSIGNED_CODES = new Set('AC CP CQ DG EA EU EZ IC QO TA UN XA XB XK ZZ'.split(' '));
 
+/** Flags that the trade knows by their short name: Hong Kong and Macao. */
+const SHORT_NAME_CODES = new Set(['HK', 'MO']);
+
 export const COUNTRY_CODES = Object.keys(NAMES_BY_LANGUAGE.en).filter(
   (code) => /^[A-Z]{2}$/.test(code) && !UNASSIGNED_CODES.has(code),
 );
@@ -24,5 +27,5 @@ export const COUNTRY_CODES = Object.keys(NAMES_BY_LANGUAGE.en).filter(
 /** Returns the name of an ISO 3166-1 alpha-2 `code`, or the code itself if it is unknown. */
 export function getCountryName(code: string, language: Language): string {
   const names = NAMES_BY_LANGUAGE[language];
-  return names[code] ?? code;
+  return names[SHORT_NAME_CODES.has(code) ? `${code}-alt-short` : code] ?? code;
 }
