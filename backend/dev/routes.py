@@ -40,6 +40,15 @@ def list_mailbox_messages() -> dict[str, object]:
     return {"items": [asdict(message) for message in mailbox.list_messages(recipient)]}
 
 
+@blueprint.get("/logins")
+def list_demo_logins() -> dict[str, object]:
+    items = [
+        {"email": login.email, "name": login.display_name, "description": login.description}
+        for login in DEMO_LOGINS
+    ]
+    return {"items": items}
+
+
 @blueprint.post("/sessions")
 @blueprint.input(SignInCodeRequest, arg_name="body")
 @blueprint.output(SessionResponse, 201)
