@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from dev.clock import clock
 from keelway.core.database import db
+from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 
 
@@ -13,6 +14,7 @@ class Demo:
     """What earlier demo steps created, by key."""
 
     admins: dict[str, Actor] = field(default_factory=dict)
+    vessels: dict[str, Vessel] = field(default_factory=dict)
 
 
 @contextmanager

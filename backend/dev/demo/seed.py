@@ -5,6 +5,7 @@ from collections.abc import Callable
 from sqlalchemy import delete
 
 from dev.demo.context import Demo
+from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
 from dev.demo.organizations import seed_organizations
 from keelway.accounts.users import find_user_by_email
@@ -13,6 +14,7 @@ from keelway.core.outbox import OutboxMessage
 
 STEPS: list[Callable[[Demo], None]] = [
     seed_organizations,
+    seed_fleet,
 ]
 
 
