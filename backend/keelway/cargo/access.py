@@ -1,0 +1,43 @@
+"""Who may see a cargo order. Enquiries and bookings register their parties here."""
+
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import joinedload
+
+from keelway.cargo.models import CargoOrder, CargoOrderParty
+from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.errors import NotFoundError
+from keelway.organizations.access import Actor
+
+
+def add_cargo_order_party(cargo_order_id: str, org_id: str) -> None:
+    """Let `org_id` see the order from now on. An existing party is left unchanged."""
+    statement = insert(CargoOrderParty).values(cargo_order_id=cargo_order_id, org_id=org_id)
+    db.session.execute(statement.on_duplicate_key_update(org_id=org_id))
+
+
+def get_own_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
+    order = get_entity(CargoOrder, cargo_order_id)
+    if order.org_id != actor.org_id:
+        raise NotFoundError
+    return order
+
+
+def lock_own_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
+    order = lock_entity(CargoOrder, cargo_order_id)
+    if order.org_id != actor.org_id:
+        raise NotFoundError
+    return order
+
+
+def get_visible_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
+    """Return an order that is the actor's, on the Market or shared with it, or raise a 404."""
+    order = db.session.get(
+        CargoOrder, cargo_order_id, options=[joinedload(CargoOrder.organization, innerjoin=True)]
+    )
+    if order is None or not (
+        order.org_id == actor.org_id
+        or order.is_on_market
+        or db.session.get(CargoOrderParty, (cargo_order_id, actor.org_id))
+    ):
+        raise NotFoundError
+    return order

@@ -1,0 +1,79 @@
+"""Reads cargo orders as one organization may see them."""
+
+from typing import TypeVar
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from keelway.cargo.access import get_visible_cargo_order
+from keelway.cargo.models import EDITABLE_STATUSES, CargoOrder, CargoOrderStatus, CargoVisibility
+from keelway.cargo.schemas import (
+    CargoOrderAction,
+    CargoOrderGroup,
+    CargoOrderListItem,
+    CargoOrderPage,
+    CargoOrderQuery,
+    CargoOrderResponse,
+)
+from keelway.core.pagination import fetch_page
+from keelway.core.status_events import list_status_events
+from keelway.organizations.access import Actor
+from keelway.organizations.permissions import Permission
+
+ResponseT = TypeVar("ResponseT", bound=CargoOrderListItem)
+
+GROUP_STATUSES = {
+    CargoOrderGroup.OPEN: [CargoOrderStatus.OPEN],
+    CargoOrderGroup.SHIPPING: [CargoOrderStatus.BOOKED, CargoOrderStatus.IN_TRANSIT],
+    CargoOrderGroup.DRAFT: [CargoOrderStatus.DRAFT],
+    CargoOrderGroup.PAST: [CargoOrderStatus.DELIVERED, CargoOrderStatus.CANCELLED],
+}
+
+_CARGO_ORDERS = select(CargoOrder).options(joinedload(CargoOrder.organization, innerjoin=True))
+
+
+def list_cargo_orders(actor: Actor, query: CargoOrderQuery) -> CargoOrderPage:
+    """List the organization's orders, newest first."""
+    statement = _CARGO_ORDERS.filter_by(org_id=actor.org_id)
+    if query.group:
+        statement = statement.where(CargoOrder.status.in_(GROUP_STATUSES[query.group]))
+    rows, next_cursor = fetch_page(statement, query, CargoOrder.id)
+    items = [_build_response(CargoOrderListItem, actor, row[0]) for row in rows]
+    return CargoOrderPage(items=items, next_cursor=next_cursor)
+
+
+def get_cargo_order_response(actor: Actor, cargo_order_id: str) -> CargoOrderResponse:
+    order = get_visible_cargo_order(actor, cargo_order_id)
+    response = _build_response(CargoOrderResponse, actor, order)
+    if response.is_own:
+        response.status_events = list(list_status_events(order.id))
+    return response
+
+
+def _build_response(model: type[ResponseT], actor: Actor, order: CargoOrder) -> ResponseT:
+    response = model.model_validate(order)
+    response.is_own = order.org_id == actor.org_id
+    response.allowed_actions = _list_allowed_actions(actor, order)
+    if not response.is_own and not response.is_on_market:
+        response.target_rate = None
+    return response
+
+
+def _list_allowed_actions(actor: Actor, order: CargoOrder) -> list[CargoOrderAction]:
+    if not actor.has_permission(Permission.TRADE):
+        return []
+    if order.org_id != actor.org_id:
+        return [CargoOrderAction.OFFER_VESSEL] if order.is_on_market else []
+
+    is_open = order.status == CargoOrderStatus.OPEN
+    conditions = {
+        CargoOrderAction.EDIT: order.status in EDITABLE_STATUSES,
+        CargoOrderAction.OPEN: order.status == CargoOrderStatus.DRAFT,
+        CargoOrderAction.CLOSE: is_open and order.visibility == CargoVisibility.MARKET,
+        CargoOrderAction.REOPEN: is_open and order.visibility == CargoVisibility.PRIVATE,
+        CargoOrderAction.DUPLICATE: True,
+        CargoOrderAction.REPOST: order.is_repostable,
+        CargoOrderAction.CANCEL: order.status in EDITABLE_STATUSES,
+        CargoOrderAction.BOOK: is_open,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -1,0 +1,63 @@
+"""Who may see a voyage. Enquiries and bookings register their parties here."""
+
+from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
+
+from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.errors import NotFoundError
+from keelway.organizations.access import Actor
+from keelway.voyages.models import Voyage, VoyageParty
+
+
+def add_voyage_party(voyage_id: str, org_id: str) -> None:
+    """Let `org_id` see the voyage from now on. An existing party is left unchanged."""
+    statement = insert(VoyageParty).values(voyage_id=voyage_id, org_id=org_id, is_following=False)
+    db.session.execute(statement.on_duplicate_key_update(org_id=org_id))
+
+
+def set_voyage_following(voyage_id: str, org_id: str, is_following: bool) -> None:
+    """Make `org_id` a party, and set whether it sees the voyage's operations."""
+    statement = insert(VoyageParty).values(
+        voyage_id=voyage_id, org_id=org_id, is_following=is_following
+    )
+    db.session.execute(statement.on_duplicate_key_update(is_following=is_following))
+
+
+def list_following_org_ids(voyage_id: str) -> list[str]:
+    """Return the carrier and the shippers that have cargo on the voyage."""
+    statement = select(VoyageParty.org_id).filter_by(voyage_id=voyage_id, is_following=True)
+    return list(db.session.scalars(statement))
+
+
+def get_own_voyage(actor: Actor, voyage_id: str) -> Voyage:
+    voyage = get_entity(Voyage, voyage_id)
+    if voyage.org_id != actor.org_id:
+        raise NotFoundError
+    return voyage
+
+
+def lock_own_voyage(actor: Actor, voyage_id: str) -> Voyage:
+    voyage = lock_entity(Voyage, voyage_id)
+    if voyage.org_id != actor.org_id:
+        raise NotFoundError
+    return voyage
+
+
+def get_followed_voyage(actor: Actor, voyage_id: str) -> Voyage:
+    """Return a voyage whose operations `actor` may see, or raise a 404."""
+    voyage = db.session.scalar(
+        select(Voyage)
+        .join(VoyageParty)
+        .where(Voyage.id == voyage_id, VoyageParty.org_id == actor.org_id, VoyageParty.is_following)
+    )
+    if voyage is None:
+        raise NotFoundError
+    return voyage
+
+
+def get_visible_voyage(actor: Actor, voyage_id: str) -> Voyage:
+    """Return a voyage that is on the Market or has `actor` as a party, or raise a 404."""
+    voyage = get_entity(Voyage, voyage_id)
+    if not voyage.is_on_market and db.session.get(VoyageParty, (voyage_id, actor.org_id)) is None:
+        raise NotFoundError
+    return voyage
