@@ -2,16 +2,19 @@ from typing import Any, Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
+from sqlalchemy import TypeDecorator
 
 from keelway.core.columns import UtcDateTime
 from keelway.core.database import db
 
 
 def render_item(kind: str, item: Any, autogen_context: AutogenContext) -> str | Literal[False]:
-    """Render UtcDateTime as its storage type, so that migrations import no application code."""
+    """Render our column types as storage types, so that migrations import no application code."""
     if kind == "type" and isinstance(item, UtcDateTime):
         autogen_context.imports.add("from sqlalchemy.dialects import mysql")
         return "mysql.DATETIME(fsp=6)"
+    if kind == "type" and isinstance(item, TypeDecorator):
+        return f"sa.{item.impl_instance!r}"
     return False
 
 

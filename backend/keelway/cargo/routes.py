@@ -43,7 +43,9 @@ def get_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrderResponse:
 @require_permission(Permission.TRADE)
 @blueprint.input(CargoOrderPatch, arg_name="body")
 @blueprint.output(CargoOrderResponse)
-def update_cargo_order(actor: Actor, cargo_order_id: str, body: CargoOrderPatch) -> CargoOrderResponse:
+def update_cargo_order(
+    actor: Actor, cargo_order_id: str, body: CargoOrderPatch
+) -> CargoOrderResponse:
     order = orders.update_cargo_order(actor, cargo_order_id, body)
     return views.get_cargo_order_response(actor, order.id)
 
@@ -66,7 +68,9 @@ def close_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrderResponse:
 @require_permission(Permission.TRADE)
 @blueprint.output(CargoOrderResponse)
 def reopen_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrderResponse:
-    return views.get_cargo_order_response(actor, orders.reopen_cargo_order(actor, cargo_order_id).id)
+    return views.get_cargo_order_response(
+        actor, orders.reopen_cargo_order(actor, cargo_order_id).id
+    )
 
 
 @blueprint.post("/cargo-orders/<cargo_order_id>/repost")

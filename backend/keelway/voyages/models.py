@@ -30,6 +30,7 @@ class VoyageStatus(StrEnum):
 
 # The statuses in which a voyage can take bookings and start.
 UPCOMING_STATUSES = frozenset({VoyageStatus.PUBLISHED, VoyageStatus.CLOSED})
+ACTIVE_STATUSES = UPCOMING_STATUSES | {VoyageStatus.IN_PROGRESS}
 EDITABLE_STATUSES = UPCOMING_STATUSES | {VoyageStatus.DRAFT}
 
 

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from keelway.core.database import db, insert_entity
+from keelway.core.database import db, get_entity, insert_entity
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.i18n import _
 from keelway.core.money import AMOUNT_LIMIT, Currency
@@ -15,7 +15,7 @@ from keelway.ports.itinerary import (
     copy_itinerary,
 )
 from keelway.sea_routes.service import get_sea_route
-from keelway.voyages.access import lock_own_voyage, set_voyage_following
+from keelway.voyages.access import get_own_voyage, lock_own_voyage, set_voyage_following
 from keelway.voyages.laytime_terms import LaytimeTerms
 from keelway.voyages.lifecycle import VOYAGE_TRANSITIONS, change_voyage_status
 from keelway.voyages.listing import sync_voyage_listing
@@ -32,7 +32,7 @@ _ROUTE_FIELDS = {
 
 def create_voyage(actor: Actor, body: VoyageRequest) -> Voyage:
     """Create a draft."""
-    vessel = _get_usable_vessel(actor, body.vessel_id)
+    vessel = _lock_usable_vessel(actor, body.vessel_id)
     voyage = Voyage(**dict(body), org_id=actor.org_id, status=VoyageStatus.DRAFT)
     _check_voyage(voyage, vessel)
     return _insert_voyage(voyage, actor.user_id)
@@ -66,7 +66,7 @@ def create_voyage_for_booking(
 
 
 def update_voyage(actor: Actor, voyage_id: str, patch: VoyagePatch) -> Voyage:
-    voyage = lock_own_voyage(actor, voyage_id)
+    voyage = _lock_vessel_and_voyage(actor, voyage_id, patch.vessel_id)
     if voyage.status not in EDITABLE_STATUSES:
         raise ConflictError("voyage_not_editable", _("This voyage can no longer be edited."))
     changes = {
@@ -75,8 +75,8 @@ def update_voyage(actor: Actor, voyage_id: str, patch: VoyagePatch) -> Voyage:
         if name in patch.model_fields_set and value != getattr(voyage, name)
     }
     _check_changes_keep_bookings(voyage, patch, set(changes))
-    vessel = _get_usable_vessel(actor, patch.vessel_id) if "vessel_id" in changes else voyage.vessel
 
+    vessel = get_entity(Vessel, patch.vessel_id or voyage.vessel_id)
     voyage.vessel = vessel
     for name, value in changes.items():
         setattr(voyage, name, value)
@@ -91,13 +91,13 @@ def update_voyage(actor: Actor, voyage_id: str, patch: VoyagePatch) -> Voyage:
 
 def publish_voyage(actor: Actor, voyage_id: str) -> Voyage:
     """Put a draft or a closed voyage on the Market."""
-    voyage = lock_own_voyage(actor, voyage_id)
+    voyage = _lock_vessel_and_voyage(actor, voyage_id)
     check_verified(actor)
     if voyage.is_created_for_booking:
         raise ConflictError(
             "voyage_private", _("This voyage was arranged for one booking and stays private.")
         )
-    _check_voyage(voyage, _get_usable_vessel(actor, voyage.vessel_id))
+    _check_voyage(voyage, voyage.vessel)
     check_laycan_not_passed(voyage)
     change_voyage_status(voyage, VoyageStatus.PUBLISHED, actor.user_id)
     return voyage
@@ -121,8 +121,15 @@ def _set_distance(voyage: Voyage) -> None:
     voyage.distance_nm = get_sea_route(voyage.load_port, voyage.discharge_port).distance_nm
 
 
-def _get_usable_vessel(actor: Actor, vessel_id: str) -> Vessel:
-    vessel = db.session.get(Vessel, vessel_id)
+def _lock_vessel_and_voyage(actor: Actor, voyage_id: str, new_vessel_id: str = "") -> Voyage:
+    """Lock the vessel first, so that its deadweight and archival cannot change meanwhile."""
+    voyage = get_own_voyage(actor, voyage_id)
+    _lock_usable_vessel(actor, new_vessel_id or voyage.vessel_id)
+    return lock_own_voyage(actor, voyage_id)
+
+
+def _lock_usable_vessel(actor: Actor, vessel_id: str) -> Vessel:
+    vessel = db.session.get(Vessel, vessel_id, with_for_update=True, populate_existing=True)
     if vessel is None or vessel.org_id != actor.org_id or vessel.is_archived:
         raise FieldError("vesselId", _("Choose a vessel from your fleet."))
     return vessel

@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from keelway.core.idempotency import accept_idempotency_key
 from keelway.organizations.access import Actor, require_permission
 from keelway.organizations.permissions import Permission
-from keelway.voyages import offerings, views
+from keelway.voyages import offerings, vessel_checks, views  # noqa: F401  (registers a check)
 from keelway.voyages.schemas import (
     VoyagePage,
     VoyagePatch,

@@ -13,6 +13,7 @@ from keelway.core.status_events import list_status_events
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
 from keelway.voyages.models import (
+    ACTIVE_STATUSES,
     EDITABLE_STATUSES,
     UPCOMING_STATUSES,
     Voyage,
@@ -31,7 +32,7 @@ from keelway.voyages.schemas import (
 ResponseT = TypeVar("ResponseT", bound=VoyageListItem)
 
 GROUP_STATUSES: dict[VoyageGroup, Set[VoyageStatus]] = {
-    VoyageGroup.ACTIVE: UPCOMING_STATUSES | {VoyageStatus.IN_PROGRESS},
+    VoyageGroup.ACTIVE: ACTIVE_STATUSES,
     VoyageGroup.UNDERWAY: {VoyageStatus.IN_PROGRESS},
     VoyageGroup.UPCOMING: UPCOMING_STATUSES,
     VoyageGroup.DRAFT: {VoyageStatus.DRAFT},

@@ -232,6 +232,88 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "cargo_orders",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("commodity", sa.String(length=120), nullable=False),
+        sa.Column("quantity_t", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("booked_t", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("reposted_t", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column(
+            "packaging",
+            sa.Enum(
+                "bulk",
+                "bags",
+                "pallets",
+                "containers",
+                "breakbulk",
+                "liquid",
+                name="packaging",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_rate", sa.Numeric(precision=17, scale=2), nullable=True),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "USD",
+                "EUR",
+                "GBP",
+                "SGD",
+                "CNY",
+                "IDR",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "visibility",
+            sa.Enum("private", "market", name="cargovisibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "open",
+                "booked",
+                "in_transit",
+                "delivered",
+                "cancelled",
+                name="cargoorderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("load_port", sa.String(length=5), nullable=False),
+        sa.Column("load_terminal", sa.String(length=120), nullable=True),
+        sa.Column("discharge_port", sa.String(length=5), nullable=False),
+        sa.Column("discharge_terminal", sa.String(length=120), nullable=True),
+        sa.Column("laycan_start", sa.Date(), nullable=False),
+        sa.Column("laycan_end", sa.Date(), nullable=False),
+        sa.Column("distance_nm", sa.Double(), nullable=False),
+        sa.CheckConstraint(
+            "booked_t >= 0 AND booked_t + reposted_t <= quantity_t",
+            name=op.f("ck_cargo_orders_booked_within_quantity"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_cargo_orders_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_cargo_orders_org_id_id"), "cargo_orders", ["org_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cargo_orders_org_id_status"), "cargo_orders", ["org_id", "status"], unique=False
+    )
+    op.create_table(
         "invitations",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -445,6 +527,20 @@ def upgrade() -> None:
         op.f("ix_availabilities_vessel_id"), "availabilities", ["vessel_id"], unique=False
     )
     op.create_table(
+        "cargo_order_parties",
+        sa.Column("cargo_order_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cargo_order_id"],
+            ["cargo_orders.id"],
+            name=op.f("fk_cargo_order_parties_cargo_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_cargo_order_parties_org_id")
+        ),
+        sa.PrimaryKeyConstraint("cargo_order_id", "org_id"),
+    )
+    op.create_table(
         "deposits",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("wallet_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -574,6 +670,78 @@ def upgrade() -> None:
         op.f("ix_transactions_status_method"), "transactions", ["status", "method"], unique=False
     )
     op.create_table(
+        "voyages",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("vessel_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("capacity_t", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("booked_t", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("rate_per_t", sa.Numeric(precision=17, scale=2), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "USD",
+                "EUR",
+                "GBP",
+                "SGD",
+                "CNY",
+                "IDR",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deposit_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("laytime_terms", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "closed",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="voyagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_created_for_booking", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("sailed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("completed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("position_lat", sa.Double(), nullable=True),
+        sa.Column("position_lon", sa.Double(), nullable=True),
+        sa.Column("position_speed_kn", sa.Double(), nullable=True),
+        sa.Column("position_course_deg", sa.Double(), nullable=True),
+        sa.Column("position_reported_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "position_source",
+            sa.Enum("device", "manual", name="positionsource", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("eta_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("remaining_nm", sa.Double(), nullable=True),
+        sa.Column("load_port", sa.String(length=5), nullable=False),
+        sa.Column("load_terminal", sa.String(length=120), nullable=True),
+        sa.Column("discharge_port", sa.String(length=5), nullable=False),
+        sa.Column("discharge_terminal", sa.String(length=120), nullable=True),
+        sa.Column("laycan_start", sa.Date(), nullable=False),
+        sa.Column("laycan_end", sa.Date(), nullable=False),
+        sa.Column("distance_nm", sa.Double(), nullable=False),
+        sa.CheckConstraint(
+            "booked_t BETWEEN 0 AND capacity_t", name=op.f("ck_voyages_booked_within_capacity")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_voyages_org_id")),
+        sa.ForeignKeyConstraint(["vessel_id"], ["vessels.id"], name=op.f("fk_voyages_vessel_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_voyages_org_id_status"), "voyages", ["org_id", "status"], unique=False)
+    op.create_index(op.f("ix_voyages_vessel_id"), "voyages", ["vessel_id"], unique=False)
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("posting_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -604,4 +772,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_wallet_id_id"), "ledger_entries", ["wallet_id", "id"], unique=False
+    )
+    op.create_table(
+        "voyage_parties",
+        sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("is_following", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_voyage_parties_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["voyage_id"], ["voyages.id"], name=op.f("fk_voyage_parties_voyage_id")
+        ),
+        sa.PrimaryKeyConstraint("voyage_id", "org_id"),
+    )
+    op.create_index(
+        op.f("ix_voyage_parties_org_id_is_following_voyage_id"),
+        "voyage_parties",
+        ["org_id", "is_following", "voyage_id"],
+        unique=False,
     )
