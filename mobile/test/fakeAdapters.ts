@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import type { PlatformAdapters } from '../src/platform/adapters';
 import { FakeDateTimeDialog } from './FakeDateTimeDialog';
+import { createFakeFiles } from './fakeFiles';
 
 export function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -24,6 +25,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     subscribeToOnlineStatus: () => () => {},
     subscribeToForegroundStatus: () => () => {},
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
+    files: createFakeFiles(),
     createId: randomUUID,
     reportError: jest.fn(),
     ...overrides,

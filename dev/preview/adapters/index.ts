@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import type { PlatformAdapters } from '../../../mobile/src/platform/adapters';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
+import { browserFiles } from './browserFiles';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
 import { createBrowserStorage } from './browserStorage';
 
@@ -17,6 +18,7 @@ export const previewAdapters: PlatformAdapters = {
   subscribeToOnlineStatus,
   subscribeToForegroundStatus,
   haptics: { playSelection() {}, playSuccess() {}, playError() {} },
+  files: browserFiles,
   createId: randomUUID,
   reportError: console.error,
 };

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { Files } from './files';
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -45,6 +47,7 @@ export interface PlatformAdapters {
   subscribeToOnlineStatus: SubscribeToFlag;
   subscribeToForegroundStatus: SubscribeToFlag;
   haptics: Haptics;
+  files: Files;
   /** Returns a random UUID. */
   createId: () => string;
   /** Records an error that the user cannot act on. */

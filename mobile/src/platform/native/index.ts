@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import type { PlatformAdapters } from '../adapters';
 import { DateTimeDialog } from './DateTimeDialog';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './deviceStatus';
+import { files } from './files';
 import { haptics } from './haptics';
 import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
@@ -21,6 +22,7 @@ export const nativeAdapters: PlatformAdapters = {
   subscribeToOnlineStatus,
   subscribeToForegroundStatus,
   haptics,
+  files,
   createId: randomUUID,
   reportError,
 };
