@@ -6,15 +6,17 @@ from pathlib import Path
 from apiflask import APIFlask
 from flask_cors import CORS
 
-from dev import routes
+from dev import payment_routes, routes
 from dev.clock import clock
 from dev.mailbox import mailbox
+from dev.payment_gateway import FakePaymentGateway
 from keelway.app import create_app as create_keelway_app
 from keelway.core.settings import Settings
 from keelway.integrations.registry import Integrations
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/keelway_dev"
 DEFAULT_PORT = 5100
+INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
 
 
 def get_port() -> int:
@@ -26,15 +28,23 @@ def load_settings() -> Settings:
         secret_key="development-only-secret-key-0123456789",
         database_url=os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL),
         public_url=os.environ.get("PUBLIC_URL", f"http://localhost:{get_port()}"),
-        storage_directory=Path(__file__).parent.parent / "instance" / "files",
+        storage_directory=INSTANCE_DIRECTORY / "files",
         redis_url=None,
+        bank_transfer_instructions=(
+            "Keelway Client Funds\nExample Bank, London\n"
+            "IBAN GB33 BUKB 2020 1555 5555 55\nBIC EXAMGB2L"
+        ),
         # Browser tests sign in many users from one address.
         sign_in_client_rate_limit="1000 per minute",
     )
 
 
 def create_app() -> APIFlask:
-    app = create_keelway_app(load_settings(), Integrations(clock=clock, mail_sender=mailbox))
+    settings = load_settings()
+    gateway = FakePaymentGateway(INSTANCE_DIRECTORY / "payments", settings.public_url)
+    integrations = Integrations(clock=clock, mail_sender=mailbox, payment_gateway=gateway)
+    app = create_keelway_app(settings, integrations)
+    app.register_blueprint(payment_routes.blueprint)
     app.register_blueprint(routes.blueprint)
     # The browser preview is served from another port.
     CORS(app, expose_headers=["Content-Disposition"], max_age=3600)

@@ -8,12 +8,14 @@ from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
 from dev.demo.organizations import seed_organizations
+from dev.demo.wallet import seed_wallets
 from keelway.accounts.users import find_user_by_email
 from keelway.core.database import db
 from keelway.core.outbox import OutboxMessage
 
 STEPS: list[Callable[[Demo], None]] = [
     seed_organizations,
+    seed_wallets,
     seed_fleet,
 ]
 

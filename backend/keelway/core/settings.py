@@ -22,6 +22,8 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
     mail_default_sender: str | None = None
+    # The bank details shown for a bank-transfer top-up. None removes that option.
+    bank_transfer_instructions: str | None = None
     sign_in_client_rate_limit: str = "60 per 15 minutes"
 
 

@@ -4,6 +4,7 @@ from flask import current_app
 
 from keelway.integrations.clock import Clock
 from keelway.integrations.mail import MailSender
+from keelway.integrations.payments import PaymentGateway
 from keelway.integrations.push import PushSender
 
 
@@ -13,6 +14,7 @@ class Integrations:
 
     clock: Clock
     mail_sender: MailSender
+    payment_gateway: PaymentGateway | None = None
     push_sender: PushSender | None = None
 
 

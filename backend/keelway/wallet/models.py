@@ -99,9 +99,12 @@ class Transaction(Entity):
         String(128, collation=BINARY_COLLATION), unique=True
     )
     checkout_url: Mapped[str | None] = mapped_column(Text)
+    card_last_digits: Mapped[str | None] = mapped_column(String(4))
     account_name: Mapped[str | None] = mapped_column(NAME)
     account_number: Mapped[str | None] = mapped_column(String(34))
     rejection_reason: Mapped[str | None] = mapped_column(Text)
+    # When a pending transaction succeeded or failed.
+    resolved_at: Mapped[datetime | None]
 
 
 class LedgerEntry(Entity):

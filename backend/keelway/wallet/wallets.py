@@ -2,14 +2,40 @@
 
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.mysql import insert
 
-from keelway.core.database import db, get_entity
+from keelway.core.database import db, get_entity, lock_entity
 from keelway.core.ids import generate_id
 from keelway.core.money import Currency
+from keelway.core.pagination import fetch_page
 from keelway.organizations.models import Organization
-from keelway.wallet.models import ZERO, Wallet
+from keelway.wallet.models import ZERO, Deposit, Wallet
+from keelway.wallet.schemas import (
+    HeldDepositPage,
+    HeldDepositQuery,
+    HeldDepositResponse,
+    WalletResponse,
+)
+
+_WALLETS_STATEMENT = (
+    select(
+        Organization.wallet_id.label("default_id"),
+        Organization.default_currency,
+        Wallet.id,
+        Wallet.currency,
+        Wallet.balance,
+        Wallet.held,
+        Wallet.reserved,
+        (Wallet.id == Organization.wallet_id).label("is_default"),
+        select(func.count())
+        .where(Deposit.wallet_id == Wallet.id, Deposit.is_held)
+        .scalar_subquery()
+        .label("deposit_count"),
+    )
+    .outerjoin(Wallet, Wallet.org_id == Organization.id)
+    .where(Organization.id == bindparam("org_id"))
+)
 
 
 def find_wallet(org_id: str, currency: Currency) -> Wallet | None:
@@ -35,3 +61,46 @@ def get_or_open_wallet(org_id: str, currency: Currency) -> Wallet:
         .on_duplicate_key_update(currency=currency)
     )
     return db.session.scalars(select(Wallet).filter_by(org_id=org_id, currency=currency)).one()
+
+
+def list_wallets(org_id: str) -> list[WalletResponse]:
+    """Return the default wallet first, even if it is not open yet."""
+    rows = db.session.connection().execute(_WALLETS_STATEMENT, {"org_id": org_id}).all()
+    wallets = [WalletResponse.model_validate(row) for row in rows if row.id]
+    if not any(wallet.is_default for wallet in wallets):
+        wallets.append(
+            WalletResponse(
+                id=rows[0].default_id, currency=rows[0].default_currency, is_default=True
+            )
+        )
+    return sorted(wallets, key=lambda wallet: (not wallet.is_default, wallet.currency))
+
+
+def set_default_currency(org_id: str, currency: Currency) -> None:
+    organization = lock_entity(Organization, org_id)
+    # Opens the previous default, so that the id which clients have seen keeps its currency.
+    get_or_open_wallet(org_id, organization.default_currency)
+    organization.wallet_id = get_or_open_wallet(org_id, currency).id
+    organization.default_currency = currency
+    db.session.flush()
+
+
+def list_held_deposits(org_id: str, query: HeldDepositQuery) -> HeldDepositPage:
+    statement = (
+        select(
+            Deposit.booking_id,
+            Deposit.booking_reference,
+            Deposit.held_amount,
+            Deposit.held_at,
+            Wallet.currency,
+            Organization.name.label("carrier_name"),
+        )
+        .join_from(Deposit, Wallet)
+        .join(Organization, Organization.id == Deposit.carrier_org_id)
+        .where(Wallet.org_id == org_id, Deposit.is_held)
+    )
+    if query.currency:
+        statement = statement.where(Wallet.currency == query.currency)
+    rows, next_cursor = fetch_page(statement, query, Deposit.id)
+    items = [HeldDepositResponse.model_validate(row) for row in rows]
+    return HeldDepositPage(items=items, next_cursor=next_cursor)

@@ -639,9 +639,11 @@ def upgrade() -> None:
         ),
         sa.Column("provider_ref", sa.String(length=128, collation="utf8mb4_bin"), nullable=True),
         sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("card_last_digits", sa.String(length=4), nullable=True),
         sa.Column("account_name", sa.String(length=120), nullable=True),
         sa.Column("account_number", sa.String(length=34), nullable=True),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["wallet_id"], ["wallets.id"], name=op.f("fk_transactions_wallet_id")
         ),

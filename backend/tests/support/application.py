@@ -12,6 +12,7 @@ from sqlalchemy import event, make_url, text
 from dev.clock import clock
 from dev.database import create_database
 from dev.mailbox import mailbox
+from dev.payment_gateway import FakePaymentGateway
 from keelway.app import create_app
 from keelway.core.database import db
 from keelway.core.rate_limits import limiter
@@ -23,6 +24,7 @@ from tests.support.push import push_sender
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/keelway_test"
 
 storage_directory = tempfile.TemporaryDirectory(prefix="keelway-test-")
+payments_directory = tempfile.TemporaryDirectory(prefix="keelway-test-payments-")
 
 
 def get_database_url(suffix=""):
@@ -39,9 +41,13 @@ def get_app():
         public_url="https://keelway.example",
         storage_directory=Path(storage_directory.name),
         redis_url=None,
+        bank_transfer_instructions="Pay to account 12345678",
     )
     create_database(settings.database_url, is_replacing=True)
-    integrations = Integrations(clock=clock, mail_sender=mailbox, push_sender=push_sender)
+    gateway = FakePaymentGateway(Path(payments_directory.name), settings.public_url)
+    integrations = Integrations(
+        clock=clock, mail_sender=mailbox, payment_gateway=gateway, push_sender=push_sender
+    )
     app = create_app(settings, integrations)
     app.testing = True
     with app.app_context():

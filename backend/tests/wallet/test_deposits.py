@@ -4,9 +4,7 @@ from functools import partial
 import pytest
 
 from keelway.core.errors import ConflictError
-from keelway.core.money import Currency
 from keelway.wallet.deposits import (
-    BookingParties,
     get_held_amount,
     hold_deposit,
     pay_counterparty,
@@ -16,7 +14,12 @@ from keelway.wallet.deposits import (
 from tests.organizations.factories import create_admin
 from tests.support.application import call_service
 from tests.support.concurrency import run_in_parallel
-from tests.wallet.factories import assert_ledger_is_consistent, fund_wallet, get_balance_and_held
+from tests.wallet.factories import (
+    assert_ledger_is_consistent,
+    build_booking_parties,
+    fund_wallet,
+    get_balance_and_held,
+)
 
 BOOKING_ID = "booking-1"
 
@@ -36,13 +39,7 @@ def carrier():
 
 @pytest.fixture
 def booking(shipper, carrier):
-    return BookingParties(
-        booking_id=BOOKING_ID,
-        reference="KW-1042",
-        shipper_org_id=shipper.org_id,
-        carrier_org_id=carrier.org_id,
-        currency=Currency.USD,
-    )
+    return build_booking_parties(shipper, carrier, BOOKING_ID)
 
 
 @pytest.fixture
