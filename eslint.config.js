@@ -3,7 +3,13 @@ const i18next = require('eslint-plugin-i18next');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.*', '**/*.perf-test.*', 'mobile/test/**', 'e2e/**'];
+const TEST_FILES = [
+  '**/*.test.*',
+  '**/*.perf-test.*',
+  'mobile/test/**',
+  'e2e/**',
+  'playwright.config.ts',
+];
 
 function restrictImports(...patterns) {
   return {

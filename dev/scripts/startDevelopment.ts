@@ -8,7 +8,10 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const EXPO_CLI = require.resolve('expo/bin/cli');
 const HEALTH_POLL_INTERVAL_MS = 300;
 
-const { PORT = '5100', EXPO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const PORT = process.env.PORT ?? '5100';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+
 const localApiUrl = `http://localhost:${PORT}`;
 const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${getLanAddress()}:${PORT}`;
 const stopFunctions = new Set<() => void>();

@@ -54,6 +54,7 @@ export const test = base.extend<Fixtures>({
     expect(consoleErrors, 'console errors').toEqual([]);
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first argument
   async capture({}, provide, { project }) {
     await provide(async (page, name) => {
       await page.waitForLoadState('networkidle');

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import '../src/i18n';
@@ -23,6 +23,11 @@ jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
 }));
+// The real drawer reveals its content through animated props, which Jest does not apply.
+jest.mock('react-native-drawer-layout', () => ({
+  Drawer: ({ children, open, renderDrawerContent }) =>
+    require('react').createElement('Drawer', null, children, open && renderDrawerContent()),
+}));
 // The renderer has no layout, so FlashList would measure every row as zero and draw none.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureContainer = () => ({ x: 0, y: 0, width: 390, height: 2000 });
@@ -36,6 +41,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 5000 });
+// With the default setTimeout, query updates would land outside act().
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(() => {
   fakeApi.reset();

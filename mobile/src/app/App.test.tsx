@@ -24,7 +24,11 @@ async function openDrawer() {
 
 test.each([
   ['a signed-out user', null, 'Sign in'],
-  ['a user with no name', buildSession({ user: buildUser({ displayName: '' }) }), 'Welcome to Keelway'],
+  [
+    'a user with no name',
+    buildSession({ user: buildUser({ displayName: '' }) }),
+    'Welcome to Keelway',
+  ],
   ['a user with no organization', buildSession({ memberships: [] }), 'Your organization'],
 ])('%s starts at the next onboarding step', async (_name, session, expectedHeading) => {
   await renderApp({ session });
@@ -41,14 +45,21 @@ test('opens the stored organization when the API is unreachable', async () => {
 });
 
 test('switching from a shipper to an owner replaces the Cargo tab with Fleet', async () => {
-  const owner = buildMembership({ id: 'org-2', name: 'Heron Bulk Lines', type: 'owner', role: 'manager' });
+  const owner = buildMembership({
+    id: 'org-2',
+    name: 'Heron Bulk Lines',
+    type: 'owner',
+    role: 'manager',
+  });
   await renderApp({ session: buildSession({ memberships: [buildMembership(), owner] }) });
   expect(await screen.findByText('Cargo')).toBeOnTheScreen();
 
   await openDrawer();
   fireEvent.press(screen.getByText('Owner · Manager'));
 
-  expect(await screen.findByRole('button', { name: 'Heron Bulk Lines, switch organization' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Heron Bulk Lines, switch organization' }),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Fleet')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
 
 import { ProfileScreen } from '../features/accounts/ProfileScreen';
 import { SignInCodeScreen } from '../features/accounts/SignInCodeScreen';
@@ -9,6 +9,7 @@ import { useSession } from '../features/session';
 import type { StackScreens } from '../navigation/featureModule';
 import type { RootStackParamList } from '../navigation/routes';
 import { features } from './features';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -62,7 +63,10 @@ export function RootNavigator(): ReactElement {
         {features.flatMap(({ accountScreens }) => renderScreens(accountScreens))}
         {organizationId && (
           <Stack.Group
-            screenLayout={({ children }) => <Fragment key={organizationId}>{children}</Fragment>}
+            // The key discards each screen's state when the organization changes.
+            screenLayout={({ children }) => (
+              <ScreenErrorBoundary key={organizationId}>{children}</ScreenErrorBoundary>
+            )}
           >
             {features.flatMap(({ screens }) => renderScreens(screens))}
           </Stack.Group>
@@ -74,6 +78,8 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      // Opens a deep link that arrived while signed out, once the user has signed in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
       {renderAvailableScreens()}

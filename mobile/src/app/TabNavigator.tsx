@@ -7,6 +7,7 @@ import { useMembership } from '../features/session';
 import type { TabParamList } from '../navigation/routes';
 import { fonts, useTheme } from '../ui';
 import { getTabs } from './destinations';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabHeader } from './TabHeader';
 
 const TAB_BAR_HEIGHT = 56;
@@ -40,7 +41,7 @@ export function TabNavigator(): ReactNode {
         // The key discards each screen's state when the organization changes.
         screenLayout={({ children }) => (
           <SafeAreaInsetsContext key={membership.organization.id} value={screenInsets}>
-            {children}
+            <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
           </SafeAreaInsetsContext>
         )}
       >

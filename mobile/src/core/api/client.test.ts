@@ -1,8 +1,19 @@
-import { createErrorResponse, createPage, fakeApi, NETWORK_FAILURE, TIMEOUT_FAILURE } from '../../../test/fakeApi';
+import {
+  createErrorResponse,
+  createPage,
+  fakeApi,
+  NETWORK_FAILURE,
+  TIMEOUT_FAILURE,
+} from '../../../test/fakeApi';
 import { createApiClient } from './client';
 import { ApiError, NetworkError } from './errors';
 
-const config = { baseUrl: 'https://api.example', language: 'pt', token: 'secret', organizationId: 'org-1' };
+const config = {
+  baseUrl: 'https://api.example',
+  language: 'pt',
+  token: 'secret',
+  organizationId: 'org-1',
+};
 
 test('sends the token, organization and language', async () => {
   fakeApi.on('get', '/api/v1/notifications', createPage([]));
@@ -19,20 +30,32 @@ test('sends the token, organization and language', async () => {
 test('escapes path parameters', async () => {
   fakeApi.on('post', '/api/v1/notifications/..%2Fme%3F/read', { read: true });
 
-  const result = await createApiClient(config).post('/api/v1/notifications/{notification_id}/read', {
-    path: { notification_id: '../me?' },
-  });
+  const result = await createApiClient(config).post(
+    '/api/v1/notifications/{notification_id}/read',
+    {
+      path: { notification_id: '../me?' },
+    },
+  );
 
   expect(result).toEqual({ read: true });
 });
 
 test('rejects an error response with an ApiError that holds its body', async () => {
-  fakeApi.on('get', '/api/v1/me', createErrorResponse(422, 'invalid', 'Check it', { name: 'Required' }));
+  fakeApi.on(
+    'get',
+    '/api/v1/me',
+    createErrorResponse(422, 'invalid', 'Check it', { name: 'Required' }),
+  );
 
   const request = createApiClient(config).get('/api/v1/me');
 
   await expect(request).rejects.toBeInstanceOf(ApiError);
-  await expect(request).rejects.toMatchObject({ status: 422, code: 'invalid', message: 'Check it', fields: { name: 'Required' } });
+  await expect(request).rejects.toMatchObject({
+    status: 422,
+    code: 'invalid',
+    message: 'Check it',
+    fields: { name: 'Required' },
+  });
 });
 
 test.each([
@@ -48,7 +71,9 @@ test.each([
 });
 
 test('getSource returns the absolute URL and the authorization header', () => {
-  expect(createApiClient(config).getSource('/api/v1/notifications', { query: { limit: 5 } })).toMatchObject({
+  expect(
+    createApiClient(config).getSource('/api/v1/notifications', { query: { limit: 5 } }),
+  ).toMatchObject({
     uri: 'https://api.example/api/v1/notifications?limit=5',
     headers: { Authorization: 'Bearer secret' },
   });

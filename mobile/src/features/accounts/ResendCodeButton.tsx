@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast } from '../../ui';
+import { Button, showToast, Text } from '../../ui';
 import { useSendSignInCode } from './queries';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -38,11 +38,17 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): Re
     });
   }
 
+  if (isWaiting) {
+    return (
+      <Text variant="bodySmall" tone="secondary" tabular>
+        {t('code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="link"
-      label={isWaiting ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
-      disabled={isWaiting}
+      label={t('code.resend')}
       loading={sendCode.isPending}
       onPress={resendCode}
     />

@@ -1,6 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createDeferredReply, createErrorResponse, createPage, fakeApi, NETWORK_FAILURE } from '../../../test/fakeApi';
+import {
+  createDeferredReply,
+  createErrorResponse,
+  createPage,
+  fakeApi,
+  NETWORK_FAILURE,
+} from '../../../test/fakeApi';
 import { createProviderProps } from '../../../test/renderScreen';
 import { buildMembership, buildSession, buildUser } from '../../../test/sessionFactories';
 import { sendQueuedRevocations } from './revocation';
@@ -11,12 +17,21 @@ const UNAUTHORIZED = createErrorResponse(401, 'unauthorized', 'Sign in again');
 const memberships = [buildMembership(), buildMembership({ id: 'org-2' })];
 
 async function restoreStore() {
-  const { sessionStore, adapters } = await createProviderProps({ session: buildSession({ memberships }) });
+  const { sessionStore, adapters } = await createProviderProps({
+    session: buildSession({ memberships }),
+  });
   const { actions } = sessionStore.getState();
   await actions.restoreSession();
   const requestNotifications = (token = 'token-1') =>
-    actions.createClient({ token, organizationId: 'org-1', language: 'en' }).get('/api/v1/notifications');
-  return { adapters, actions, requestNotifications, getSession: () => sessionStore.getState().session };
+    actions
+      .createClient({ token, organizationId: 'org-1', language: 'en' })
+      .get('/api/v1/notifications');
+  return {
+    adapters,
+    actions,
+    requestNotifications,
+    getSession: () => sessionStore.getState().session,
+  };
 }
 
 test('stores the active organization for the next cold start', async () => {
@@ -109,6 +124,8 @@ test('revokes the token of an offline sign-out once the API is reachable', async
   await sendQueuedRevocations(adapters);
   await sendQueuedRevocations(adapters);
 
-  const tokens = fakeApi.getRequests('delete', SIGN_OUT_URL).map(({ headers }) => headers.Authorization);
+  const tokens = fakeApi
+    .getRequests('delete', SIGN_OUT_URL)
+    .map(({ headers }) => headers.Authorization);
   expect(tokens).toEqual(['Bearer token-1', 'Bearer token-1']);
 });

@@ -1,7 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, fakeApi, NETWORK_FAILURE, TIMEOUT_FAILURE } from '../../../test/fakeApi';
+import {
+  createErrorResponse,
+  fakeApi,
+  NETWORK_FAILURE,
+  TIMEOUT_FAILURE,
+} from '../../../test/fakeApi';
 import { renderElement } from '../../../test/renderScreen';
 import { Button, Text } from '../../ui';
 import { VerificationRequiredSheet } from '../organizations/VerificationRequiredSheet';
@@ -92,7 +97,9 @@ test('fails offline instead of waiting for a connection', async () => {
 
 test('verification_required opens the sheet that links to Verification', async () => {
   fakeApi.on('patch', URL, createErrorResponse(403, 'verification_required', 'Get verified'));
-  const { getCurrentRoute } = await renderElement(<NameEditor />, { membership: { verificationStatus: 'unverified' } });
+  const { getCurrentRoute } = await renderElement(<NameEditor />, {
+    membership: { verificationStatus: 'unverified' },
+  });
 
   fireEvent.press(screen.getByRole('button', { name: 'First' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Start verification' }));

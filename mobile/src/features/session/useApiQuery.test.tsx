@@ -8,7 +8,9 @@ import { getPagedItems, usePagedQuery } from './useApiQuery';
 import { useQueryErrorToast } from './useQueryErrorToast';
 
 const URL = '/api/v1/notifications';
-const session = buildSession({ memberships: [buildMembership(), buildMembership({ id: 'org-2' })] });
+const session = buildSession({
+  memberships: [buildMembership(), buildMembership({ id: 'org-2' })],
+});
 
 function Titles() {
   useQueryErrorToast();
@@ -18,13 +20,19 @@ function Titles() {
 
 async function renderTitles() {
   const replies = { 'org-1': createDeferredReply(), 'org-2': createDeferredReply() };
-  fakeApi.on('get', URL, ({ headers }) => replies[headers['X-Organization-Id']]?.reply() ?? createPage([]));
+  fakeApi.on(
+    'get',
+    URL,
+    ({ headers }) => replies[headers['X-Organization-Id']]?.reply() ?? createPage([]),
+  );
   const { sessionStore, queryClient } = await renderElement(<Titles />, { session });
   return {
     queryClient,
     actions: sessionStore.getState().actions,
     respond: (organizationId: keyof typeof replies) =>
-      act(async () => replies[organizationId].resolve(createPage([{ title: `From ${organizationId}` }]))),
+      act(async () =>
+        replies[organizationId].resolve(createPage([{ title: `From ${organizationId}` }])),
+      ),
   };
 }
 
