@@ -30,6 +30,7 @@ export const screenPaths: Record<Exclude<keyof RootStackParamList, 'Tabs'>, stri
   Devices: 'settings/devices',
   DeleteAccount: 'settings/delete-account',
   Notifications: 'notifications',
+  RecordLink: 'open/:entityType/:entityId',
 
   Fleet: 'vessels',
   Vessel: 'vessels/:vesselId',

@@ -32,6 +32,7 @@ export type RootStackParamList = {
   Devices: undefined;
   DeleteAccount: undefined;
   Notifications: undefined;
+  RecordLink: { entityType: string; entityId: string; orgId?: string };
 
   Fleet: undefined;
   Vessel: { vesselId: string };

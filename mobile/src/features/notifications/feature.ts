@@ -1,4 +1,10 @@
 import type { FeatureModule } from '../../navigation/featureModule';
 import { NotificationsButton } from './NotificationsButton';
+import { NotificationsScreen } from './NotificationsScreen';
+import { RecordLinkScreen } from './RecordLinkScreen';
 
-export const notificationsFeature: FeatureModule = { HeaderButton: NotificationsButton };
+export const notificationsFeature: FeatureModule = {
+  screens: { Notifications: NotificationsScreen },
+  accountScreens: { RecordLink: RecordLinkScreen },
+  HeaderButton: NotificationsButton,
+};
