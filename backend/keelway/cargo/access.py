@@ -37,7 +37,7 @@ def get_visible_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
     if order is None or not (
         order.org_id == actor.org_id
         or order.is_on_market
-        or db.session.get(CargoOrderParty, (cargo_order_id, actor.org_id))
+        or db.session.get(CargoOrderParty, (cargo_order_id, actor.org_id)) is not None
     ):
         raise NotFoundError
     return order
