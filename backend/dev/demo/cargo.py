@@ -19,7 +19,9 @@ def seed_cargo_orders(demo: Demo) -> None:
             "quantity_t": trade.quantity_t,
             "packaging": trade.packaging,
             "target_rate": None if index % 7 == 6 else target_rate,
-            "visibility": CargoVisibility.PRIVATE if key in PRIVATE_KEYS else CargoVisibility.MARKET,
+            "visibility": CargoVisibility.PRIVATE
+            if key in PRIVATE_KEYS
+            else CargoVisibility.MARKET,
         }
         body = CargoOrderRequest.model_validate(trade.build_itinerary() | terms)
         with set_clock_back(trade.listing_age):

@@ -4,9 +4,11 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 
 from dev.clock import clock
+from keelway.cargo.models import CargoOrder
 from keelway.core.database import db
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
+from keelway.voyages.models import Voyage
 
 
 @dataclass
@@ -15,6 +17,9 @@ class Demo:
 
     admins: dict[str, Actor] = field(default_factory=dict)
     vessels: dict[str, Vessel] = field(default_factory=dict)
+    # Both use the keys of `trades.TRADES`.
+    voyages: dict[str, Voyage] = field(default_factory=dict)
+    cargo_orders: dict[str, CargoOrder] = field(default_factory=dict)
 
 
 @contextmanager

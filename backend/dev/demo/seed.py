@@ -4,10 +4,12 @@ from collections.abc import Callable
 
 from sqlalchemy import delete
 
+from dev.demo.cargo import seed_cargo_orders
 from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
 from dev.demo.organizations import seed_organizations
+from dev.demo.voyages import seed_voyages
 from dev.demo.wallet import seed_wallets
 from keelway.accounts.users import find_user_by_email
 from keelway.core.database import db
@@ -17,6 +19,8 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_organizations,
     seed_wallets,
     seed_fleet,
+    seed_voyages,
+    seed_cargo_orders,
 ]
 
 
