@@ -65,10 +65,9 @@ def rasterize_band(rings: list[tuple[Ring, bool]], first_row: int) -> NDArray[np
 def build_land_mask() -> None:
     rings = [*read_rings(), *((np.array(shoal), True) for shoal in SHOALS.values())]
     bands = [rasterize_band(rings, row) for row in range(0, ROW_COUNT, BAND_ROW_COUNT)]
-    cells = np.concatenate(bands).ravel()
-    run_ends = np.flatnonzero(cells[1:] != cells[:-1]) + 1
-    np.savez_compressed(LAND_MASK_PATH, run_lengths=np.diff(run_ends, prepend=0).astype(np.uint32))
-    print(f"Wrote {len(run_ends)} runs to {LAND_MASK_PATH}")
+    bits = np.packbits(np.concatenate(bands), bitorder="little")
+    np.savez_compressed(LAND_MASK_PATH, bits=bits)
+    print(f"Wrote {LAND_MASK_PATH}")
 
 
 if __name__ == "__main__":

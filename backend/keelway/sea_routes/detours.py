@@ -3,6 +3,7 @@
 from itertools import pairwise
 
 import numpy as np
+from numpy.typing import NDArray
 
 from keelway.ports.distance import Position, calculate_great_circle_nm
 from keelway.sea_routes.geometry import convert_to_degrees, convert_to_vectors, densify_path
@@ -17,28 +18,25 @@ _MARGIN_NM = 8
 
 def add_detours(lane: list[Position]) -> list[Position]:
     """Return `lane` with a way by water around each land crossing that has one nearby."""
+    points, vertex_indexes = densify_path(convert_to_vectors(lane), 1)
+    lats, lons = convert_to_degrees(points)
+    is_on_land = is_land(lats, lons)
     path = lane[:1]
-    for start, end in pairwise(lane):
-        if calculate_great_circle_nm(start, end) >= _MIN_LANE_NM:
-            for before, after in _find_land_crossings(start, end):
-                path += _find_detour(before, after)
+    for (first, last), end in zip(pairwise(vertex_indexes.tolist()), lane[1:], strict=True):
+        if last - first >= _MIN_LANE_NM and is_on_land[first:last].any():
+            for before, after in first + _find_land_crossings(is_on_land[first : last + 1]):
+                path += _find_detour((lats[before], lons[before]), (lats[after], lons[after]))
         path.append(end)
     return path
 
 
-def _find_land_crossings(start: Position, end: Position) -> list[tuple[Position, Position]]:
-    """Return the positions at sea before and after each land crossing."""
-    lats, lons = convert_to_degrees(densify_path(convert_to_vectors([start, end]), 1)[0])
-    is_on_land = is_land(lats, lons)
+def _find_land_crossings(is_on_land: NDArray[np.bool_]) -> NDArray[np.intp]:
+    """Return one row per land crossing: the indexes of the sea samples before and after it."""
     land_indexes = np.flatnonzero(is_on_land)
-    if not len(land_indexes):
-        return []
-    crossings = []
-    for run in np.split(land_indexes, np.flatnonzero(np.diff(land_indexes) > 2 * _MARGIN_NM) + 1):
-        before, after = max(run[0] - _MARGIN_NM, 0), min(run[-1] + _MARGIN_NM, len(lats) - 1)
-        if not is_on_land[before] and not is_on_land[after]:
-            crossings.append(((lats[before], lons[before]), (lats[after], lons[after])))
-    return crossings
+    runs = np.split(land_indexes, np.flatnonzero(np.diff(land_indexes) > 2 * _MARGIN_NM) + 1)
+    bounds = [(run[0] - _MARGIN_NM, run[-1] + _MARGIN_NM) for run in runs]
+    crossings = np.clip(bounds, 0, len(is_on_land) - 1)
+    return np.asarray(crossings[~is_on_land[crossings].any(axis=1)])
 
 
 def _find_detour(start: Position, end: Position) -> list[Position]:

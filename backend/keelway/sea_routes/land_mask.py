@@ -1,4 +1,4 @@
-"""A world raster of land and sea at one arcminute, stored as run lengths."""
+"""A world raster of land and sea at one arcminute, stored as one bit per cell."""
 
 from functools import cache
 from pathlib import Path
@@ -11,26 +11,26 @@ CELLS_PER_DEGREE = 60
 COLUMN_COUNT = 360 * CELLS_PER_DEGREE
 ROW_COUNT = 180 * CELLS_PER_DEGREE
 
-Cells = NDArray[np.uint32]
+Cells = NDArray[np.int32]
 
 
 @cache
-def _load_run_ends() -> Cells:
-    """Return the row-major cell index after each run. Runs alternate, starting with sea."""
+def _load_bits() -> NDArray[np.uint8]:
+    """Return the cells in row-major order, eight to a byte, least significant bit first."""
     with np.load(LAND_MASK_PATH) as archive:
-        return np.cumsum(archive["run_lengths"], dtype=np.uint32)
+        return np.asarray(archive["bits"])
 
 
 def get_cell_indexes(lats: NDArray[np.float64], lons: NDArray[np.float64]) -> Cells:
     """Return the row-major index of each position's cell. Longitudes may exceed ±180."""
-    rows = np.clip((90 - lats) * CELLS_PER_DEGREE, 0, ROW_COUNT - 1).astype(np.uint32)
-    columns = ((lons + 540) * CELLS_PER_DEGREE).astype(np.uint32) % COLUMN_COUNT
-    return (rows * COLUMN_COUNT + columns).astype(np.uint32, copy=False)
+    rows = np.clip((90 - lats) * CELLS_PER_DEGREE, 0, ROW_COUNT - 1).astype(np.int32)
+    columns = ((lons + 540) * CELLS_PER_DEGREE).astype(np.int32) % COLUMN_COUNT
+    return (rows * COLUMN_COUNT + columns).astype(np.int32, copy=False)
 
 
 def is_land_cell(cell_indexes: Cells) -> NDArray[np.bool_]:
-    run_indexes = np.searchsorted(_load_run_ends(), cell_indexes, side="right")
-    return (run_indexes & 1).astype(np.bool_)
+    cell_bytes = _load_bits().take(cell_indexes >> 3, mode="clip")
+    return ((cell_bytes >> (cell_indexes & 7)) & 1).astype(np.bool_)
 
 
 def is_land(lats: NDArray[np.float64], lons: NDArray[np.float64]) -> NDArray[np.bool_]:

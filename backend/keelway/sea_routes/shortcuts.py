@@ -14,11 +14,15 @@ from keelway.sea_routes.land_mask import COLUMN_COUNT, Cells, get_cell_indexes, 
 
 _SAMPLE_STEP_NM = 1.0
 _CANDIDATE_STEP_NM = 15.0
-_ROUND_COUNT = 2
+# A second round gains a few miles, which matters only below this length.
+_SHORT_PATH_NM = 3000
 # Shortcuts go no nearer to a pole than these latitudes, or than the original path does.
 _MIN_LAT, _MAX_LAT = -50.0, 60.0
 # Ships keep off the coast, except in the straits, harbors and canals that the path uses.
 _CLEARANCE_CELLS = 2
+_CLEARANCE_OFFSETS = (np.array([0, 1, -1, COLUMN_COUNT, -COLUMN_COUNT]) * _CLEARANCE_CELLS).astype(
+    np.int32
+)
 _STRAIT_RADIUS_CELLS = 4
 _CANAL_RADIUS_CELLS = 2
 # Candidate ends by index offset: every near point, and ever fewer of the far ones.
@@ -40,12 +44,15 @@ class _Obstacles:
     def contains_points(self, points: Floats) -> NDArray[np.bool_]:
         lats, lons = convert_to_degrees(points)
         cells = get_cell_indexes(lats, lons)
-        is_obstacle: NDArray[np.bool_] = (
-            (is_land_cell(cells) & ~self._canals.contains_cells(cells))
-            | (_is_coastal_cell(cells) & ~self._straits.contains_cells(cells))
-            | (lats < self._min_lat)
-            | (lats > self._max_lat)
-        )
+        is_obstacle = _is_coastal_cell(cells)
+        coastal_cells = cells[is_obstacle]
+        if len(coastal_cells):
+            is_obstacle[is_obstacle] = np.where(
+                is_land_cell(coastal_cells),
+                ~self._canals.contains_cells(coastal_cells),
+                ~self._straits.contains_cells(coastal_cells),
+            )
+        is_obstacle |= (lats < self._min_lat) | (lats > self._max_lat)
         return is_obstacle
 
 
@@ -56,7 +63,7 @@ class _Corridor:
         offsets = np.arange(-radius_cells, radius_cells + 1)
         cells = np.add.outer(centers, np.add.outer(offsets * COLUMN_COUNT, offsets))
         # The last element is past every cell, so that a binary search never runs off the end.
-        self._cells = np.append(np.sort(cells, axis=None), 2**31).astype(np.uint32)
+        self._cells = np.append(np.sort(cells, axis=None), 2**31 - 1).astype(np.int32)
 
     def contains_cells(self, cells: Cells) -> NDArray[np.bool_]:
         is_contained: NDArray[np.bool_] = self._cells[np.searchsorted(self._cells, cells)] == cells
@@ -64,15 +71,15 @@ class _Corridor:
 
 
 def _is_coastal_cell(cells: Cells) -> NDArray[np.bool_]:
-    offsets = np.array([1, -1, COLUMN_COUNT, -COLUMN_COUNT]) * _CLEARANCE_CELLS
-    neighbors = np.add.outer(offsets, cells).astype(np.uint32)
-    return np.asarray(is_land_cell(neighbors).any(axis=0))
+    """Return for each cell whether it is land or lies within the clearance of land."""
+    return np.asarray(is_land_cell(np.add.outer(_CLEARANCE_OFFSETS, cells)).any(axis=0))
 
 
 def shorten_path(path: Floats) -> Floats:
     """Return a path with the same ends as `path`, no longer and with few vertices."""
     obstacles = _Obstacles(path)
-    for _ in range(_ROUND_COUNT):
+    is_short = calculate_distances_nm(path[:-1], path[1:]).sum() < _SHORT_PATH_NM
+    for _ in range(2 if is_short else 1):
         forward = _take_shortcuts(path, obstacles)
         # The backward pass tightens the other side of every headland.
         path = _take_shortcuts(forward[::-1], obstacles)[::-1]
