@@ -63,7 +63,7 @@ module.exports = defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
       'max-lines': ['error', 300],
