@@ -1,0 +1,117 @@
+"""The notifications about a booking: their text and their recipients."""
+
+from keelway.bookings.models import Booking, BookingEndReason, BookingStatus
+from keelway.core.database import get_entity
+from keelway.core.i18n import Message, MoneyParameter, _
+from keelway.core.status_events import EntityType
+from keelway.notifications.sending import NotificationContent, notify_members
+from keelway.organizations.models import Organization
+from keelway.organizations.permissions import Permission
+
+
+def notify_requested(booking: Booking) -> None:
+    body = _(
+        "{shipper} requests {quantity} t at {rate} per tonne. Confirm or reject {reference}.",
+        **_build_parameters(booking),
+    )
+    _notify(booking, booking.carrier_org_id, "booking.requested", _("New booking request"), body)
+
+
+def notify_confirmed(booking: Booking) -> None:
+    parameters = _build_parameters(booking)
+    body = (
+        _(
+            "{carrier} confirmed {reference}. Pay the deposit of {deposit} within 72 hours.",
+            **parameters,
+        )
+        if booking.deposit_amount
+        else _("{carrier} confirmed {reference}. No deposit is due.", **parameters)
+    )
+    _notify(booking, booking.shipper_org_id, "booking.confirmed", _("Booking confirmed"), body)
+
+
+def notify_deposit_due(booking: Booking) -> None:
+    body = _(
+        "Pay {deposit} for {reference}. Less than 24 hours are left before it is cancelled.",
+        **_build_parameters(booking),
+    )
+    _notify(booking, booking.shipper_org_id, "booking.deposit_due", _("Deposit due soon"), body)
+
+
+def notify_deposit_paid(booking: Booking) -> None:
+    body = _(
+        "{shipper} paid the deposit of {deposit} for {reference}.", **_build_parameters(booking)
+    )
+    _notify(booking, booking.carrier_org_id, "payment.deposit_paid", _("Deposit paid"), body)
+
+
+def notify_sailed(booking: Booking) -> None:
+    body = _("The vessel has sailed with {quantity} t of {reference}.", **_build_parameters(booking))
+    _notify(booking, booking.shipper_org_id, "booking.sailed", _("Your cargo is at sea"), body)
+
+
+def notify_completed(booking: Booking) -> None:
+    body = _("{carrier} completed the voyage of {reference}.", **_build_parameters(booking))
+    _notify(booking, booking.shipper_org_id, "booking.completed", _("Cargo delivered"), body)
+
+
+def notify_cancellation_proposed(booking: Booking, org_id: str) -> None:
+    title = _("Cancellation proposed")
+    body = _(
+        "The other party wants to cancel {reference}. Agree or decline.",
+        reference=booking.reference,
+    )
+    _notify(booking, org_id, "booking.cancellation_proposed", title, body)
+
+
+def notify_cancellation_dismissed(booking: Booking, org_id: str) -> None:
+    title = _("Booking continues")
+    body = _("The proposal to cancel {reference} is off.", reference=booking.reference)
+    _notify(booking, org_id, "booking.cancellation_dismissed", title, body)
+
+
+def notify_ended(booking: Booking, reason: BookingEndReason, acting_org_id: str | None) -> None:
+    """Notify each party other than `acting_org_id` of a rejection or cancellation."""
+    is_rejection = booking.status == BookingStatus.REJECTED
+    title = _("Booking rejected") if is_rejection else _("Booking cancelled")
+    body = _describe_end(booking, reason)
+    for org_id in (booking.shipper_org_id, booking.carrier_org_id):
+        if org_id != acting_org_id:
+            _notify(booking, org_id, f"booking.{booking.status}", title, body)
+
+
+def _describe_end(booking: Booking, reason: BookingEndReason) -> Message:
+    messages = {
+        BookingEndReason.REJECTED_BY_CARRIER: _("{carrier} rejected {reference}."),
+        BookingEndReason.VOYAGE_SAILED: _("The vessel sailed before {reference} was confirmed."),
+        BookingEndReason.CANCELLED_BY_SHIPPER: _("{shipper} cancelled {reference}."),
+        BookingEndReason.CANCELLED_BY_CARRIER: _("{carrier} cancelled {reference}."),
+        BookingEndReason.CANCELLED_BY_AGREEMENT: _("Both parties agreed to cancel {reference}."),
+        BookingEndReason.DEPOSIT_TIMEOUT: _("The deposit for {reference} wasn’t paid in time."),
+        BookingEndReason.UNPAID_AT_COMPLETION: _(
+            "The voyage ended before the deposit for {reference} was paid."
+        ),
+        BookingEndReason.VOYAGE_CANCELLED: _("{carrier} cancelled the voyage of {reference}."),
+        BookingEndReason.CARGO_ORDER_CANCELLED: _(
+            "{shipper} cancelled the cargo order of {reference}."
+        ),
+    }
+    return Message(messages[reason].template, _build_parameters(booking))
+
+
+def _build_parameters(booking: Booking) -> dict[str, object]:
+    return {
+        "reference": booking.reference,
+        "shipper": get_entity(Organization, booking.shipper_org_id).name,
+        "carrier": get_entity(Organization, booking.carrier_org_id).name,
+        "quantity": booking.quantity_t,
+        "rate": MoneyParameter(booking.rate, booking.currency),
+        "deposit": MoneyParameter(booking.deposit_amount, booking.currency),
+    }
+
+
+def _notify(booking: Booking, org_id: str, kind: str, title: Message, body: Message) -> None:
+    content = NotificationContent(
+        kind=kind, entity_type=EntityType.BOOKING, entity_id=booking.id, title=title, body=body
+    )
+    notify_members(org_id, Permission.TRADE, content)
