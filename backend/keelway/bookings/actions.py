@@ -1,6 +1,9 @@
 """Which party may take which action on a booking, and when."""
 
 from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import Row
 
 from keelway.bookings.models import Booking, BookingRole, BookingStatus
 from keelway.core.clock import get_now
@@ -8,6 +11,9 @@ from keelway.core.errors import ConflictError, ForbiddenError
 from keelway.core.i18n import _
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
+
+# An entity, or a row that has the columns of `bookings`.
+BookingState = Booking | Row[*tuple[Any, ...]]
 
 
 class BookingAction(StrEnum):
@@ -28,7 +34,12 @@ REQUIRED_ROLES = {
 }
 
 
-def is_deposit_overdue(booking: Booking) -> bool:
+def get_booking_role(booking: BookingState, actor: Actor) -> BookingRole:
+    """Return the role of `actor`, whose organization must be a party to `booking`."""
+    return BookingRole.SHIPPER if actor.org_id == booking.shipper_org_id else BookingRole.CARRIER
+
+
+def is_deposit_overdue(booking: BookingState) -> bool:
     return (
         booking.status == BookingStatus.CONFIRMED
         and booking.deposit_due_at is not None
@@ -36,19 +47,19 @@ def is_deposit_overdue(booking: Booking) -> bool:
     )
 
 
-def list_allowed_actions(actor: Actor, booking: Booking) -> list[BookingAction]:
+def list_allowed_actions(actor: Actor, booking: BookingState) -> list[BookingAction]:
     return [
         action
-        for action in _list_party_actions(booking, booking.get_role(actor.org_id))
+        for action in _list_party_actions(booking, get_booking_role(booking, actor))
         if actor.has_permission(
             Permission.PAY if action == BookingAction.PAY_DEPOSIT else Permission.TRADE
         )
     ]
 
 
-def check_action(actor: Actor, booking: Booking, action: BookingAction) -> None:
+def check_action(actor: Actor, booking: BookingState, action: BookingAction) -> None:
     """Raise a 403 if `action` belongs to the other party, or a 409 if the status excludes it."""
-    role = booking.get_role(actor.org_id)
+    role = get_booking_role(booking, actor)
     if REQUIRED_ROLES.get(action, role) != role:
         raise ForbiddenError("wrong_party", _("Only the other party to this booking can do this."))
     if action == BookingAction.PAY_DEPOSIT and is_deposit_overdue(booking):
@@ -59,10 +70,10 @@ def check_action(actor: Actor, booking: Booking, action: BookingAction) -> None:
         )
 
 
-def _list_party_actions(booking: Booking, role: BookingRole | None) -> list[BookingAction]:
+def _list_party_actions(booking: BookingState, role: BookingRole) -> list[BookingAction]:
     match booking.status, role:
         case BookingStatus.REQUESTED, BookingRole.CARRIER:
-            return [BookingAction.CONFIRM, BookingAction.REJECT, BookingAction.CANCEL]
+            return [BookingAction.CONFIRM, BookingAction.REJECT]
         case BookingStatus.CONFIRMED, BookingRole.SHIPPER if not is_deposit_overdue(booking):
             return [BookingAction.PAY_DEPOSIT, BookingAction.CANCEL]
         case ((BookingStatus.REQUESTED | BookingStatus.CONFIRMED | BookingStatus.DEPOSIT_PAID), _):

@@ -46,7 +46,9 @@ def notify_deposit_paid(booking: Booking) -> None:
 
 
 def notify_sailed(booking: Booking) -> None:
-    body = _("The vessel has sailed with {quantity} t of {reference}.", **_build_parameters(booking))
+    body = _(
+        "The vessel has sailed with {quantity} t of {reference}.", **_build_parameters(booking)
+    )
     _notify(booking, booking.shipper_org_id, "booking.sailed", _("Your cargo is at sea"), body)
 
 

@@ -1,15 +1,16 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any
 
-from sqlalchemy import JSON, ForeignKey, Index, Numeric, String, Text
+from sqlalchemy import ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import ID, MONEY, TONNES
 from keelway.core.database import Base, Entity
 from keelway.core.money import Currency
+from keelway.voyages.laytime_terms import LaytimeTerms, LaytimeTermsJson
+from keelway.voyages.models import PERCENTAGE
 
 
 class BookingStatus(StrEnum):
@@ -67,17 +68,18 @@ class Booking(Entity):
     cargo_order_id: Mapped[str] = mapped_column(ForeignKey("cargo_orders.id"), index=True)
     shipper_org_id: Mapped[str] = mapped_column(ForeignKey("organizations.id"))
     carrier_org_id: Mapped[str] = mapped_column(ForeignKey("organizations.id"))
-    # True if the request named a vessel, and its voyage was created for this booking.
-    is_vessel_booking: Mapped[bool]
     status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.REQUESTED)
 
     # Frozen at the request.
+    vessel_id: Mapped[str] = mapped_column(ForeignKey("vessels.id"))
+    load_port: Mapped[str] = mapped_column(String(5))
+    discharge_port: Mapped[str] = mapped_column(String(5))
     quantity_t: Mapped[Decimal] = mapped_column(TONNES)
     rate: Mapped[Decimal] = mapped_column(MONEY)
     currency: Mapped[Currency]
-    deposit_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    deposit_pct: Mapped[Decimal] = mapped_column(PERCENTAGE)
     deposit_amount: Mapped[Decimal] = mapped_column(MONEY)
-    laytime_terms: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    laytime_terms: Mapped[LaytimeTerms | None] = mapped_column(LaytimeTermsJson)
 
     requested_at: Mapped[datetime] = mapped_column(default=get_now)
     confirmed_at: Mapped[datetime | None]
@@ -89,10 +91,6 @@ class Booking(Entity):
     end_reason: Mapped[BookingEndReason | None]
     # A user's explanation of the rejection, the cancellation or the proposed cancellation.
     remark: Mapped[str | None] = mapped_column(Text)
-
-    def get_role(self, org_id: str) -> BookingRole | None:
-        roles = {self.shipper_org_id: BookingRole.SHIPPER, self.carrier_org_id: BookingRole.CARRIER}
-        return roles.get(org_id)
 
     def get_counterparty_id(self, org_id: str) -> str:
         return self.carrier_org_id if org_id == self.shipper_org_id else self.shipper_org_id

@@ -33,7 +33,7 @@ def change_booking_status(booking: Booking, status: BookingStatus, actor_id: str
     """Move the locked `booking` to `status`, or raise a 409. No other code sets a status."""
     previous_group = STATUS_GROUPS[booking.status]
     BOOKING_TRANSITIONS.change_status(booking, status, actor_id)
-    booking.cancellation_proposed_by = None
+    booking.cancellation_proposed_by = booking.remark = None
     if STATUS_GROUPS[status] != previous_group:
         db.session.execute(
             update(BookingParty)

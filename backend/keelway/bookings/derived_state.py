@@ -1,0 +1,37 @@
+"""The state of a cargo order and of a voyage party, which follows from the live bookings."""
+
+from sqlalchemy import exists, select
+
+from keelway.bookings.models import LIVE_STATUSES, Booking, BookingStatus
+from keelway.cargo.lifecycle import set_derived_status
+from keelway.cargo.models import CargoOrder
+from keelway.core.database import db
+from keelway.voyages.access import set_voyage_following
+from keelway.voyages.models import Voyage, VoyageStatus
+
+_SAILED_STATUSES = (VoyageStatus.IN_PROGRESS, VoyageStatus.COMPLETED)
+
+
+def sync_cargo_order_status(order: CargoOrder, actor_id: str | None) -> None:
+    rows = db.session.execute(
+        select(Booking.status, Voyage.status.label("voyage_status"))
+        .join(Voyage, Voyage.id == Booking.voyage_id)
+        .where(Booking.cargo_order_id == order.id, Booking.status.in_(LIVE_STATUSES))
+    ).all()
+    set_derived_status(
+        order,
+        actor_id,
+        has_sailed=any(row.voyage_status in _SAILED_STATUSES for row in rows),
+        is_delivered={row.status for row in rows} == {BookingStatus.COMPLETED},
+    )
+
+
+def sync_voyage_following(booking: Booking) -> None:
+    """Let the shipper see the voyage's operations for as long as it has a live booking on it."""
+    has_live_booking = exists().where(
+        Booking.voyage_id == booking.voyage_id,
+        Booking.shipper_org_id == booking.shipper_org_id,
+        Booking.status.in_(LIVE_STATUSES),
+    )
+    is_following = bool(db.session.scalar(select(has_live_booking)))
+    set_voyage_following(booking.voyage_id, booking.shipper_org_id, is_following)

@@ -1,0 +1,96 @@
+"""Reads bookings for one of their parties, as columns rather than entities for speed."""
+
+from typing import Any
+
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.orm import Bundle, aliased
+
+from keelway.bookings.actions import get_booking_role, list_allowed_actions
+from keelway.bookings.models import Booking, BookingParty
+from keelway.bookings.pricing import calculate_freight
+from keelway.bookings.schemas import BookingPage, BookingQuery, BookingResponse, BookingSummary
+from keelway.cargo.models import CargoOrder
+from keelway.core.database import db
+from keelway.core.errors import NotFoundError
+from keelway.core.pagination import fetch_page
+from keelway.core.status_events import list_status_events
+from keelway.fleet.models import Vessel
+from keelway.organizations.access import Actor
+from keelway.organizations.models import Organization, VerificationStatus
+from keelway.ports.schemas import get_port_summary
+from keelway.voyages.models import Voyage
+
+_shipper = aliased(Organization, name="shipper_organization")
+_carrier = aliased(Organization, name="carrier_organization")
+
+
+def _bundle_organization(name: str, organization: type[Organization]) -> Bundle[Any]:
+    is_verified = organization.verification_status == VerificationStatus.VERIFIED
+    return Bundle(
+        name,
+        organization.id,
+        organization.name,
+        organization.type,
+        organization.country,
+        is_verified.label("is_verified"),
+    )
+
+
+_SUMMARY_STATEMENT = (
+    select(
+        *(getattr(Booking, name) for name in BookingSummary.model_fields if hasattr(Booking, name)),
+        _bundle_organization("shipper", _shipper),
+        _bundle_organization("carrier", _carrier),
+        CargoOrder.commodity,
+        Vessel.name.label("vessel_name"),
+        Voyage.laycan_start,
+        Voyage.laycan_end,
+    )
+    .select_from(BookingParty)
+    .join(Booking, Booking.id == BookingParty.booking_id)
+    # Every match exists. Outer joins keep the optimizer from starting with one of these tables.
+    .outerjoin(_shipper, _shipper.id == Booking.shipper_org_id)
+    .outerjoin(_carrier, _carrier.id == Booking.carrier_org_id)
+    .outerjoin(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
+    .outerjoin(Voyage, Voyage.id == Booking.voyage_id)
+    .outerjoin(Vessel, Vessel.id == Booking.vessel_id)
+)
+_DETAIL_STATEMENT = _SUMMARY_STATEMENT.add_columns(
+    Voyage.distance_nm, Booking.laytime_terms, Booking.remark
+).where(
+    BookingParty.org_id == bindparam("org_id"), BookingParty.booking_id == bindparam("booking_id")
+)
+
+
+def list_bookings(actor: Actor, query: BookingQuery) -> BookingPage:
+    """List the bookings in which the organization is shipper or carrier, newest first."""
+    statement = _SUMMARY_STATEMENT.where(BookingParty.org_id == actor.org_id)
+    if query.group:
+        statement = statement.where(BookingParty.status_group == query.group)
+    if query.voyage_id:
+        statement = statement.where(Booking.voyage_id == query.voyage_id)
+    if query.cargo_order_id:
+        statement = statement.where(Booking.cargo_order_id == query.cargo_order_id)
+    rows, next_cursor = fetch_page(statement, query, BookingParty.booking_id)
+    items = [BookingSummary.model_validate(_build_fields(actor, row)) for row in rows]
+    return BookingPage(items=items, next_cursor=next_cursor)
+
+
+def get_booking_response(actor: Actor, booking_id: str) -> BookingResponse:
+    parameters = {"org_id": actor.org_id, "booking_id": booking_id}
+    row = db.session.execute(_DETAIL_STATEMENT, parameters).first()
+    if row is None:
+        raise NotFoundError
+    timeline = [{"status": event.to_status, "at": event.at} for event in list_status_events(row.id)]
+    return BookingResponse.model_validate({**_build_fields(actor, row), "timeline": timeline})
+
+
+def _build_fields(actor: Actor, row: Row[*tuple[Any, ...]]) -> dict[str, object]:
+    return {
+        **row._asdict(),
+        "role": get_booking_role(row, actor),
+        "allowed_actions": list_allowed_actions(actor, row),
+        "freight_amount": calculate_freight(row.quantity_t, row.rate),
+        "load_port_details": get_port_summary(row.load_port),
+        "discharge_port_details": get_port_summary(row.discharge_port),
+    }
