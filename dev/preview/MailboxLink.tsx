@@ -11,7 +11,7 @@ const style: CSSProperties = {
 export function MailboxLink({ apiUrl }: { apiUrl: string }): ReactNode {
   return (
     <a href={`${apiUrl}/dev/`} target="_blank" rel="noreferrer" style={style}>
-      Preview: open the mailbox for sign-in codes and demo logins
+      Sign-in codes and demo logins
     </a>
   );
 }
