@@ -12,6 +12,7 @@ from keelway.core.jobs import init_celery
 from keelway.core.openapi import complete_spec
 from keelway.core.rate_limits import limiter
 from keelway.core.settings import Settings
+from keelway.core.socket_managers import create_client_manager
 from keelway.core.sockets import socketio
 from keelway.core.transactions import run_in_transaction
 from keelway.features import import_feature_modules
@@ -48,7 +49,10 @@ def create_app(
     _register_features(app)
     # Sockets authenticate with a bearer token, not a cookie, so the origin grants nothing.
     socketio.init_app(
-        app, async_mode=socket_mode, message_queue=settings.redis_url, cors_allowed_origins="*"
+        app,
+        async_mode=socket_mode,
+        client_manager=create_client_manager(settings.redis_url),
+        cors_allowed_origins="*",
     )
     return app
 

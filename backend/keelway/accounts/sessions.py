@@ -12,6 +12,7 @@ from keelway.core.clock import get_now
 from keelway.core.database import db, insert_entity
 from keelway.core.errors import UnauthorizedError
 from keelway.core.settings import get_settings
+from keelway.core.sockets import enqueue_socket_disconnect, get_session_room
 
 # Longer than any voyage, so that a phone at sea is still signed in when it reconnects.
 SESSION_LIFETIME = timedelta(days=180)
@@ -54,3 +55,4 @@ def _load_key(secret_key: str) -> jwt.Key:
 
 def revoke_session(session_id: str) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    enqueue_socket_disconnect(get_session_room(session_id))

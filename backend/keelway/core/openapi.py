@@ -5,9 +5,11 @@ import re
 from typing import Any
 
 from flask import current_app
+from pydantic import create_model
 
 from keelway.core.idempotency import HEADER_NAME
 from keelway.core.schemas import ErrorResponse
+from keelway.core.sockets import payload_models
 
 Spec = dict[str, Any]
 
@@ -25,11 +27,23 @@ def complete_spec(spec: Spec | str) -> Spec:
     assert isinstance(spec, dict), "SPEC_FORMAT must be json"
     spec["components"]["securitySchemes"] = SECURITY_SCHEMES
     spec["components"]["schemas"]["ErrorResponse"] = ErrorResponse.model_json_schema()
+    spec["components"]["schemas"].update(_build_socket_schemas())
     for rule in current_app.url_map.iter_rules():
         path_item = spec["paths"].get(re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule), {})
         for method in path_item.keys() & {method.lower() for method in rule.methods or ()}:
             _complete_operation(path_item[method], current_app.view_functions[rule.endpoint])
     return _flatten_schema_names(spec)
+
+
+def _build_socket_schemas() -> Spec:
+    """Return `SocketPayloads`, which maps each event to its payload, and the schemas it uses."""
+    fields: dict[str, Any] = dict(sorted(payload_models.items()))
+    model = create_model("SocketPayloads", **fields)
+    schema = model.model_json_schema(
+        ref_template="#/components/schemas/{model}", mode="serialization"
+    )
+    definitions = {f"SocketPayloads.{name}": value for name, value in schema.pop("$defs").items()}
+    return {**definitions, "SocketPayloads": schema}
 
 
 def _complete_operation(operation: Spec, view: object) -> None:

@@ -6,13 +6,13 @@ Socket.IO can list a room's sockets only within one process, but it relays `clos
 from socketio import Manager, RedisManager
 
 
-class DisconnectingManager(Manager):
+class DisconnectingManager(Manager):  # type: ignore[misc]
     def close_room(self, room: str, namespace: str) -> None:
         for sid, _engine_sid in list(self.get_participants(namespace, room)):
             self.server.disconnect(sid, namespace=namespace, ignore_queue=True)
 
 
-class DisconnectingRedisManager(RedisManager, DisconnectingManager):
+class DisconnectingRedisManager(RedisManager, DisconnectingManager):  # type: ignore[misc]
     """`RedisManager` calls the `close_room` of its next base class in each process."""
 
 

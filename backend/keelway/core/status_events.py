@@ -15,6 +15,12 @@ from keelway.core.database import Entity, db
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import _
 from keelway.core.schemas import ResponseModel
+from keelway.core.sockets import (
+    declare_socket_payload,
+    enqueue_socket_event,
+    get_organization_room,
+    get_voyage_room,
+)
 
 
 class EntityType(StrEnum):
@@ -48,6 +54,12 @@ class StatusEventResponse(ResponseModel):
     at: datetime
 
 
+@declare_socket_payload("status")
+class StatusChangeResponse(StatusEventResponse):
+    entity_type: EntityType
+    entity_id: str
+
+
 StatusT = TypeVar("StatusT", bound=StrEnum)
 
 
@@ -58,6 +70,8 @@ class TransitionTable(Generic[StatusT]):
     entity_type: EntityType
     next_statuses: Mapping[StatusT, Set[StatusT]]
     status_attribute: str = "status"
+    # The entity's attributes that hold the ids of the organizations that get its `status` events.
+    party_attributes: Sequence[str] = ("org_id",)
 
     def is_allowed(self, from_status: StatusT, to_status: StatusT) -> bool:
         return to_status in self.next_statuses.get(from_status, ())
@@ -76,15 +90,19 @@ class TransitionTable(Generic[StatusT]):
         self._record_event(entity, from_status, actor_id)
 
     def _record_event(self, entity: Entity, from_status: str | None, actor_id: str | None) -> None:
-        db.session.add(
-            StatusEvent(
-                entity_type=self.entity_type,
-                entity_id=entity.id,
-                from_status=from_status,
-                to_status=getattr(entity, self.status_attribute),
-                actor_id=actor_id,
-            )
+        event = StatusEvent(
+            entity_type=self.entity_type,
+            entity_id=entity.id,
+            from_status=from_status,
+            to_status=getattr(entity, self.status_attribute),
+            actor_id=actor_id,
+            at=get_now(),
         )
+        db.session.add(event)
+        rooms = [get_organization_room(getattr(entity, name)) for name in self.party_attributes]
+        if self.entity_type == EntityType.VOYAGE:
+            rooms.append(get_voyage_room(entity.id))
+        enqueue_socket_event(rooms, "status", StatusChangeResponse.model_validate(event))
 
 
 def list_status_events(entity_id: str) -> Sequence[StatusEventResponse]:

@@ -2,9 +2,11 @@ from datetime import datetime
 
 from keelway.core.pagination import Page
 from keelway.core.schemas import ResponseModel
+from keelway.core.sockets import declare_socket_payload
 from keelway.core.status_events import EntityType
 
 
+@declare_socket_payload("notification")
 class NotificationResponse(ResponseModel):
     id: str
     user_id: str

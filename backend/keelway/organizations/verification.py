@@ -11,6 +11,7 @@ VERIFICATION_TRANSITIONS = TransitionTable(
         VerificationStatus.REJECTED: {VerificationStatus.PENDING},
     },
     status_attribute="verification_status",
+    party_attributes=("id",),
 )
 
 

@@ -5,9 +5,9 @@ revocation therefore either fails the check or disconnects the socket.
 """
 
 from flask import session
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import join_room, leave_room
 from pydantic import ValidationError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from keelway.accounts.access import authenticate_token
 from keelway.accounts.sessions import decode_session_id
