@@ -16,6 +16,7 @@ BOOKING_TRANSITIONS = TransitionTable(
         BookingStatus.DEPOSIT_PAID: {BookingStatus.ACTIVE, BookingStatus.CANCELLED},
         BookingStatus.ACTIVE: {BookingStatus.COMPLETED, BookingStatus.CANCELLED},
     },
+    party_attributes=("shipper_org_id", "carrier_org_id"),
 )
 
 STATUS_GROUPS = {
