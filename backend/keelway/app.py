@@ -11,6 +11,7 @@ from keelway.core.error_handlers import register_error_handlers
 from keelway.core.jobs import init_celery
 from keelway.core.openapi import complete_spec
 from keelway.core.rate_limits import limiter
+from keelway.core.requests import JsonRequest
 from keelway.core.settings import Settings
 from keelway.core.socket_managers import create_client_manager
 from keelway.core.sockets import socketio
@@ -25,6 +26,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 class TransactionalApp(APIFlask):
+    request_class = JsonRequest
+
     def dispatch_request(self) -> ResponseReturnValue:
         return run_in_transaction(super().dispatch_request)
 
