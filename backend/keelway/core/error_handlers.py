@@ -6,8 +6,9 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from keelway.core.errors import ApiError, NotFoundError, UnavailableError
+from keelway.core.errors import ApiError, NotFoundError, UnavailableError, ValidationFailedError
 from keelway.core.i18n import Message, _, get_request_language
+from keelway.core.schemas import build_error_body
 from keelway.core.validation_messages import get_field_messages
 
 logger = logging.getLogger(__name__)
@@ -21,7 +22,7 @@ def register_error_handlers(app: APIFlask) -> None:
 
 
 def _handle_api_error(error: ApiError) -> Response:
-    return _build_response(error.status_code, error.code, error.message, error.fields)
+    return _build_response(error, error.status_code)
 
 
 def _handle_database_error(error: Exception) -> Response:
@@ -31,12 +32,10 @@ def _handle_database_error(error: Exception) -> Response:
 
 def _handle_http_error(error: HTTPError) -> Response:
     if isinstance(error.__cause__, ValidationError):
-        fields = get_field_messages(error.__cause__)
-        message = next(iter(fields.values())) if len(fields) == 1 else _("Check the marked fields.")
-        return _build_response(422, "validation_failed", message, fields)
+        return _handle_api_error(ValidationFailedError(get_field_messages(error.__cause__)))
     if error.status_code == 404:
         return _handle_api_error(NotFoundError())
-    response = _build_response(error.status_code, *_describe_status(error.status_code), {})
+    response = _build_response(ApiError(*_describe_status(error.status_code)), error.status_code)
     response.headers.update(error.headers)
     return response
 
@@ -54,14 +53,7 @@ def _describe_status(status_code: int) -> tuple[str, Message]:
             return "internal_error", _("Something went wrong on our side. Try again.")
 
 
-def _build_response(
-    status_code: int, code: str, message: Message, fields: dict[str, Message]
-) -> Response:
-    language = get_request_language()
-    response = jsonify(
-        code=code,
-        message=message.render(language),
-        fields={field: text.render(language) for field, text in fields.items()},
-    )
+def _build_response(error: ApiError, status_code: int) -> Response:
+    response = jsonify(build_error_body(error, get_request_language()).model_dump())
     response.status_code = status_code
     return response

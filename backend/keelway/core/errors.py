@@ -56,6 +56,14 @@ class FieldError(ApiError):
         super().__init__(code, message, {field: message})
 
 
+class ValidationFailedError(ApiError):
+    status_code = 422
+
+    def __init__(self, fields: dict[str, Message]) -> None:
+        message = next(iter(fields.values())) if len(fields) == 1 else _("Check the marked fields.")
+        super().__init__("validation_failed", message, fields)
+
+
 class UnavailableError(ApiError):
     status_code = 503
 

@@ -17,7 +17,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-from keelway.core.errors import InvalidValueError
+from keelway.core.errors import ApiError, InvalidValueError
 from keelway.core.i18n import _
 from keelway.core.money import AMOUNT_LIMIT, round_money
 
@@ -56,6 +56,14 @@ class ErrorResponse(ResponseModel):
     code: str
     message: str
     fields: dict[str, str]
+
+
+def build_error_body(error: ApiError, language: str) -> ErrorResponse:
+    return ErrorResponse(
+        code=error.code,
+        message=error.message.render(language),
+        fields={field: message.render(language) for field, message in error.fields.items()},
+    )
 
 
 def normalize_email(value: str) -> str:

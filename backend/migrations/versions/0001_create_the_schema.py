@@ -881,6 +881,121 @@ def upgrade() -> None:
         op.f("ix_ledger_entries_wallet_id_id"), "ledger_entries", ["wallet_id", "id"], unique=False
     )
     op.create_table(
+        "position_reports",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("speed_kn", sa.Double(), nullable=True),
+        sa.Column("course_deg", sa.Double(), nullable=True),
+        sa.Column("reported_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("device", "manual", name="positionsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reporter_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["voyage_id"], ["voyages.id"], name=op.f("fk_position_reports_voyage_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_position_reports_reporter_id"), "position_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_position_reports_voyage_id_reported_at"),
+        "position_reports",
+        ["voyage_id", "reported_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sof_entries",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "port_call",
+            sa.Enum("load", "discharge", name="portcall", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "arrived",
+                "nor_tendered",
+                "berthed",
+                "loading_start",
+                "loading_end",
+                "discharge_start",
+                "discharge_end",
+                "stoppage_start",
+                "stoppage_end",
+                "sailed",
+                "other",
+                name="sofeventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("remark", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "weather",
+                "shifting",
+                "strike",
+                "vessel_breakdown",
+                "idle",
+                name="stoppagereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("start_entry_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("author_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("signed_off", sa.Boolean(), nullable=False),
+        sa.Column("is_correction", sa.Boolean(), nullable=False),
+        sa.Column("original_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("replaces_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("is_void", sa.Boolean(), nullable=False),
+        sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["voyage_id"], ["voyages.id"], name=op.f("fk_sof_entries_voyage_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_sof_entries_author_id"), "sof_entries", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_sof_entries_original_id"), "sof_entries", ["original_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sof_entries_voyage_id_at"), "sof_entries", ["voyage_id", "at"], unique=False
+    )
+    op.create_table(
+        "sof_sign_offs",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "port_call",
+            sa.Enum("load", "discharge", name="portcall", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("signer_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("signed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["voyage_id"], ["voyages.id"], name=op.f("fk_sof_sign_offs_voyage_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "voyage_id", "port_call", name=op.f("uq_sof_sign_offs_voyage_id_port_call")
+        ),
+    )
+    op.create_table(
         "voyage_parties",
         sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -921,4 +1036,40 @@ def upgrade() -> None:
         "booking_parties",
         ["org_id", "status_group", "booking_id"],
         unique=False,
+    )
+    op.create_table(
+        "tally_entries",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("hold_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("booking_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("load", "discharge", name="tallydirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("tonnes", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("pieces", sa.Integer(), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("clerk_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("original_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("replaces_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("is_void", sa.Boolean(), nullable=False),
+        sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_tally_entries_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["hold_id"], ["holds.id"], name=op.f("fk_tally_entries_hold_id")),
+        sa.ForeignKeyConstraint(
+            ["voyage_id"], ["voyages.id"], name=op.f("fk_tally_entries_voyage_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_tally_entries_clerk_id"), "tally_entries", ["clerk_id"], unique=False)
+    op.create_index(
+        op.f("ix_tally_entries_original_id"), "tally_entries", ["original_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tally_entries_voyage_id_at"), "tally_entries", ["voyage_id", "at"], unique=False
     )

@@ -1,0 +1,76 @@
+"""Applies a batch of queued SOF, tally and position entries, in order and each at most once."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select, union_all
+
+from keelway.core.database import db
+from keelway.core.errors import ApiError, ConflictError, ValidationFailedError
+from keelway.core.i18n import _
+from keelway.core.schemas import build_error_body
+from keelway.operations.schemas import EntryRequest, EntryResult, EntryStatus, InvalidEntry
+from keelway.operations.voyage_progress import record_departure
+from keelway.organizations.access import Actor
+from keelway.sof.models import SofEntry
+from keelway.sof.recording import record_sof_entry
+from keelway.sof.schemas import SofEntryRequest
+from keelway.tally.models import TallyEntry
+from keelway.tally.recording import record_tally_entry
+from keelway.tally.schemas import TallyEntryRequest
+from keelway.tracking.models import PositionReport
+from keelway.tracking.recording import record_position
+from keelway.tracking.schemas import PositionEntryRequest
+from keelway.voyages.access import lock_own_voyage
+from keelway.voyages.entries import VoyageEntry
+from keelway.voyages.models import Voyage, VoyageStatus
+
+
+def apply_entries(
+    actor: Actor, voyage_id: str, items: Sequence[EntryRequest | InvalidEntry], language: str
+) -> list[EntryResult]:
+    voyage = lock_own_voyage(actor, voyage_id)
+    voyage_ids_by_entry_id = _find_stored_entries([item.id for item in items])
+    results = []
+    for item in items:
+        if voyage_ids_by_entry_id.get(item.id) == voyage.id:
+            results.append(EntryResult(id=item.id, status=EntryStatus.DUPLICATE))
+            continue
+        try:
+            if item.id in voyage_ids_by_entry_id:
+                raise ConflictError("entry_id_in_use", _("This entry belongs to another voyage."))
+            _record_entry(actor, voyage, item)
+        except ApiError as error:
+            body = build_error_body(error, language)
+            results.append(EntryResult(id=item.id, status=EntryStatus.REJECTED, error=body))
+        else:
+            voyage_ids_by_entry_id[item.id] = voyage.id
+            results.append(EntryResult(id=item.id, status=EntryStatus.CREATED))
+    return results
+
+
+def _find_stored_entries(entry_ids: list[str]) -> dict[str, str]:
+    """Map each stored id among `entry_ids` to its voyage."""
+    statements = [
+        select(model.id, model.voyage_id).where(model.id.in_(entry_ids))
+        for model in (SofEntry, TallyEntry, PositionReport)
+    ]
+    return {row.id: row.voyage_id for row in db.session.execute(union_all(*statements))}
+
+
+def _record_entry(actor: Actor, voyage: Voyage, item: EntryRequest | InvalidEntry) -> VoyageEntry:
+    if voyage.status in (VoyageStatus.DRAFT, VoyageStatus.CANCELLED):
+        raise ConflictError("voyage_not_open", _("A draft or cancelled voyage takes no entries."))
+    match item:
+        case InvalidEntry():
+            raise ValidationFailedError(item.fields)
+        case TallyEntryRequest():
+            return record_tally_entry(actor, voyage, item)
+        case PositionEntryRequest():
+            return record_position(actor, voyage, item)
+        case SofEntryRequest():
+            # Starting the voyage can fail after the entry is added, and must then undo it.
+            with db.session.begin_nested():
+                entry = record_sof_entry(actor, voyage, item)
+                if entry.is_departure:
+                    record_departure(actor, voyage, entry.at)
+            return entry

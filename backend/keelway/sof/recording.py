@@ -1,0 +1,64 @@
+from sqlalchemy import select
+
+from keelway.accounts.users import get_user
+from keelway.core.database import db
+from keelway.core.errors import ConflictError, FieldError
+from keelway.core.i18n import _
+from keelway.organizations.access import Actor
+from keelway.sof.models import PortCall, SofEntry, SofEventType, SofSignOff
+from keelway.sof.schemas import SofEntryRequest
+from keelway.voyages.entries import add_revision, find_newest_revision, get_replaced_entry
+from keelway.voyages.models import Voyage
+
+LATE_ENTRY_REMARK = _("Received after sign-off.")
+
+
+def record_sof_entry(actor: Actor, voyage: Voyage, item: SofEntryRequest) -> SofEntry:
+    """Add an entry to a locked voyage, or raise without changing anything."""
+    replaced = get_replaced_entry(SofEntry, voyage.id, item)
+    is_stoppage_start = item.type == SofEventType.STOPPAGE_START
+    if is_stoppage_start and item.reason is None:
+        raise FieldError("reason", _("Choose why work stopped."))
+    entry = SofEntry(
+        id=item.id,
+        voyage_id=voyage.id,
+        port_call=item.port_call,
+        type=item.type,
+        at=item.at,
+        remark=item.remark or "",
+        reason=item.reason if is_stoppage_start else None,
+        start_entry_id=_get_stoppage_start_id(voyage, item),
+        author_id=actor.user_id,
+        is_void=item.is_void,
+        is_correction=find_sign_off(voyage.id, item.port_call) is not None,
+    )
+    if replaced:
+        _check_replacement(replaced, entry)
+    if entry.is_correction and not entry.remark:
+        entry.remark = LATE_ENTRY_REMARK.render(get_user(actor.user_id).language)
+    add_revision(entry, replaced)
+    return entry
+
+
+def find_sign_off(voyage_id: str, port_call: PortCall) -> SofSignOff | None:
+    return db.session.scalar(select(SofSignOff).filter_by(voyage_id=voyage_id, port_call=port_call))
+
+
+def _get_stoppage_start_id(voyage: Voyage, item: SofEntryRequest) -> str | None:
+    if item.type != SofEventType.STOPPAGE_END or item.is_void:
+        return None
+    start = find_newest_revision(SofEntry, voyage.id, item.start_entry_id or "")
+    if not (
+        start and start.type == SofEventType.STOPPAGE_START and start.port_call == item.port_call
+    ):
+        raise FieldError("startEntryId", _("The stoppage that this ends was not saved."))
+    return start.original_id
+
+
+def _check_replacement(replaced: SofEntry, entry: SofEntry) -> None:
+    if replaced.port_call != entry.port_call:
+        raise FieldError("portCall", _("An entry can’t move to another port."))
+    if replaced.is_departure and not entry.is_departure:
+        raise ConflictError(
+            "sailing_is_final", _("The voyage has started. You can only correct the sailing time.")
+        )
