@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
 import type { PlatformAdapters } from '../src/platform/adapters';
+import { FakeCheckoutView } from './FakeCheckoutView';
 import { FakeDateTimeDialog } from './FakeDateTimeDialog';
 import { createFakeFiles } from './fakeFiles';
 
@@ -20,6 +21,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     apiUrl: 'https://api.keelway.example',
     SheetTextInput: TextInput,
     DateTimeDialog: FakeDateTimeDialog,
+    CheckoutView: FakeCheckoutView,
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     subscribeToOnlineStatus: () => () => {},

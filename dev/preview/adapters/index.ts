@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { TextInput } from 'react-native';
 
 import type { PlatformAdapters } from '../../../mobile/src/platform/adapters';
+import { BrowserCheckoutView } from './BrowserCheckoutView';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserFiles } from './browserFiles';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
@@ -13,6 +14,7 @@ export const previewAdapters: PlatformAdapters = {
     localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5100',
   SheetTextInput: TextInput,
   DateTimeDialog: BrowserDateTimeDialog,
+  CheckoutView: BrowserCheckoutView,
   secureStorage: createBrowserStorage('secure:'),
   storage: createBrowserStorage('storage:'),
   subscribeToOnlineStatus,

@@ -2,6 +2,7 @@ import { accountsFeature } from '../features/accounts/feature';
 import { homeFeature } from '../features/home/feature';
 import { notificationsFeature } from '../features/notifications/feature';
 import { organizationsFeature } from '../features/organizations/feature';
+import { walletFeature } from '../features/wallet/feature';
 import type { FeatureModule } from '../navigation/featureModule';
 
 /** Header buttons appear in the order of this list. */
@@ -10,4 +11,5 @@ export const features: FeatureModule[] = [
   homeFeature,
   notificationsFeature,
   organizationsFeature,
+  walletFeature,
 ];

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { CheckoutViewProps } from './checkout';
 import type { Files } from './files';
 
 export interface KeyValueStorage {
@@ -41,6 +42,7 @@ export interface PlatformAdapters {
   SheetTextInput: ComponentType<TextInputProps & { ref?: (input?: TextInput | null) => void }>;
   /** Open while it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
+  CheckoutView: ComponentType<CheckoutViewProps>;
   /** Encrypted storage for small secrets, readable by background tasks. */
   secureStorage: KeyValueStorage;
   storage: EnumerableStorage;

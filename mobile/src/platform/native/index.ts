@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { PlatformAdapters } from '../adapters';
+import { CheckoutView } from './CheckoutView';
 import { DateTimeDialog } from './DateTimeDialog';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './deviceStatus';
 import { files } from './files';
@@ -17,6 +18,7 @@ export const nativeAdapters: PlatformAdapters = {
   apiUrl,
   SheetTextInput: BottomSheetTextInput,
   DateTimeDialog,
+  CheckoutView,
   secureStorage,
   storage: AsyncStorage,
   subscribeToOnlineStatus,

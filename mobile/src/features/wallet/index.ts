@@ -1,0 +1,2 @@
+export { useWallets, type Wallet } from './queries';
+export { getWallet } from './wallets';
