@@ -11,6 +11,8 @@ from keelway.core.columns import BINARY_COLLATION, ID, NAME, TONNES
 from keelway.core.database import Entity
 from keelway.core.shipping import Packaging, VesselType
 
+MATCHING_INDEX = "ix_listings_matching"
+
 
 class MarketTab(StrEnum):
     VESSELS = "vessels"
@@ -37,11 +39,23 @@ class Listing(Entity):
         Index(None, "tab", "listed_at", "id"),
         Index(None, "tab", "load_port", "sort_date", "id"),
         Index(None, "tab", "discharge_port", "sort_date", "id"),
+        # Holds every column that matching tests, so a rejected listing costs no row read.
+        Index(
+            MATCHING_INDEX,
+            "tab",
+            "load_port",
+            "sort_date",
+            "end_date",
+            "discharge_port",
+            "available_t",
+            "vessel_type",
+            "packaging",
+        ),
     )
 
     source_id: Mapped[str] = mapped_column(ID, index=True)
     tab: Mapped[MarketTab]
-    org_id: Mapped[str] = mapped_column(ID)
+    org_id: Mapped[str] = mapped_column(ID, index=True)
     vessel_id: Mapped[str | None] = mapped_column(ID, index=True)
     vessel_type: Mapped[VesselType | None]
     packaging: Mapped[Packaging | None]

@@ -1,0 +1,1 @@
+export { MatchesCard } from './MatchesCard';
