@@ -50,7 +50,7 @@ export function FilterFields({ control, group }: FilterFieldsProps): ReactNode {
     case 'packaging': {
       const options =
         group === 'vesselType'
-          ? VESSEL_TYPES.map((value) => ({ value, label: t(`vesselTypes.${value}`) }))
+          ? VESSEL_TYPES.map((value) => ({ value, label: t(`types.${value}`, { ns: 'fleet' }) }))
           : PACKAGINGS.map((value) => ({ value, label: t(`packagings.${value}`) }));
       return (
         <ChoiceChipsField

@@ -113,7 +113,7 @@ function ListingCapacity({ listing }: ListingProps): ReactNode {
   const tonnes = format.tonnes(availableT);
   const labels = {
     voyage: t('listing.free', { tonnes }),
-    vessel: vesselType && t(`vesselTypes.${vesselType}`),
+    vessel: vesselType && t(`types.${vesselType}`, { ns: 'fleet' }),
     cargo:
       availableT < totalT
         ? t('listing.remaining', { remaining: tonnes, total: format.tonnes(totalT) })

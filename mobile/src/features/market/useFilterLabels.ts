@@ -50,7 +50,7 @@ export function useFilterLabels(
             distance: format.distance(radiusNm),
           }),
     dates: describeDates,
-    vesselType: () => (vesselType ? t(`vesselTypes.${vesselType}`) : ''),
+    vesselType: () => (vesselType ? t(`types.${vesselType}`, { ns: 'fleet' }) : ''),
     dwt: () =>
       describeRange(filters.minDwt, filters.maxDwt, (dwt) =>
         t('listing.dwt', { dwt: format.number(dwt) }),
