@@ -8,6 +8,7 @@ from dev.demo.cargo import seed_cargo_orders
 from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
+from dev.demo.market import seed_saved_searches
 from dev.demo.organizations import seed_organizations
 from dev.demo.voyages import seed_voyages
 from dev.demo.wallet import seed_wallets
@@ -21,6 +22,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_fleet,
     seed_voyages,
     seed_cargo_orders,
+    seed_saved_searches,
 ]
 
 

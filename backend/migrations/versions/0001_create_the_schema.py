@@ -82,6 +82,22 @@ def upgrade() -> None:
         sa.Column("card", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(
+        "ix_listings_matching",
+        "listings",
+        [
+            "tab",
+            "load_port",
+            "sort_date",
+            "end_date",
+            "discharge_port",
+            "available_t",
+            "vessel_type",
+            "packaging",
+        ],
+        unique=False,
+    )
+    op.create_index(op.f("ix_listings_org_id"), "listings", ["org_id"], unique=False)
     op.create_index(op.f("ix_listings_source_id"), "listings", ["source_id"], unique=False)
     op.create_index(
         op.f("ix_listings_tab_discharge_port_sort_date_id"),

@@ -4,7 +4,11 @@ from tests.voyages.factories import format_date_in
 
 
 def build_window(port="BRSSZ", from_day=8, to_day=14):
-    return {"openPort": port, "fromDate": format_date_in(from_day), "toDate": format_date_in(to_day)}
+    return {
+        "openPort": port,
+        "fromDate": format_date_in(from_day),
+        "toDate": format_date_in(to_day),
+    }
 
 
 def create_open_vessel(client, *windows, **overrides):

@@ -35,7 +35,12 @@ def test_published_voyage_can_be_offered_for_its_match():
 
 @pytest.mark.parametrize(
     "overrides",
-    [{"quantityT": 5001}, {"packaging": "liquid"}, {"dischargePort": "SGSIN"}, {"loadPort": "ARBUE"}],
+    [
+        {"quantityT": 5001},
+        {"packaging": "liquid"},
+        {"dischargePort": "SGSIN"},
+        {"loadPort": "ARBUE"},
+    ],
 )
 def test_unsuitable_cargo_does_not_match_a_voyage(overrides):
     owner = create_admin()

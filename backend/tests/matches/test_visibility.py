@@ -2,10 +2,13 @@
 
 import pytest
 
+from keelway.organizations.models import VerificationStatus
+from keelway.organizations.verification import change_verification_status
 from tests.cargo.factories import create_draft_cargo_order, create_open_cargo_order
 from tests.market.factories import get_source_id, search_source_ids
 from tests.matches.factories import create_open_vessel, list_matches
 from tests.organizations.factories import create_admin
+from tests.support.application import call_service
 from tests.support.client import get_json
 from tests.voyages.factories import create_draft_voyage, create_published_voyage
 
@@ -19,11 +22,17 @@ def create_observer():
         get_json(client.post("/saved-searches", {"name": "All", "tab": tab, "filters": {}}))
 
     def list_visible_ids():
-        matches = list_matches(client, "cargo-orders", order) + list_matches(client, "vessels", vessel)
+        matches = list_matches(client, "cargo-orders", order) + list_matches(
+            client, "vessels", vessel
+        )
         return {
             "search": search_source_ids(client, "vessels") + search_source_ids(client, "cargo"),
             "matches": [get_source_id(match["listing"]) for match in matches],
-            "alerts": [item["entityId"] for item in get_json(client.get("/notifications"))["items"] if item["kind"].startswith("market.")],
+            "alerts": [
+                item["entityId"]
+                for item in get_json(client.get("/notifications"))["items"]
+                if item["kind"].startswith("market.")
+            ],
         }
 
     return list_visible_ids
@@ -74,7 +83,7 @@ def test_record_leaves_search_and_matches_with_its_verification(create_record):
     client = create_admin()
     create_record(client)
 
-    REVOKE
+    call_service(change_verification_status, client.org_id, VerificationStatus.REJECTED, None)
 
     visible_ids = list_visible_ids()
     assert (visible_ids["search"], visible_ids["matches"]) == ([], [])

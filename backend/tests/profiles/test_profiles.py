@@ -16,7 +16,15 @@ def test_profile_of_an_organization_on_the_market_has_only_public_fields():
 
     profile = get_json(request_profile(create_admin(), owner))
 
-    assert set(profile) == {"id", "name", "type", "country", "isVerified", "createdAt", "completedVoyageCount"}
+    assert set(profile) == {
+        "id",
+        "name",
+        "type",
+        "country",
+        "isVerified",
+        "createdAt",
+        "completedVoyageCount",
+    }
 
 
 def test_profile_of_an_unrelated_organization_is_not_found():
@@ -35,7 +43,9 @@ def test_unverified_organization_sees_its_own_profile():
 def test_carrier_sees_the_profile_of_a_shipper_that_is_not_on_the_market():
     booking = create_booking("requested", shipper=create_admin(is_verified=False))
 
-    assert get_json(request_profile(booking.carrier, booking.shipper))["id"] == booking.shipper.org_id
+    assert (
+        get_json(request_profile(booking.carrier, booking.shipper))["id"] == booking.shipper.org_id
+    )
 
 
 def test_shippers_on_one_voyage_cannot_see_each_other():

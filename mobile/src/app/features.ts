@@ -1,7 +1,10 @@
 import { accountsFeature } from '../features/accounts/feature';
 import { homeFeature } from '../features/home/feature';
+import { marketFeature } from '../features/market/feature';
+import { matchesFeature } from '../features/matches/feature';
 import { notificationsFeature } from '../features/notifications/feature';
 import { organizationsFeature } from '../features/organizations/feature';
+import { profilesFeature } from '../features/profiles/feature';
 import { walletFeature } from '../features/wallet/feature';
 import type { FeatureModule } from '../navigation/featureModule';
 
@@ -9,7 +12,10 @@ import type { FeatureModule } from '../navigation/featureModule';
 export const features: FeatureModule[] = [
   accountsFeature,
   homeFeature,
+  marketFeature,
+  matchesFeature,
   notificationsFeature,
   organizationsFeature,
+  profilesFeature,
   walletFeature,
 ];
