@@ -1,9 +1,10 @@
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { ErrorNotice } from '../ErrorNotice';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -22,6 +23,8 @@ interface FormScreenProps<TValues extends FieldValues, TOutput, TResult> {
   isSubmitDisabled?: boolean;
   /** Saves the parsed values. The discard guard is still active while it runs. */
   onSubmit: (values: TOutput) => TResult | Promise<TResult>;
+  /** A second way to save, such as a draft. `onSuccess` follows it too. */
+  secondarySubmit?: { label: string; onSubmit: (values: TOutput) => TResult | Promise<TResult> };
   /** Runs once the discard guard is inactive, so navigate here. */
   onSuccess?: (result: TResult) => void;
 }
@@ -36,6 +39,7 @@ export function FormScreen<TValues extends FieldValues, TOutput, TResult>({
   submitLabel,
   isSubmitDisabled,
   onSubmit,
+  secondarySubmit,
   onSuccess,
 }: FormScreenProps<TValues, TOutput, TResult>): ReactNode {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -45,13 +49,22 @@ export function FormScreen<TValues extends FieldValues, TOutput, TResult>({
     frame.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
   }, []);
 
+  const [isSecondaryPressed, setIsSecondaryPressed] = useState(false);
+  const pressedHandlerRef = useRef(onSubmit);
+
   async function saveValues(values: TOutput): Promise<TResult> {
-    const result = await onSubmit(values);
+    const result = await pressedHandlerRef.current(values);
     // The saved values become the defaults, so the form is no longer dirty.
     form.reset(form.getValues(), { keepValues: true });
     return result;
   }
   const { submit, isSubmitting, error } = useFormSubmit(form, saveValues, onSuccess);
+
+  function handlePress(handler: typeof onSubmit, isSecondary: boolean): void {
+    pressedHandlerRef.current = handler;
+    setIsSecondaryPressed(isSecondary);
+    submit();
+  }
 
   return (
     <Screen
@@ -60,12 +73,24 @@ export function FormScreen<TValues extends FieldValues, TOutput, TResult>({
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button
-            label={submitLabel}
-            loading={isSubmitting}
-            disabled={isSubmitDisabled}
-            onPress={submit}
-          />
+          <ButtonRow>
+            {secondarySubmit && (
+              <Button
+                variant="muted"
+                label={secondarySubmit.label}
+                loading={isSubmitting && isSecondaryPressed}
+                disabled={isSubmitDisabled || (isSubmitting && !isSecondaryPressed)}
+                onPress={() => handlePress(secondarySubmit.onSubmit, true)}
+              />
+            )}
+            <Button
+              fill
+              label={submitLabel}
+              loading={isSubmitting && !isSecondaryPressed}
+              disabled={isSubmitDisabled || (isSubmitting && isSecondaryPressed)}
+              onPress={() => handlePress(onSubmit, false)}
+            />
+          </ButtonRow>
         </>
       }
     >
