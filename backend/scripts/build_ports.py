@@ -26,6 +26,7 @@ from scripts.port_sources import (
     read_locations,
     read_sea_ports,
     read_searoute_ports,
+    read_subdivision_names,
     read_towns,
     read_zone_countries,
 )
@@ -179,6 +180,27 @@ def build_port(
     return Port(location.code, name, country, *position, time_zone, tuple(aliases), size_rank)
 
 
+def qualify_namesakes(ports: list[Port], locations: dict[str, Location]) -> list[Port]:
+    """Add the subdivision, as in "Portland, Maine", to distant namesakes in one country."""
+    subdivision_names = read_subdivision_names()
+    namesakes = defaultdict(list)
+    for port in ports:
+        namesakes[get_name_key(port.code, port.name)].append(port)
+
+    def qualify_name(port: Port) -> Port:
+        subdivision = subdivision_names.get((port.country, locations[port.code].subdivision))
+        is_ambiguous = any(
+            # Nobody mistakes a major port for a minor one, so the major one keeps its plain name.
+            not is_near(port.position, other.position) and other.size_rank - port.size_rank < 3
+            for other in namesakes[get_name_key(port.code, port.name)]
+        )
+        if not is_ambiguous or subdivision is None:
+            return port
+        return replace(port, name=f"{port.name}, {subdivision}", aliases=(port.name, *port.aliases))
+
+    return [qualify_name(port) for port in ports]
+
+
 def read_corrections() -> dict[str, dict[str, str]]:
     with (DATA_DIRECTORY / "port_corrections.csv").open(encoding="utf-8", newline="") as file:
         return {row["code"]: row for row in csv.DictReader(file)}
@@ -219,7 +241,7 @@ def build_ports() -> None:
             if port:
                 ports.append(replace(port, size_rank=0) if code in major_codes else port)
 
-    write_ports(ports)
+    write_ports(qualify_namesakes(ports, locations))
     if missing_codes := (major_codes | corrections.keys()) - {port.code for port in ports}:
         raise SystemExit(f"No UN/LOCODE entry or valid position for {sorted(missing_codes)}")
     print(f"Wrote {len(ports)} ports to {PORTS_PATH}")

@@ -56,7 +56,7 @@ function PortSearch({ selectedCode, onSelect }: PortSearchProps): ReactNode {
   const query = usePortSearch(text);
   return (
     <>
-      <SearchBar value={text} onChangeText={setText} placeholder={t('search')} autoFocus />
+      <SearchBar value={text} onChangeText={setText} placeholder={t('search')} />
       <QueryView query={query} skeleton={<SkeletonList variant="row" />}>
         {({ items, nextCursor }) => (
           <BottomSheetFlatList<Port>
