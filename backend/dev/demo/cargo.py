@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from dev.demo.context import Demo, set_clock_back
 from dev.demo.trades import TRADES
+from keelway.cargo.models import CargoVisibility
 from keelway.cargo.orders import create_cargo_order, open_cargo_order
 from keelway.cargo.schemas import CargoOrderRequest
 

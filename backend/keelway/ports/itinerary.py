@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from pydantic import Field, computed_field
+from pydantic import Field
 from sqlalchemy import Double, String
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -25,6 +25,14 @@ class Itinerary:
     laycan_end: Mapped[date]
     # By sea, between the two ports.
     distance_nm: Mapped[float] = mapped_column(Double)
+
+    @property
+    def load_port_details(self) -> PortSummary:
+        return get_port_summary(self.load_port)
+
+    @property
+    def discharge_port_details(self) -> PortSummary:
+        return get_port_summary(self.discharge_port)
 
     @property
     def has_laycan_passed(self) -> bool:
@@ -58,16 +66,8 @@ class ItineraryResponse(ResponseModel):
     laycan_start: date
     laycan_end: date
     distance_nm: float
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def load_port_details(self) -> PortSummary:
-        return get_port_summary(self.load_port)
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def discharge_port_details(self) -> PortSummary:
-        return get_port_summary(self.discharge_port)
+    load_port_details: PortSummary
+    discharge_port_details: PortSummary
 
 
 def copy_itinerary(source: Itinerary) -> dict[str, object]:

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from keelway.core.database import db, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
+from keelway.core.sockets import enqueue_socket_disconnect, get_follower_room
 from keelway.organizations.access import Actor
 from keelway.voyages.models import Voyage, VoyageParty
 
@@ -21,6 +22,8 @@ def set_voyage_following(voyage_id: str, org_id: str, is_following: bool) -> Non
         voyage_id=voyage_id, org_id=org_id, is_following=is_following
     )
     db.session.execute(statement.on_duplicate_key_update(is_following=is_following))
+    if not is_following:
+        enqueue_socket_disconnect(get_follower_room(voyage_id, org_id))
 
 
 def list_following_org_ids(voyage_id: str) -> list[str]:
