@@ -3,6 +3,7 @@ import { homeFeature } from '../features/home/feature';
 import { marketFeature } from '../features/market/feature';
 import { matchesFeature } from '../features/matches/feature';
 import { notificationsFeature } from '../features/notifications/feature';
+import { operationsFeature } from '../features/operations/feature';
 import { organizationsFeature } from '../features/organizations/feature';
 import { profilesFeature } from '../features/profiles/feature';
 import { walletFeature } from '../features/wallet/feature';
@@ -15,6 +16,7 @@ export const features: FeatureModule[] = [
   marketFeature,
   matchesFeature,
   notificationsFeature,
+  operationsFeature,
   organizationsFeature,
   profilesFeature,
   walletFeature,

@@ -13,6 +13,7 @@ import market from './market.json';
 import members from './members.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
+import operations from './operations.json';
 import organizations from './organizations.json';
 import planning from './planning.json';
 import ports from './ports.json';
@@ -41,6 +42,7 @@ export const en = {
   members,
   notifications,
   offline,
+  operations,
   organizations,
   planning,
   ports,

@@ -1,0 +1,75 @@
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schema } from '../../core/api/types';
+import type { ScreenProps, VoyageSection } from '../../navigation/routes';
+import {
+  ErrorState,
+  MAX_CONTENT_WIDTH,
+  QueryScreen,
+  Screen,
+  ScreenBannerContext,
+  ScreenHeader,
+  spacing,
+} from '../../ui';
+import { useApiQuery } from '../session';
+import { SectionChips } from './SectionChips';
+import { SECTIONS } from './sections';
+
+export function VoyageOperationsScreen({ route }: ScreenProps<'VoyageOperations'>): ReactNode {
+  const { voyageId, section } = route.params;
+  const { t } = useTranslation('operations');
+  const query = useApiQuery('/api/v1/voyages/{voyage_id}', { path: { voyage_id: voyageId } });
+  return (
+    <QueryScreen query={query} title={t(`sections.${section}.title`)}>
+      {(voyage) => <SectionScreen voyage={voyage} section={section} />}
+    </QueryScreen>
+  );
+}
+
+interface SectionScreenProps {
+  voyage: Schema<'VoyageResponse'>;
+  section: VoyageSection;
+}
+
+function SectionScreen({ voyage, section }: SectionScreenProps): ReactNode {
+  const { t } = useTranslation('operations');
+  const banner = useContext(ScreenBannerContext);
+  const Content = SECTIONS[section]?.Content;
+  const header = (
+    <ScreenHeader title={voyage.vessel.name} subtitle={t(`sections.${section}.title`)} />
+  );
+  if (!Content || !voyage.isFollowing) {
+    return (
+      <Screen header={header}>
+        <ErrorState kind="notFound" />
+      </Screen>
+    );
+  }
+
+  const bannerAndChips = (
+    <>
+      {banner}
+      <View style={styles.chips}>
+        <SectionChips voyage={voyage} selected={section} />
+      </View>
+    </>
+  );
+  return (
+    <ScreenBannerContext value={bannerAndChips}>
+      <Content key={voyage.id} voyage={voyage} header={header} />
+    </ScreenBannerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,2 @@
+export { CompleteVoyageSheet } from './CompleteVoyageSheet';
+export { SectionChips } from './SectionChips';

@@ -1,0 +1,12 @@
+import type { VoyageSection } from '../../navigation/routes';
+import type { OperationsSection } from './section';
+
+export const SECTION_ORDER: readonly VoyageSection[] = [
+  'sof',
+  'stowage',
+  'tally',
+  'documents',
+  'plan',
+];
+
+export const SECTIONS: Partial<Record<VoyageSection, OperationsSection>> = {};
