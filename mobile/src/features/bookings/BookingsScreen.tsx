@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, PagedList, PageTitle, Screen, SegmentedControl } from '../../ui';
+import { useOrganization, usePermission } from '../session';
+import { BookingCard } from './BookingCard';
+import { useBookings, type BookingGroup } from './queries';
+
+const GROUPS: readonly BookingGroup[] = ['open', 'active', 'past'];
+
+function NoBookings({ group }: { group: BookingGroup }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const navigation = useNavigation();
+  const canTrade = usePermission('trade');
+  const { type } = useOrganization();
+  const createAction =
+    type === 'owner' || type === 'operator'
+      ? { label: t('empty.offerVoyage'), onPress: () => navigation.navigate('VoyageForm') }
+      : {
+          label: t('empty.bookVessel'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
+        };
+  return (
+    <EmptyState
+      icon={ClipboardList}
+      title={t(`empty.${group}.title`)}
+      message={t(`empty.${group}.message`)}
+      createAction={canTrade ? createAction : undefined}
+    />
+  );
+}
+
+export function BookingsScreen(): ReactNode {
+  const { t } = useTranslation('bookings');
+  const [group, setGroup] = useState<BookingGroup>('open');
+  const query = useBookings({ group });
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={query}
+        header={
+          <>
+            <PageTitle title={t('title')} />
+            <SegmentedControl
+              options={GROUPS.map((value) => ({ value, label: t(`groups.${value}`) }))}
+              value={group}
+              onChange={setGroup}
+            />
+          </>
+        }
+        keyExtractor={(booking) => booking.id}
+        renderItem={(booking) => <BookingCard booking={booking} />}
+        empty={<NoBookings group={group} />}
+      />
+    </Screen>
+  );
+}

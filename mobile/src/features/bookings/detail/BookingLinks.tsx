@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
+import Ship from 'lucide-react-native/icons/ship';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '../../../ui';
+import type { Booking } from '../queries';
+import { BookingTimelineRow } from './BookingTimelineRow';
+
+export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const navigation = useNavigation();
+  const { voyageId, cargoOrderId } = booking;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Ship}
+        title={t(booking.status === 'active' ? 'links.trackVoyage' : 'links.voyage')}
+        subtitle={booking.vesselName}
+        onPress={() => navigation.navigate('Voyage', { voyageId })}
+      />
+      {booking.role === 'shipper' && (
+        <ListRow
+          icon={Package}
+          title={t('links.cargoOrder')}
+          subtitle={booking.commodity}
+          onPress={() => navigation.navigate('CargoOrder', { cargoOrderId })}
+        />
+      )}
+      <BookingTimelineRow booking={booking} />
+    </ListGroup>
+  );
+}

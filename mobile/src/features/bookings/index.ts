@@ -1,0 +1,11 @@
+export { BookingCard } from './BookingCard';
+export { BookingsSection } from './BookingsSection';
+export { BookingStatusPill } from './BookingStatusPill';
+export {
+  useBooking,
+  useBookings,
+  useCacheBooking,
+  type Booking,
+  type BookingSummary,
+} from './queries';
+export { BookingRequestForm } from './request/BookingRequestForm';

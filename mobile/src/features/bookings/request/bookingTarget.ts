@@ -1,0 +1,53 @@
+import type { Schema } from '../../../core/api/types';
+
+export type CargoOrder = Schema<'CargoOrderListItem'>;
+
+/** What a request books: space on `voyage`, or the whole of `vessel` if there is no voyage. */
+export interface BookingTarget {
+  vessel: Schema<'VesselSummary'>;
+  carrier: Schema<'OrganizationSummary'>;
+  voyage?: Schema<'VoyageListItem'>;
+}
+
+export type BookingTerms = Pick<Schema<'BookingResponse'>, 'rate' | 'currency' | 'depositPct'>;
+
+export function getFreeTonnes({ vessel, voyage }: BookingTarget): number {
+  return voyage?.freeT ?? vessel.dwt;
+}
+
+export function getDefaultQuantity(target: BookingTarget, order: CargoOrder): number {
+  return Math.min(order.remainingT, getFreeTonnes(target));
+}
+
+export function compareWithVoyage(
+  { voyage }: BookingTarget,
+  order: CargoOrder,
+): { isSameLoadPort: boolean; isSameDischargePort: boolean; doDatesOverlap: boolean } {
+  const { loadPort, dischargePort, laycanStart, laycanEnd } = voyage ?? order;
+  return {
+    isSameLoadPort: order.loadPort === loadPort,
+    isSameDischargePort: order.dischargePort === dischargePort,
+    doDatesOverlap: order.laycanStart <= laycanEnd && order.laycanEnd >= laycanStart,
+  };
+}
+
+/** Each criterion outweighs all later ones together. */
+function scoreFit(target: BookingTarget, order: CargoOrder): number {
+  const { isSameLoadPort, isSameDischargePort, doDatesOverlap } = compareWithVoyage(target, order);
+  const criteria = [
+    (order.packaging === 'liquid') === (target.vessel.type === 'tanker'),
+    isSameLoadPort,
+    isSameDischargePort,
+    doDatesOverlap,
+    order.remainingT <= getFreeTonnes(target),
+  ];
+  return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
+}
+
+/** Returns `orders` with the best fit first. Equal fits keep their order. */
+export function sortOrdersByFit(
+  target: BookingTarget,
+  orders: readonly CargoOrder[],
+): CargoOrder[] {
+  return [...orders].sort((first, second) => scoreFit(target, second) - scoreFit(target, first));
+}
