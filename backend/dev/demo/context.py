@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 
 from dev.clock import clock
+from keelway.bookings.models import Booking
 from keelway.cargo.models import CargoOrder
 from keelway.core.database import db
 from keelway.fleet.models import Vessel
@@ -17,9 +18,10 @@ class Demo:
 
     admins: dict[str, Actor] = field(default_factory=dict)
     vessels: dict[str, Vessel] = field(default_factory=dict)
-    # Both use the keys of `trades.TRADES`.
+    # These use the keys of `trades.TRADES`.
     voyages: dict[str, Voyage] = field(default_factory=dict)
     cargo_orders: dict[str, CargoOrder] = field(default_factory=dict)
+    bookings: dict[str, Booking] = field(default_factory=dict)
 
 
 @contextmanager

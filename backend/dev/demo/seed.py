@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy import delete
 
+from dev.demo.bookings import seed_bookings
 from dev.demo.cargo import seed_cargo_orders
 from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
@@ -22,6 +23,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_fleet,
     seed_voyages,
     seed_cargo_orders,
+    seed_bookings,
     seed_saved_searches,
 ]
 

@@ -1,4 +1,5 @@
 import { accountsFeature } from '../features/accounts/feature';
+import { bookingsFeature } from '../features/bookings/feature';
 import { homeFeature } from '../features/home/feature';
 import { marketFeature } from '../features/market/feature';
 import { matchesFeature } from '../features/matches/feature';
@@ -12,6 +13,7 @@ import type { FeatureModule } from '../navigation/featureModule';
 /** Header buttons appear in the order of this list. */
 export const features: FeatureModule[] = [
   accountsFeature,
+  bookingsFeature,
   homeFeature,
   marketFeature,
   matchesFeature,
