@@ -6,13 +6,14 @@ import re
 from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
 from flask import Response, send_file
 
 CsvValue = str | int | Decimal | date | None
 
 # For `blueprint.doc(responses=...)`.
-CSV_RESPONSES = {
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"description": "A CSV file", "content": {"text/csv": {"schema": {"type": "string"}}}}
 }
 

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from keelway.core.clock import get_now
-from keelway.core.database import db, insert_entity, lock_entity
+from keelway.core.database import db, lock_entity
 from keelway.core.errors import ConflictError, FieldError, NotFoundError
 from keelway.core.i18n import _
 from keelway.fleet.change_checks import run_vessel_checks
@@ -23,24 +23,36 @@ def create_vessel(actor: Actor, body: VesselRequest) -> Vessel:
         check_verified(actor)
     existing = lock_vessels_by_imo(actor.org_id, [body.imo]).get(body.imo)
     if existing is None:
-        vessel = insert_entity(build_vessel(actor.org_id, body))
-        if vessel.listed:
-            write_listing(vessel)
-        return vessel
+        return insert_vessels(actor.org_id, [validate_vessel(body)])[0]
     if not existing.is_archived:
         raise _build_duplicate_error(existing)
     existing.archived_at = None
     return update_vessel(actor, existing.id, VesselPatch.model_validate(body.model_dump()))
 
 
-def build_vessel(org_id: str, body: VesselRequest) -> Vessel:
-    """Return a validated vessel that is not yet in the session."""
-    return Vessel(
-        org_id=org_id,
-        holds=[Hold(**hold.model_dump()) for hold in resolve_holds(body.holds, body.dwt)],
-        availability=_build_availability(body.availability),
-        **body.model_dump(exclude=_CHILD_FIELDS),
-    )
+def validate_vessel(body: VesselRequest) -> VesselRequest:
+    """Apply the rules that span fields, and return `body` with its default hold."""
+    _check_availability(body.availability)
+    return body.model_copy(update={"holds": list(resolve_holds(body.holds, body.dwt))})
+
+
+def insert_vessels(org_id: str, bodies: Sequence[VesselRequest]) -> list[Vessel]:
+    """Store `bodies`, which passed `validate_vessel`. The caller holds `lock_vessels_by_imo`."""
+    vessels = [
+        Vessel(
+            org_id=org_id,
+            holds=[Hold(**hold.model_dump()) for hold in body.holds],
+            availability=[Availability(**window.model_dump()) for window in body.availability],
+            **body.model_dump(exclude=_CHILD_FIELDS),
+        )
+        for body in bodies
+    ]
+    db.session.add_all(vessels)
+    db.session.flush()
+    for vessel in vessels:
+        if vessel.listed:
+            write_listing(vessel)
+    return vessels
 
 
 def update_vessel(actor: Actor, vessel_id: str, patch: VesselPatch) -> Vessel:
@@ -57,7 +69,8 @@ def update_vessel(actor: Actor, vessel_id: str, patch: VesselPatch) -> Vessel:
         setattr(vessel, name, value)
     replace_holds(vessel, resolve_holds(holds, vessel.dwt))
     if "availability" in changed_fields:
-        vessel.availability = _build_availability(patch.availability)
+        _check_availability(patch.availability)
+        vessel.availability = [Availability(**window.model_dump()) for window in patch.availability]
     return _complete_change(vessel)
 
 
@@ -95,12 +108,11 @@ def _complete_change(vessel: Vessel) -> Vessel:
     return vessel
 
 
-def _build_availability(windows: Sequence[AvailabilityRequest]) -> list[Availability]:
+def _check_availability(windows: Sequence[AvailabilityRequest]) -> None:
     for index, window in enumerate(windows):
         if window.to_date < window.from_date:
             message = _("The last day can’t be before the first.")
             raise FieldError(f"availability.{index}.toDate", message)
-    return [Availability(**window.model_dump()) for window in windows]
 
 
 def _build_duplicate_error(existing: Vessel) -> FieldError:

@@ -1,0 +1,63 @@
+"""The fleet as rows that `vessel_imports` reads back."""
+
+from decimal import Decimal
+
+from sqlalchemy import select
+from sqlalchemy.orm import selectinload
+
+from keelway.core.csv_files import CsvValue
+from keelway.core.database import db
+from keelway.fleet.models import Vessel
+from keelway.organizations.access import Actor
+from keelway.vessel_imports.cells import LIST_SEPARATOR
+
+HEADER = (
+    "Name",
+    "IMO number",
+    "Type",
+    "DWT (t)",
+    "Length (m)",
+    "Beam (m)",
+    "Draft (m)",
+    "Built",
+    "Flag",
+    "Hold capacities (t)",
+    "Availability windows",
+    "Offered to market",
+)
+
+
+def list_vessel_rows(actor: Actor) -> list[list[CsvValue]]:
+    vessels = db.session.scalars(
+        select(Vessel)
+        .where(Vessel.org_id == actor.org_id, Vessel.archived_at.is_(None))
+        .options(selectinload(Vessel.holds), selectinload(Vessel.availability))
+        .order_by(Vessel.name, Vessel.id)
+    )
+    return [_build_row(vessel) for vessel in vessels]
+
+
+def _build_row(vessel: Vessel) -> list[CsvValue]:
+    holds = (f"{hold.number}: {_format_tonnes(hold.capacity_t)}" for hold in vessel.holds)
+    windows = (
+        f"{window.open_port} {window.from_date} {window.to_date}" for window in vessel.availability
+    )
+    return [
+        vessel.name,
+        vessel.imo,
+        vessel.type,
+        _format_tonnes(vessel.dwt),
+        vessel.loa,
+        vessel.beam,
+        vessel.draft,
+        vessel.built_year,
+        vessel.flag,
+        f" {LIST_SEPARATOR} ".join(holds),
+        f" {LIST_SEPARATOR} ".join(windows),
+        "yes" if vessel.listed else "no",
+    ]
+
+
+def _format_tonnes(tonnes: Decimal) -> str:
+    """Avoid exactly three decimals, which some locales read as a group of thousands."""
+    return format(tonnes, ".0f" if tonnes == tonnes.to_integral_value() else ".4f")

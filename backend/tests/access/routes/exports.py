@@ -1,0 +1,5 @@
+from tests.access.audiences import MEMBERS
+
+ROUTES = {
+    "GET /exports/vessels": MEMBERS,
+}

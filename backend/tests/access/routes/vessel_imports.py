@@ -1,0 +1,3 @@
+from tests.access.audiences import MANAGERS
+
+ROUTES = {"POST /vessel-imports": MANAGERS}
