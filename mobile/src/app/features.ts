@@ -1,5 +1,6 @@
 import { accountsFeature } from '../features/accounts/feature';
 import { bookingsFeature } from '../features/bookings/feature';
+import { fleetFeature } from '../features/fleet/feature';
 import { homeFeature } from '../features/home/feature';
 import { marketFeature } from '../features/market/feature';
 import { matchesFeature } from '../features/matches/feature';
@@ -14,6 +15,7 @@ import type { FeatureModule } from '../navigation/featureModule';
 export const features: FeatureModule[] = [
   accountsFeature,
   bookingsFeature,
+  fleetFeature,
   homeFeature,
   marketFeature,
   matchesFeature,

@@ -1,2 +1,2 @@
 export { useVessel, useVessels, type Vessel } from './queries';
-export { useVesselTypeOptions, VESSEL_TYPES, type VesselType } from './vesselTypes';
+export { useVesselTypeOptions, type VesselType } from './vesselTypes';

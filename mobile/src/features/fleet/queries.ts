@@ -27,10 +27,6 @@ export function useVessel(vesselId: string): ApiQuery<typeof VESSEL_URL> {
   return useApiQuery(VESSEL_URL, { path: { vessel_id: vesselId }, enabled: vesselId !== '' });
 }
 
-export function useVesselListings(vesselId: string): PagedQuery<'/api/v1/market/vessels'> {
-  return usePagedQuery('/api/v1/market/vessels', { query: { vesselId } });
-}
-
 function useCacheVessel(): (vessel: Vessel) => void {
   const cache = useApiCache();
   return (vessel) => cache.setData(VESSEL_URL, { path: { vessel_id: vessel.id } }, vessel);
@@ -52,6 +48,6 @@ export function useUpdateVessel(vesselId: string): ApiMutation<Vessel, Schema<'V
 export function useArchiveVessel(vesselId: string): ApiMutation<Vessel> {
   return useApiMutation(
     (api) => api.post('/api/v1/vessels/{vessel_id}/archive', { path: { vessel_id: vesselId } }),
-    { onSuccess: useCacheVessel(), errorToast: false },
+    { errorToast: false },
   );
 }

@@ -1,16 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
+import { VESSEL_TYPES } from '../market';
 
 export type VesselType = Schema<'VesselType'>;
-
-export const VESSEL_TYPES = [
-  'bulk',
-  'tanker',
-  'container',
-  'general',
-  'tug_barge',
-] as const satisfies VesselType[];
 
 export function useVesselTypeOptions(): { value: VesselType; label: string }[] {
   const { t } = useTranslation('fleet');

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n/useFormat';
+import {
+  Card,
+  CardHeader,
+  Divider,
+  IconText,
+  Row,
+  Stack,
+  StatusPill,
+  Text,
+  VesselProfile,
+} from '../../ui';
+import { getCurrentWindows } from './availability';
+import type { Vessel } from './queries';
+
+const PROFILE_WIDTH = 96;
+
+export function VesselCard({ vessel }: { vessel: Vessel }): ReactNode {
+  const { t } = useTranslation('fleet');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [nextWindow] = getCurrentWindows(vessel.availability);
+  const availabilityText = nextWindow
+    ? t('list.open', {
+        port: nextWindow.openPortDetails.name,
+        dates: format.dateRange(nextWindow.fromDate, nextWindow.toDate),
+      })
+    : t('list.noWindow');
+
+  return (
+    <Card gap="md" onPress={() => navigation.navigate('Vessel', { vesselId: vessel.id })}>
+      <CardHeader
+        title={vessel.name}
+        subtitle={t('typeAndImo', { type: t(`types.${vessel.type}`), imo: vessel.imo })}
+        trailing={
+          <StatusPill
+            label={t(vessel.listed ? 'status.listed' : 'status.unlisted')}
+            tone={vessel.listed ? 'success' : 'neutral'}
+          />
+        }
+      />
+      <Divider />
+      <Row gap="md">
+        <Stack gap="xs" fill>
+          <Text variant="price">{t('dwtValue', { value: format.number(vessel.dwt) })}</Text>
+          <IconText icon={CalendarDays} text={availabilityText} />
+        </Stack>
+        <VesselProfile type={vessel.type} holdCount={vessel.holds.length} width={PROFILE_WIDTH} />
+      </Row>
+    </Card>
+  );
+}
