@@ -21,6 +21,7 @@ from keelway.tracking.models import PositionReport
 from keelway.tracking.recording import record_position
 from keelway.tracking.schemas import PositionEntryRequest
 from keelway.voyages.access import lock_own_voyage
+from keelway.voyages.announcements import announce_voyage_change
 from keelway.voyages.entries import VoyageEntry
 from keelway.voyages.models import Voyage, VoyageStatus
 
@@ -45,6 +46,12 @@ def apply_entries(
         else:
             voyage_ids_by_entry_id[item.id] = voyage.id
             results.append(EntryResult(id=item.id, status=EntryStatus.CREATED))
+    # Positions have their own event.
+    if any(
+        result.status == EntryStatus.CREATED and not isinstance(item, PositionEntryRequest)
+        for item, result in zip(items, results, strict=True)
+    ):
+        announce_voyage_change(voyage)
     return results
 
 

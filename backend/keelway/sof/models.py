@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import JSON, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
@@ -59,5 +59,7 @@ class SofSignOff(Entity):
 
     voyage_id: Mapped[str] = mapped_column(ForeignKey("voyages.id"))
     port_call: Mapped[PortCall]
-    signer_id: Mapped[str] = mapped_column(ID)
+    signer_id: Mapped[str] = mapped_column(ID, index=True)
     signed_at: Mapped[datetime] = mapped_column(default=get_now)
+    # Strokes of [x, y] points. See `schemas.Signature`.
+    signature: Mapped[list[list[list[int]]]] = mapped_column(JSON)

@@ -5,7 +5,9 @@ from keelway.core.database import db
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.i18n import _
 from keelway.organizations.access import Actor
+from keelway.sof.messages import notify_arrived
 from keelway.sof.models import PortCall, SofEntry, SofEventType, SofSignOff
+from keelway.sof.reading import IS_CURRENT
 from keelway.sof.schemas import SofEntryRequest
 from keelway.voyages.entries import add_revision, find_newest_revision, get_replaced_entry
 from keelway.voyages.models import Voyage
@@ -32,8 +34,12 @@ def record_sof_entry(actor: Actor, voyage: Voyage, item: SofEntryRequest) -> Sof
         is_void=item.is_void,
         is_correction=find_sign_off(voyage.id, item.port_call) is not None,
     )
+    if entry.is_departure:
+        replaced = _get_replaced_departure(entry, replaced)
     if replaced:
         _check_replacement(replaced, entry)
+    elif entry.type == SofEventType.ARRIVED and _find_same_event(entry) is None:
+        notify_arrived(voyage, entry.port_call)
     if entry.is_correction and not entry.remark:
         entry.remark = LATE_ENTRY_REMARK.render(get_user(actor.user_id).language)
     add_revision(entry, replaced)
@@ -42,6 +48,24 @@ def record_sof_entry(actor: Actor, voyage: Voyage, item: SofEntryRequest) -> Sof
 
 def find_sign_off(voyage_id: str, port_call: PortCall) -> SofSignOff | None:
     return db.session.scalar(select(SofSignOff).filter_by(voyage_id=voyage_id, port_call=port_call))
+
+
+def _find_same_event(entry: SofEntry) -> SofEntry | None:
+    """Return a current entry of the same type and port call as the unsaved `entry`."""
+    statement = select(SofEntry).filter_by(
+        voyage_id=entry.voyage_id, port_call=entry.port_call, type=entry.type
+    )
+    return db.session.scalar(statement.where(IS_CURRENT).limit(1))
+
+
+def _get_replaced_departure(entry: SofEntry, replaced: SofEntry | None) -> SofEntry | None:
+    """Keep one departure per voyage: a second one, as from another device, revises the first."""
+    departure = _find_same_event(entry)
+    if departure and replaced and replaced is not departure:
+        raise ConflictError(
+            "already_sailed", _("Sailing is already recorded. Correct the time of that entry.")
+        )
+    return replaced or departure
 
 
 def _get_stoppage_start_id(voyage: Voyage, item: SofEntryRequest) -> str | None:

@@ -1003,6 +1003,7 @@ def upgrade() -> None:
         ),
         sa.Column("signer_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("signed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("signature", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["voyage_id"], ["voyages.id"], name=op.f("fk_sof_sign_offs_voyage_id")
         ),
@@ -1010,6 +1011,9 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "voyage_id", "port_call", name=op.f("uq_sof_sign_offs_voyage_id_port_call")
         ),
+    )
+    op.create_index(
+        op.f("ix_sof_sign_offs_signer_id"), "sof_sign_offs", ["signer_id"], unique=False
     )
     op.create_table(
         "voyage_parties",
