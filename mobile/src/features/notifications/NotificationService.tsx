@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { showToast } from '../../ui';
+import { useSocketEvent } from '../realtime';
+import { useUser } from '../session';
+import type { Notification } from './queries';
+
+/** Displays each notification that arrives over the socket, and opens its record on a tap. */
+export function NotificationService(): null {
+  const { t } = useTranslation('notifications');
+  const { localNotifications, reportError } = usePlatform();
+  const navigation = useNavigation();
+  const currentUserId = useUser().id;
+
+  function openRecord({ id, userId, orgId, entityType, entityId }: Notification): void {
+    if (userId !== currentUserId) return;
+    navigation.navigate('RecordLink', { entityType, entityId, orgId, notificationId: id });
+  }
+
+  async function displayNotification(notification: Notification): Promise<void> {
+    if ((await localNotifications.getPermission()) === 'granted') {
+      await localNotifications.display(notification);
+    } else {
+      const action = { label: t('open'), onPress: () => openRecord(notification) };
+      showToast({ message: notification.title, icon: Bell, action });
+    }
+  }
+
+  useSocketEvent('notification', (notification) => {
+    displayNotification(notification).catch(reportError);
+  });
+
+  const handleTap = useEffectEvent(openRecord);
+  useEffect(
+    () => localNotifications.subscribeToTaps((notification) => handleTap(notification)),
+    [localNotifications],
+  );
+
+  return null;
+}

@@ -1,0 +1,14 @@
+import type { LocalNotifications } from '../src/platform/adapters';
+
+export function createFakeLocalNotifications(
+  overrides: Partial<LocalNotifications> = {},
+): LocalNotifications {
+  return {
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    display: jest.fn(async () => {}),
+    subscribeToTaps: () => () => {},
+    dismissAll: jest.fn(async () => {}),
+    ...overrides,
+  };
+}
