@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = 'com.keelway.app';
 
@@ -30,6 +31,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-localization',
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#C9301C' }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
     [
@@ -44,4 +46,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Android's default of 6 MB would limit the offline queue to a few thousand entries.
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  gradleConfig.modResults = [
+    ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+    { type: 'property', key, value: '64' },
+  ];
+  return gradleConfig;
+});

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import type { PlatformAdapters } from '../src/platform/adapters';
 import { FakeCheckoutView } from './FakeCheckoutView';
 import { FakeDateTimeDialog } from './FakeDateTimeDialog';
+import { createFakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakeFiles } from './fakeFiles';
 
 export function createMemoryStorage() {
@@ -28,6 +29,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     subscribeToForegroundStatus: () => () => {},
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     files: createFakeFiles(),
+    localNotifications: createFakeLocalNotifications(),
     createId: randomUUID,
     reportError: jest.fn(),
     ...overrides,

@@ -1,4 +1,4 @@
-import type { LocalNotifications } from '../src/platform/adapters';
+import type { LocalNotifications } from '../src/platform/localNotifications';
 
 export function createFakeLocalNotifications(
   overrides: Partial<LocalNotifications> = {},

@@ -20,7 +20,11 @@ export function getRequestItems({ body }: FakeRequest) {
 
 /** A reply of the entries route that stores every item. */
 export function acceptEntries(request: FakeRequest) {
-  const results = getRequestItems(request).map(({ id }) => ({ id, status: 'created', error: null }));
+  const results = getRequestItems(request).map(({ id }) => ({
+    id,
+    status: 'created',
+    error: null,
+  }));
   return { results };
 }
 

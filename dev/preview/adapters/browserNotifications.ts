@@ -2,7 +2,7 @@ import type { Schema } from '../../../mobile/src/core/api/types';
 import type {
   LocalNotifications,
   NotificationPermission as Permission,
-} from '../../../mobile/src/platform/adapters';
+} from '../../../mobile/src/platform/localNotifications';
 
 const tapListeners = new Set<(notification: Schema<'NotificationResponse'>) => void>();
 const displayedNotifications: Notification[] = [];

@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../../../mobile/src/platform/adapters';
 import { BrowserCheckoutView } from './BrowserCheckoutView';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserFiles } from './browserFiles';
+import { browserNotifications } from './browserNotifications';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
 import { createBrowserStorage } from './browserStorage';
 
@@ -21,6 +22,7 @@ export const previewAdapters: PlatformAdapters = {
   subscribeToForegroundStatus,
   haptics: { playSelection() {}, playSuccess() {}, playError() {} },
   files: browserFiles,
+  localNotifications: browserNotifications,
   createId: randomUUID,
   reportError: console.error,
 };

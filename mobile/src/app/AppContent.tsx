@@ -1,14 +1,18 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
+import { ConnectionBanner } from '../features/offline/ConnectionBanner';
+import { useReadCache } from '../features/offline/useReadCache';
 import { useSession } from '../features/session';
 import { useQueryErrorToast } from '../features/session/useQueryErrorToast';
 import { useSessionLifecycle } from '../features/session/useSessionLifecycle';
 import { linking } from '../navigation/linking';
-import { UiProvider, useTheme } from '../ui';
+import { ScreenBannerContext, UiProvider, useTheme } from '../ui';
 import { AppDrawer } from './AppDrawer';
 import { features } from './features';
 import { RootNavigator } from './RootNavigator';
+
+const SCREEN_BANNER = <ConnectionBanner />;
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -35,11 +39,12 @@ function FeatureServices(): ReactNode {
 
 export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
   const isSessionRestored = useSessionLifecycle();
+  const isCacheLoaded = useReadCache(isSessionRestored);
   const organizationId = useSession()?.organizationId;
   const theme = useNavigationTheme();
   useQueryErrorToast();
 
-  if (!isSessionRestored) return null;
+  if (!isSessionRestored || !isCacheLoaded) return null;
   return (
     <NavigationContainer
       theme={theme}
@@ -49,7 +54,9 @@ export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
     >
       <UiProvider>
         <AppDrawer>
-          <RootNavigator />
+          <ScreenBannerContext value={SCREEN_BANNER}>
+            <RootNavigator />
+          </ScreenBannerContext>
         </AppDrawer>
         {organizationId && <FeatureServices key={organizationId} />}
       </UiProvider>

@@ -5,9 +5,11 @@ import { homeFeature } from '../features/home/feature';
 import { marketFeature } from '../features/market/feature';
 import { matchesFeature } from '../features/matches/feature';
 import { notificationsFeature } from '../features/notifications/feature';
+import { offlineFeature } from '../features/offline/feature';
 import { operationsFeature } from '../features/operations/feature';
 import { organizationsFeature } from '../features/organizations/feature';
 import { profilesFeature } from '../features/profiles/feature';
+import { realtimeFeature } from '../features/realtime/feature';
 import { walletFeature } from '../features/wallet/feature';
 import type { FeatureModule } from '../navigation/featureModule';
 
@@ -20,8 +22,10 @@ export const features: FeatureModule[] = [
   marketFeature,
   matchesFeature,
   notificationsFeature,
+  offlineFeature,
   operationsFeature,
   organizationsFeature,
   profilesFeature,
+  realtimeFeature,
   walletFeature,
 ];

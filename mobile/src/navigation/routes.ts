@@ -32,7 +32,7 @@ export type RootStackParamList = {
   Devices: undefined;
   DeleteAccount: undefined;
   Notifications: undefined;
-  RecordLink: { entityType: string; entityId: string; orgId?: string };
+  RecordLink: { entityType: string; entityId: string; orgId?: string; notificationId?: string };
 
   Fleet: undefined;
   Vessel: { vesselId: string };
@@ -45,8 +45,8 @@ export type RootStackParamList = {
 
   Voyage: { voyageId: string };
   VoyageForm: { voyageId?: string; duplicateOfId?: string; vesselId?: string } | undefined;
-  VoyageOperations: { voyageId: string; section: VoyageSection };
-  PositionForm: { voyageId: string };
+  VoyageOperations: { voyageId: string; section: VoyageSection; failedEntryId?: string };
+  PositionForm: { voyageId: string; failedEntryId?: string };
   TrackingLinks: { voyageId: string };
   SofSignOff: { voyageId: string; portCall: 'load' | 'discharge' };
   StowageForm: { voyageId: string };

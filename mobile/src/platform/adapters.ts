@@ -1,18 +1,12 @@
 import type { ComponentType } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { EnumerableStorage, KeyValueStorage } from '../core/storage';
 import type { CheckoutViewProps } from './checkout';
 import type { Files } from './files';
+import type { LocalNotifications } from './localNotifications';
 
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
-export interface EnumerableStorage extends KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-}
+export type { EnumerableStorage, KeyValueStorage };
 
 /** Calls `listener` on each change and returns the function that unsubscribes it. */
 export type SubscribeToFlag = (listener: (value: boolean) => void) => () => void;
@@ -49,6 +43,7 @@ export interface PlatformAdapters {
   subscribeToOnlineStatus: SubscribeToFlag;
   subscribeToForegroundStatus: SubscribeToFlag;
   haptics: Haptics;
+  localNotifications: LocalNotifications;
   files: Files;
   /** Returns a random UUID. */
   createId: () => string;

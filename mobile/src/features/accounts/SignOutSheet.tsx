@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
 import { ConfirmSheet } from '../../ui';
+import { UnsentEntriesNotice } from '../offline';
 import { useSessionActions } from '../session';
 
 interface SignOutSheetProps {
@@ -22,6 +23,8 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps): ReactNode
       title={t('signOut.title')}
       message={t('signOut.message')}
       confirmLabel={t('signOut.action')}
-    />
+    >
+      <UnsentEntriesNotice />
+    </ConfirmSheet>
   );
 }

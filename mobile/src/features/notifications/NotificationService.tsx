@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
 import { showToast } from '../../ui';
 import { useSocketEvent } from '../realtime';
 import { useUser } from '../session';
+import { SessionContext } from '../session/useSession';
 import type { Notification } from './queries';
 
 /** Displays each notification that arrives over the socket, and opens its record on a tap. */
@@ -23,7 +24,7 @@ export function NotificationService(): null {
 
   async function displayNotification(notification: Notification): Promise<void> {
     if ((await localNotifications.getPermission()) === 'granted') {
-      await localNotifications.display(notification);
+      await localNotifications.display(notification, t('title'));
     } else {
       const action = { label: t('open'), onPress: () => openRecord(notification) };
       showToast({ message: notification.title, icon: Bell, action });
@@ -38,6 +39,16 @@ export function NotificationService(): null {
   useEffect(
     () => localNotifications.subscribeToTaps((notification) => handleTap(notification)),
     [localNotifications],
+  );
+
+  // The phone's next user must not read them.
+  const sessionStore = useContext(SessionContext);
+  useEffect(
+    () =>
+      sessionStore?.subscribe(({ session }) => {
+        if (!session) localNotifications.dismissAll().catch(reportError);
+      }),
+    [sessionStore, localNotifications, reportError],
   );
 
   return null;

@@ -9,6 +9,7 @@ import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState, IconButton, PagedList, Screen, ScreenHeader } from '../../ui';
 import { NotificationRow } from './NotificationRow';
+import { PermissionNotice } from './PermissionNotice';
 import {
   useMarkAllRead,
   useMarkRead,
@@ -59,6 +60,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     <Screen header={header} scroll={false}>
       <PagedList
         query={notifications}
+        header={<PermissionNotice />}
         variant="row"
         keyExtractor={({ id }) => id}
         getSectionTitle={getDayTitle}

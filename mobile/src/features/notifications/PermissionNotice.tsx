@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NotificationPermission } from '../../platform/adapters';
+import type { NotificationPermission } from '../../platform/localNotifications';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Notice } from '../../ui';
 

@@ -1,11 +1,12 @@
 import { CommonActions, StackActions, useNavigationState } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
-import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState, ErrorState, Screen, ScreenHeader } from '../../ui';
 import { useAccount, useSession, useSessionActions } from '../session';
+import { useMarkRead } from './queries';
 import { getRecordRoute } from './recordRoute';
 
 /** Resolves `keelway://open/...`: activates the record's organization, then shows the record. */
@@ -26,10 +27,16 @@ export function RecordLinkScreen({ navigation, route }: ScreenProps<'RecordLink'
     });
   }, [navigation, route.key]);
 
+  const markRead = useMarkRead();
+  const markNotificationRead = useEffectEvent(() => {
+    if (route.params.notificationId) markRead.mutate(route.params.notificationId);
+  });
+
   const memberOrgId = membership?.orgId;
   useEffect(() => {
     if (!recordRoute || !memberOrgId) return;
     if (memberOrgId === activeOrganizationId) {
+      markNotificationRead();
       navigation.dispatch(StackActions.replace(recordRoute.name, recordRoute.params));
     } else if (hasOtherScreens) {
       closeOtherScreens();

@@ -8,6 +8,7 @@ import { DateTimeDialog } from './DateTimeDialog';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './deviceStatus';
 import { files } from './files';
 import { haptics } from './haptics';
+import { localNotifications } from './localNotifications';
 import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
 
@@ -24,6 +25,7 @@ export const nativeAdapters: PlatformAdapters = {
   subscribeToOnlineStatus,
   subscribeToForegroundStatus,
   haptics,
+  localNotifications,
   files,
   createId: randomUUID,
   reportError,

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Schema } from '../../core/api/types';
-import type { LocalNotifications } from '../adapters';
+import type { LocalNotifications } from '../localNotifications';
 
 const CHANNEL_ID = 'activity';
 
