@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Ship from 'lucide-react-native/icons/ship';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n/useFormat';
+import { ListGroup, ListRow } from '../../ui';
+import { useBookings, type BookingSummary } from '../bookings';
+import { getPagedItems } from '../session';
+
+const CARRIED_STATUSES: BookingSummary['status'][] = [
+  'confirmed',
+  'deposit_paid',
+  'active',
+  'completed',
+];
+
+/** Links to the voyages that carry an order. `BookingsSection` shows the same query's states. */
+export function ShipmentLinks({ cargoOrderId }: { cargoOrderId: string }): ReactNode {
+  const { t } = useTranslation('cargo');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const bookings = getPagedItems(useBookings({ cargoOrderId })).filter(({ status }) =>
+    CARRIED_STATUSES.includes(status),
+  );
+  if (bookings.length === 0) return null;
+  return (
+    <ListGroup>
+      {bookings.map(({ id, voyageId, vesselName, quantityT }) => (
+        <ListRow
+          key={id}
+          icon={Ship}
+          title={t('detail.follow', { vessel: vesselName })}
+          subtitle={t('booked', { tonnes: format.tonnes(quantityT) })}
+          onPress={() => navigation.navigate('Voyage', { voyageId })}
+        />
+      ))}
+    </ListGroup>
+  );
+}

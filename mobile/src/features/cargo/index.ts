@@ -1,0 +1,1 @@
+export { useCargoOrder, useCargoOrders, type CargoOrder, type CargoOrderListItem } from './queries';

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n/useFormat';
+import { Button, ButtonRow, ConfirmSheet, type SheetAction } from '../../ui';
+import { ActionBar } from '../itinerary';
+import { useVoyageCommand, type Voyage } from './queries';
+
+/** In order of prominence. */
+const CARRIER_ACTIONS = ['publish', 'reopen', 'edit', 'duplicate', 'close', 'cancel'] as const;
+
+export function hasVoyageActions({ allowedActions }: Voyage): boolean {
+  return [...CARRIER_ACTIONS, 'book' as const].some((name) => allowedActions.includes(name));
+}
+
+function VisitorActions({ voyageId }: { voyageId: string }): ReactNode {
+  const { t } = useTranslation('voyages', { keyPrefix: 'actions' });
+  const navigation = useNavigation();
+  return (
+    <ButtonRow>
+      <Button
+        fill
+        variant="outline"
+        label={t('enquire')}
+        onPress={() => navigation.navigate('EnquiryForm', { voyageId })}
+      />
+      <Button
+        fill
+        label={t('book')}
+        onPress={() => navigation.navigate('BookingRequest', { voyageId })}
+      />
+    </ButtonRow>
+  );
+}
+
+function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
+  const { t } = useTranslation('voyages');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const publish = useVoyageCommand('publish');
+  const close = useVoyageCommand('close');
+  const cancel = useVoyageCommand('cancel');
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { id, bookedT } = voyage;
+
+  const details: Record<(typeof CARRIER_ACTIONS)[number], Omit<SheetAction, 'label'>> = {
+    publish: { onPress: () => publish.mutate(id) },
+    reopen: { onPress: () => publish.mutate(id) },
+    edit: { icon: Pencil, onPress: () => navigation.navigate('VoyageForm', { voyageId: id }) },
+    duplicate: {
+      icon: Copy,
+      onPress: () => navigation.navigate('VoyageForm', { duplicateOfId: id }),
+    },
+    close: { icon: EyeOff, subtitle: t('actions.closeHint'), onPress: () => close.mutate(id) },
+    cancel: { icon: Ban, destructive: true, onPress: () => setIsCancelling(true) },
+  };
+  const actions = CARRIER_ACTIONS.filter((name) => voyage.allowedActions.includes(name)).map(
+    (name) => ({ label: t(`actions.${name}`), ...details[name] }),
+  );
+
+  function closeCancelSheet(): void {
+    setIsCancelling(false);
+    cancel.reset();
+  }
+
+  return (
+    <>
+      <ActionBar
+        title={voyage.vessel.name}
+        actions={actions}
+        isPending={publish.isPending || close.isPending}
+      />
+      <ConfirmSheet
+        visible={isCancelling}
+        destructive
+        title={t('cancel.title')}
+        message={t('cancel.message')}
+        amount={
+          bookedT > 0 ? { label: t('cancel.booked'), value: format.tonnes(bookedT) } : undefined
+        }
+        confirmLabel={t('actions.cancel')}
+        cancelLabel={t('cancel.keep')}
+        loading={cancel.isPending}
+        error={cancel.error}
+        onClose={closeCancelSheet}
+        onConfirm={() => cancel.mutate(id, { onSuccess: closeCancelSheet })}
+      />
+    </>
+  );
+}
+
+/** The footer of a voyage for which `hasVoyageActions` is true. */
+export function VoyageActions({ voyage }: { voyage: Voyage }): ReactNode {
+  return voyage.isOwn ? (
+    <CarrierActions voyage={voyage} />
+  ) : (
+    <VisitorActions voyageId={voyage.id} />
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Schema } from '../../core/api/types';
+import type { ScreenProps } from '../../navigation/routes';
+import { Notice, QueryScreen } from '../../ui';
+import {
+  CurrencyField,
+  FieldRow,
+  FormScreen,
+  MoneyField,
+  NumberField,
+  TonnesField,
+} from '../../ui/form';
+import { ForbiddenScreen, ItineraryFields, publishDraft } from '../itinerary';
+import { usePermission } from '../session';
+import { useSaveVoyage, useVoyage, useVoyageCommand, type Voyage } from './queries';
+import { useVoyageForm, type VoyageFormOptions } from './useVoyageForm';
+import { VesselField } from './VesselField';
+
+function VoyageForm({ title, ...options }: VoyageFormOptions & { title: string }): ReactNode {
+  const { t } = useTranslation('voyages', { keyPrefix: 'form' });
+  const navigation = useNavigation<ScreenProps<'VoyageForm'>['navigation']>();
+  const { source, isEditing } = options;
+  const editedVoyage = isEditing ? source : undefined;
+  const form = useVoyageForm(options);
+  const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
+  const save = useSaveVoyage(editedVoyage?.id);
+  const publish = useVoyageCommand('publish');
+  const isDraft = !editedVoyage || editedVoyage.status === 'draft';
+  const isRouteFixed = editedVoyage?.isRouteFixed;
+
+  function saveVoyage(values: Schema<'VoyageRequest'>): Promise<Voyage> {
+    return save.mutateAsync({ laytimeTerms: source?.laytimeTerms, ...values });
+  }
+
+  async function saveAndPublish(values: Schema<'VoyageRequest'>): Promise<Voyage> {
+    return publishDraft(await saveVoyage(values), publish);
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      submitLabel={t(isDraft ? 'publish' : 'saveChanges')}
+      onSubmit={isDraft ? saveAndPublish : saveVoyage}
+      secondarySubmit={isDraft ? { label: t('saveDraft'), onSubmit: saveVoyage } : undefined}
+      onSuccess={({ id }) =>
+        isEditing ? navigation.goBack() : navigation.replace('Voyage', { voyageId: id })
+      }
+    >
+      {isRouteFixed && <Notice lead={t('routeFixedLead')} message={t('routeFixed')} />}
+      <VesselField control={control} name="vesselId" label={t('vessel')} disabled={isRouteFixed} />
+      <ItineraryFields control={control} source={source} arePortsFixed={isRouteFixed} />
+      <FieldRow>
+        <TonnesField control={control} name="capacityT" label={t('capacity')} />
+        <NumberField control={control} name="depositPct" label={t('deposit')} unit="%" />
+      </FieldRow>
+      <FieldRow>
+        <MoneyField
+          control={control}
+          name="ratePerT"
+          label={t('rate')}
+          currency={currency}
+          isRate
+        />
+        <CurrencyField control={control} name="currency" label={t('currency')} />
+      </FieldRow>
+    </FormScreen>
+  );
+}
+
+export function VoyageFormScreen({ route }: ScreenProps<'VoyageForm'>): ReactNode {
+  const { t } = useTranslation('voyages');
+  const { voyageId, duplicateOfId, vesselId } = route.params ?? {};
+  const sourceId = voyageId ?? duplicateOfId;
+  const query = useVoyage(sourceId ?? '');
+  const canTrade = usePermission('trade');
+  const isEditing = voyageId !== undefined;
+  const title = t(isEditing ? 'form.editTitle' : 'new');
+
+  if (!canTrade) return <ForbiddenScreen title={title} />;
+  if (!sourceId) return <VoyageForm title={title} isEditing={false} vesselId={vesselId} />;
+  return (
+    <QueryScreen query={query} title={title}>
+      {(source) => <VoyageForm title={title} isEditing={isEditing} source={source} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { QueryScreen, Screen, ScreenHeader } from '../../ui';
+import { BookingsSection } from '../bookings';
+import { ItineraryCard, useRefreshScreen } from '../itinerary';
+import { MatchesCard } from '../matches';
+import { OrganizationRow } from '../profiles';
+import { useVoyage, type Voyage } from './queries';
+import { hasVoyageActions, VoyageActions } from './VoyageActions';
+import { VoyageHistory } from './VoyageHistory';
+import { VoyageNotice } from './VoyageNotice';
+import { VoyageStatusPill } from './VoyageStatusPill';
+import { VoyageTermsCard } from './VoyageTermsCard';
+import { VoyageVesselCard } from './VoyageVesselCard';
+
+function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
+  const { id, isOwn, isFollowing, isOnMarket, status } = voyage;
+  return (
+    <>
+      <VoyageNotice voyage={voyage} />
+      <ItineraryCard itinerary={voyage} />
+      {(isOwn || isOnMarket) && <VoyageTermsCard voyage={voyage} />}
+      {!isOwn && <OrganizationRow organization={voyage.organization} />}
+      <VoyageVesselCard voyage={voyage} />
+      {isOwn && isOnMarket && <MatchesCard subject={{ voyageId: id }} />}
+      {isFollowing && status !== 'draft' && <BookingsSection voyageId={id} />}
+      <VoyageHistory voyage={voyage} />
+    </>
+  );
+}
+
+export function VoyageScreen({ route }: ScreenProps<'Voyage'>): ReactNode {
+  const { t } = useTranslation('voyages');
+  const query = useVoyage(route.params.voyageId);
+  const refreshScreen = useRefreshScreen(query);
+  return (
+    <QueryScreen query={query} title={t('voyage')}>
+      {(voyage) => (
+        <Screen
+          onRefresh={refreshScreen}
+          header={
+            <ScreenHeader
+              title={voyage.vessel.name}
+              subtitle={t('itinerary.route', {
+                from: voyage.loadPortDetails.name,
+                to: voyage.dischargePortDetails.name,
+              })}
+              trailing={<VoyageStatusPill status={voyage.status} />}
+            />
+          }
+          footer={hasVoyageActions(voyage) ? <VoyageActions voyage={voyage} /> : undefined}
+        >
+          <VoyageCards voyage={voyage} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

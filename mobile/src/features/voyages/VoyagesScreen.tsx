@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, PagedList, PageTitle, Screen } from '../../ui';
+import { GroupChips } from '../itinerary';
+import { useOrganization, usePermission } from '../session';
+import { useVoyages } from './queries';
+import { VoyageCard } from './VoyageCard';
+
+const GROUPS = ['underway', 'upcoming', 'draft', 'past'] as const;
+
+export function VoyagesScreen(): ReactNode {
+  const { t } = useTranslation('voyages');
+  const navigation = useNavigation();
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>();
+  const query = useVoyages({ group });
+  const audience = useOrganization().type === 'shipper' ? 'shipper' : 'carrier';
+  const createAction = usePermission('trade')
+    ? { label: t('new'), icon: Plus, onPress: () => navigation.navigate('VoyageForm') }
+    : undefined;
+  const marketAction = {
+    label: t('empty.browseMarket'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Market', params: { tab: 'vessels' } }),
+  };
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={query}
+        keyExtractor={(voyage) => voyage.id}
+        renderItem={(voyage) => <VoyageCard voyage={voyage} />}
+        header={
+          <>
+            <PageTitle title={t('title')} action={createAction} />
+            <GroupChips
+              groups={GROUPS}
+              getLabel={(name) => t(`groups.${name}`)}
+              value={group}
+              onChange={setGroup}
+            />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={Route}
+            title={t(`empty.titles.${group ?? 'all'}`)}
+            message={t(`empty.messages.${audience}`)}
+            {...(audience === 'shipper' ? { action: marketAction } : { createAction })}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { useCacheVoyage, useVoyage, useVoyages, type Voyage, type VoyageListItem } from './queries';
+export { VoyageCard } from './VoyageCard';
+export { VoyageStatusPill } from './VoyageStatusPill';
