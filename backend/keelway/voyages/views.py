@@ -3,7 +3,7 @@
 from collections.abc import Set
 from typing import TypeVar
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, select, true
 from sqlalchemy.orm import joinedload
 
 from keelway.core.database import db
@@ -55,7 +55,9 @@ _DETAIL_STATEMENT = (
 
 def list_voyages(actor: Actor, query: VoyageQuery) -> VoyagePage:
     """List the organization's voyages and those that carry its cargo, newest first."""
-    statement = _VOYAGES.join(VoyageParty).filter_by(org_id=actor.org_id, is_following=True)
+    statement = _VOYAGES.join(VoyageParty).where(
+        VoyageParty.org_id == actor.org_id, VoyageParty.is_following == true()
+    )
     if query.group:
         statement = statement.where(Voyage.status.in_(GROUP_STATUSES[query.group]))
     if query.vessel_id:
