@@ -21,7 +21,12 @@ export interface CargoOrderFormOptions {
   voyage?: Voyage;
 }
 
-export function useCargoOrderForm({ source, isEditing = false, isForBooking, voyage }: CargoOrderFormOptions) {
+export function useCargoOrderForm({
+  source,
+  isEditing = false,
+  isForBooking,
+  voyage,
+}: CargoOrderFormOptions) {
   const fields = useFieldSchemas();
   const format = useFormat();
   const { defaultCurrency, verificationStatus } = useOrganization();

@@ -1,18 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
 import { Button, ButtonRow, ConfirmSheet, type SheetAction } from '../../ui';
 import { ActionBar } from '../itinerary';
+import { CompleteVoyageSheet } from '../operations';
 import { useVoyageCommand, type Voyage } from './queries';
 
 /** In order of prominence. */
-const CARRIER_ACTIONS = ['publish', 'reopen', 'edit', 'duplicate', 'close', 'cancel'] as const;
+const CARRIER_ACTIONS = [
+  'publish',
+  'edit',
+  'operate',
+  'complete',
+  'reopen',
+  'duplicate',
+  'close',
+  'cancel',
+] as const;
 
 export function hasVoyageActions({ allowedActions }: Voyage): boolean {
   return [...CARRIER_ACTIONS, 'book' as const].some((name) => allowedActions.includes(name));
@@ -46,11 +59,17 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
   const close = useVoyageCommand('close');
   const cancel = useVoyageCommand('cancel');
   const [isCancelling, setIsCancelling] = useState(false);
+  const [isCompleting, setIsCompleting] = useState(false);
   const { id, bookedT } = voyage;
 
   const details: Record<(typeof CARRIER_ACTIONS)[number], Omit<SheetAction, 'label'>> = {
     publish: { onPress: () => publish.mutate(id) },
-    reopen: { onPress: () => publish.mutate(id) },
+    operate: {
+      icon: ClipboardList,
+      onPress: () => navigation.navigate('VoyageOperations', { voyageId: id, section: 'sof' }),
+    },
+    complete: { icon: CircleCheck, onPress: () => setIsCompleting(true) },
+    reopen: { icon: Store, onPress: () => publish.mutate(id) },
     edit: { icon: Pencil, onPress: () => navigation.navigate('VoyageForm', { voyageId: id }) },
     duplicate: {
       icon: Copy,
@@ -74,6 +93,11 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
         title={voyage.vessel.name}
         actions={actions}
         isPending={publish.isPending || close.isPending}
+      />
+      <CompleteVoyageSheet
+        voyage={voyage}
+        visible={isCompleting}
+        onClose={() => setIsCompleting(false)}
       />
       <ConfirmSheet
         visible={isCancelling}

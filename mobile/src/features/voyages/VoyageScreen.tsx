@@ -6,6 +6,7 @@ import { QueryScreen, Screen, ScreenHeader } from '../../ui';
 import { BookingsSection } from '../bookings';
 import { ItineraryCard, useRefreshScreen } from '../itinerary';
 import { MatchesCard } from '../matches';
+import { SectionChips } from '../operations';
 import { OrganizationRow } from '../profiles';
 import { useVoyage, type Voyage } from './queries';
 import { hasVoyageActions, VoyageActions } from './VoyageActions';
@@ -21,6 +22,7 @@ function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
     <>
       <VoyageNotice voyage={voyage} />
       <ItineraryCard itinerary={voyage} />
+      {status !== 'draft' && status !== 'cancelled' && <SectionChips voyage={voyage} />}
       {(isOwn || isOnMarket) && <VoyageTermsCard voyage={voyage} />}
       {!isOwn && <OrganizationRow organization={voyage.organization} />}
       <VoyageVesselCard voyage={voyage} />
