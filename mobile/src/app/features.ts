@@ -1,5 +1,6 @@
 import { accountsFeature } from '../features/accounts/feature';
 import { bookingsFeature } from '../features/bookings/feature';
+import { cargoFeature } from '../features/cargo/feature';
 import { fleetFeature } from '../features/fleet/feature';
 import { homeFeature } from '../features/home/feature';
 import { marketFeature } from '../features/market/feature';
@@ -10,6 +11,7 @@ import { operationsFeature } from '../features/operations/feature';
 import { organizationsFeature } from '../features/organizations/feature';
 import { profilesFeature } from '../features/profiles/feature';
 import { realtimeFeature } from '../features/realtime/feature';
+import { voyagesFeature } from '../features/voyages/feature';
 import { walletFeature } from '../features/wallet/feature';
 import type { FeatureModule } from '../navigation/featureModule';
 
@@ -17,6 +19,7 @@ import type { FeatureModule } from '../navigation/featureModule';
 export const features: FeatureModule[] = [
   accountsFeature,
   bookingsFeature,
+  cargoFeature,
   fleetFeature,
   homeFeature,
   marketFeature,
@@ -27,5 +30,6 @@ export const features: FeatureModule[] = [
   organizationsFeature,
   profilesFeature,
   realtimeFeature,
+  voyagesFeature,
   walletFeature,
 ];

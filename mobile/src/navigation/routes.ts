@@ -41,7 +41,9 @@ export type RootStackParamList = {
 
   Cargo: undefined;
   CargoOrder: { cargoOrderId: string };
-  CargoOrderForm: { cargoOrderId?: string; duplicateOfId?: string; voyageId?: string } | undefined;
+  CargoOrderForm:
+    | { cargoOrderId?: string; duplicateOfId?: string; voyageId?: string; vesselId?: string }
+    | undefined;
 
   Voyage: { voyageId: string };
   VoyageForm: { voyageId?: string; duplicateOfId?: string; vesselId?: string } | undefined;
