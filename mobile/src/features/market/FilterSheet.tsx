@@ -1,7 +1,8 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Sheet } from '../../ui';
+import { Button, ButtonRow, Sheet, Stack } from '../../ui';
 import { useFormSubmit } from '../../ui/form';
 import { FilterFields } from './FilterFields';
 import { clearGroups, type FilterGroup } from './filterGroups';
@@ -26,9 +27,19 @@ export function FilterSheet({ groups, filters, onChange, onClose }: FilterSheetP
   }
 
   const { submit } = useFormSubmit(form, (values) => applyFilters({ ...filters, ...values }));
+  // In a full-height sheet only the fields scroll, so the buttons stay in view.
+  const isFullHeight = groups.length > 1;
+  const fields = (
+    <Stack gap="lg">
+      {groups.map((group) => (
+        <FilterFields key={group} control={form.control} group={group} />
+      ))}
+    </Stack>
+  );
   return (
     <Sheet
       visible
+      scroll={!isFullHeight}
       onClose={onClose}
       title={t('filters.title')}
       footer={
@@ -42,9 +53,11 @@ export function FilterSheet({ groups, filters, onChange, onClose }: FilterSheetP
         </ButtonRow>
       }
     >
-      {groups.map((group) => (
-        <FilterFields key={group} control={form.control} group={group} />
-      ))}
+      {isFullHeight ? (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{fields}</BottomSheetScrollView>
+      ) : (
+        fields
+      )}
     </Sheet>
   );
 }

@@ -77,12 +77,12 @@ test('sends one request for a burst of keystrokes', async () => {
 });
 
 test('applies the filter sheet and shows its chips', async () => {
-  await renderMarket();
+  await renderMarket([]);
 
   fireEvent.press(screen.getByLabelText('Filters'));
   await pickPort('Loads near', SANTOS);
-  fillField('Min. deadweight', '25k');
-  pressText('Show results');
+  await fillField('Min. deadweight', '25k');
+  await pressText('Show results');
 
   expect(await screen.findByText('Near Santos')).toBeOnTheScreen();
   await waitFor(() =>
@@ -93,10 +93,10 @@ test('applies the filter sheet and shows its chips', async () => {
 test('rejects a maximum below the minimum', async () => {
   await renderMarket();
 
-  pressText('DWT');
-  fillField('Min. deadweight', '30000');
-  fillField('Max. deadweight', '20000');
-  pressText('Show results');
+  await pressText('DWT');
+  await fillField('Min. deadweight', '30000');
+  await fillField('Max. deadweight', '20000');
+  await pressText('Show results');
 
   expect(await screen.findByText('Can’t be less than the minimum')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('rejects a maximum below the minimum', async () => {
 test('sorts by rate', async () => {
   await renderMarket();
 
-  pressText('Earliest laycan');
+  await pressText('Earliest laycan');
   fireEvent.press(await screen.findByText('Best rate'));
 
   await waitFor(() => expect(getQueries().at(-1)).toEqual({ sort: 'rate' }));
@@ -133,7 +133,7 @@ test('saves the search under a suggested name', async () => {
   await renderMarket();
   await searchText('heron');
 
-  pressText('Save search');
+  await pressText('Save search');
   fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
 
   await screen.findByText('Search saved');
