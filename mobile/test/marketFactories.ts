@@ -88,5 +88,5 @@ export function buildMatchList(
   items: Schema<'MatchResponse'>[],
   isMatchable = true,
 ): Schema<'MatchList'> {
-  return { items, nextCursor: null, title: 'Soybeans', isMatchable, speedKn: 12 };
+  return { items, nextCursor: null, title: 'Soybeans', isMatchable, isAtLimit: false, speedKn: 12 };
 }

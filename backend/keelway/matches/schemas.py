@@ -37,4 +37,5 @@ class MatchList(ResponseModel):
     is_matchable: bool = Field(
         description="False if the record has no position, future dates or unbooked tonnes."
     )
+    is_at_limit: bool = Field(description="True if `items` is full, so more listings may fit.")
     speed_kn: float = Field(description="The speed that arrival dates assume.")

@@ -11,7 +11,7 @@ from keelway.fleet.models import Vessel
 from keelway.market.schemas import ListingResponse
 from keelway.market.search import build_listing_item
 from keelway.matches.fit import BALLAST_SPEED_KN, Position
-from keelway.matches.ranking import Match, match_cargo, match_ships
+from keelway.matches.ranking import MAX_MATCH_COUNT, Match, match_cargo, match_ships
 from keelway.matches.schemas import MatchAction, MatchList, MatchReason, MatchResponse
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
@@ -98,4 +98,10 @@ def _build_response(match: Match, actions: list[MatchAction]) -> MatchResponse:
 
 
 def _build_list(title: str, items: list[MatchResponse], is_matchable: bool = True) -> MatchList:
-    return MatchList(items=items, title=title, is_matchable=is_matchable, speed_kn=BALLAST_SPEED_KN)
+    return MatchList(
+        items=items,
+        title=title,
+        is_matchable=is_matchable,
+        is_at_limit=len(items) == MAX_MATCH_COUNT,
+        speed_kn=BALLAST_SPEED_KN,
+    )

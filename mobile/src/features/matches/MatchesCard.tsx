@@ -13,7 +13,7 @@ export function MatchesCard({ subject }: { subject: MatchSubject }): ReactNode {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const describeReason = useDescribeReason();
-  const matches = useMatches(subject).data?.items ?? [];
+  const { items: matches = [], isAtLimit } = useMatches(subject).data ?? {};
   const [bestMatch] = matches;
   if (!bestMatch) return null;
   const kind = getMatchedKind(subject);
@@ -22,7 +22,9 @@ export function MatchesCard({ subject }: { subject: MatchSubject }): ReactNode {
       <ListRow
         icon={kind === 'ships' ? Ship : Package}
         tone="success"
-        title={t(`matches.counts.${kind}`, { count: matches.length })}
+        title={t(`matches.${isAtLimit ? 'countsAtLimit' : 'counts'}.${kind}`, {
+          count: matches.length,
+        })}
         subtitle={t('matches.bestMatch', {
           title: bestMatch.listing.title,
           reason: describeReason(bestMatch.reason),

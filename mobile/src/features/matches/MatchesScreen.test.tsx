@@ -91,3 +91,11 @@ test('the card counts the matches and opens them', async () => {
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Matches', params: SUBJECT });
 });
+
+test('does not state an exact count when the list is full', async () => {
+  fakeApi.on('get', CARGO_MATCHES_URL, { ...buildMatchList([MATCH]), isAtLimit: true });
+
+  await renderElement(<MatchesCard subject={SUBJECT} />);
+
+  expect(await screen.findByText(/or more ships fit this cargo/)).toBeOnTheScreen();
+});

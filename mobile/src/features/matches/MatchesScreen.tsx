@@ -30,7 +30,7 @@ export function MatchesScreen({ route, navigation }: ScreenProps<'Matches'>): Re
 
   return (
     <QueryScreen query={query} title={t('matches.title')} skeleton={<SkeletonList />}>
-      {({ items, title, isMatchable, speedKn }) => {
+      {({ items, title, isMatchable, isAtLimit, speedKn }) => {
         const emptyKey = isMatchable ? kind : 'noAvailability';
         return (
           <Screen
@@ -38,7 +38,11 @@ export function MatchesScreen({ route, navigation }: ScreenProps<'Matches'>): Re
             onRefresh={query.refetch}
           >
             {items.length > 0 ? (
-              <Section title={t(`matches.counts.${kind}`, { count: items.length })}>
+              <Section
+                title={t(`matches.${isAtLimit ? 'countsAtLimit' : 'counts'}.${kind}`, {
+                  count: items.length,
+                })}
+              >
                 <Text variant="caption">
                   {t('matches.ranking', { speed: format.speed(speedKn) })}
                 </Text>
