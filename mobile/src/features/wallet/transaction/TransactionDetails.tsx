@@ -46,7 +46,10 @@ export function TransactionDetails({ transaction, notice }: TransactionDetailsPr
       label: t('transaction.account'),
       value: accountLastDigits && t('transaction.accountDigits', { digits: accountLastDigits }),
     },
-    { label: t('transaction.reference'), value: bankTransferInstructions ? null : providerRef },
+    {
+      label: t('transaction.reference'),
+      value: transaction.method === 'card' || bankTransferInstructions ? null : providerRef,
+    },
   ];
 
   return (
