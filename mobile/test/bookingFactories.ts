@@ -1,0 +1,57 @@
+import type { Booking } from '../src/features/bookings';
+import { ROTTERDAM, SANTOS } from './ports';
+
+/** A request of the default session's organization, as its admin sees it. */
+export function buildBooking(overrides: Partial<Booking> = {}): Booking {
+  return {
+    id: 'booking-1',
+    reference: 'KW-27-0142',
+    status: 'requested',
+    role: 'shipper',
+    allowedActions: ['cancel'],
+    shipperOrgId: 'org-1',
+    shipper: {
+      id: 'org-1',
+      name: 'Granaria Trading',
+      type: 'shipper',
+      country: 'BR',
+      isVerified: true,
+    },
+    carrierOrgId: 'org-2',
+    carrier: {
+      id: 'org-2',
+      name: 'Heron Bulk Lines',
+      type: 'owner',
+      country: 'GR',
+      isVerified: true,
+    },
+    cargoOrderId: 'order-1',
+    commodity: 'Soybeans',
+    voyageId: 'voyage-1',
+    vesselId: 'vessel-1',
+    vesselName: 'Baltic Heron',
+    loadPort: SANTOS.code,
+    loadPortDetails: SANTOS,
+    dischargePort: ROTTERDAM.code,
+    dischargePortDetails: ROTTERDAM,
+    laycanStart: '2027-02-03',
+    laycanEnd: '2027-02-09',
+    distanceNm: 5430,
+    quantityT: 1000,
+    rate: '20.00',
+    currency: 'USD',
+    freightAmount: '20000.00',
+    depositPct: 10,
+    depositAmount: '2000.00',
+    laytimeTerms: null,
+    requestedAt: '2027-01-10T09:00:00Z',
+    confirmedAt: null,
+    depositDueAt: null,
+    depositPaidAt: null,
+    cancellationProposedBy: null,
+    endReason: null,
+    remark: null,
+    timeline: [{ status: 'requested', at: '2027-01-10T09:00:00Z' }],
+    ...overrides,
+  };
+}
