@@ -6,7 +6,6 @@ from keelway.bookings.cancellation import cancel_booking, reject_booking
 from keelway.bookings.confirmation import confirm_booking, pay_deposit
 from keelway.bookings.creation import create_voyage_booking
 from keelway.bookings.models import Booking
-from keelway.organizations.access import Actor
 from keelway.wallet.wallets import get_balance
 
 CONFIRMATION_DELAY = timedelta(hours=3, minutes=20)
@@ -22,12 +21,12 @@ def seed_bookings(demo: Demo) -> None:
     for key, remark in rejections.items():
         booking = create_requested_booking(demo, key, timedelta(days=4, hours=21))
         with set_clock_back(timedelta(days=4, hours=15)):
-            reject_booking(_get_admin(demo, booking.carrier_org_id), booking.id, remark)
+            reject_booking(demo.get_admin(booking.carrier_org_id), booking.id, remark)
 
     for key in ("Atlantic Heron, later", "Selat Star"):
         booking = create_paid_booking(demo, key, timedelta(days=4, hours=18))
         with set_clock_back(timedelta(days=2, hours=6)):
-            shipper = _get_admin(demo, booking.shipper_org_id)
+            shipper = demo.get_admin(booking.shipper_org_id)
             cancel_booking(shipper, booking.id, "Our buyer postponed the contract.")
 
     for key in ("Aegean Heron", "Selat Breeze", "Tropic Meridian"):
@@ -43,7 +42,7 @@ def create_requested_booking(demo: Demo, key: str, age: timedelta) -> Booking:
     order = demo.cargo_orders[key]
     with set_clock_back(age):
         booking = demo.bookings[key] = create_voyage_booking(
-            _get_admin(demo, order.org_id), demo.voyages[key].id, order.id, order.remaining_t
+            demo.get_admin(order.org_id), demo.voyages[key].id, order.id, order.remaining_t
         )
     return booking
 
@@ -51,18 +50,14 @@ def create_requested_booking(demo: Demo, key: str, age: timedelta) -> Booking:
 def create_confirmed_booking(demo: Demo, key: str, age: timedelta) -> Booking:
     booking = create_requested_booking(demo, key, age)
     with set_clock_back(age - CONFIRMATION_DELAY):
-        return confirm_booking(_get_admin(demo, booking.carrier_org_id), booking.id)
+        return confirm_booking(demo.get_admin(booking.carrier_org_id), booking.id)
 
 
 def create_paid_booking(demo: Demo, key: str, age: timedelta) -> Booking:
     """Request `age` ago, then confirm and pay within a day. A short wallet is topped up."""
     booking = create_confirmed_booking(demo, key, age)
-    shipper = _get_admin(demo, booking.shipper_org_id)
+    shipper = demo.get_admin(booking.shipper_org_id)
     with set_clock_back(age - PAYMENT_DELAY):
         if get_balance(shipper.org_id, booking.currency) < booking.deposit_amount:
             fund_wallet(shipper, booking.deposit_amount, booking.currency)
         return pay_deposit(shipper, booking.id)
-
-
-def _get_admin(demo: Demo, org_id: str) -> Actor:
-    return next(admin for admin in demo.admins.values() if admin.org_id == org_id)

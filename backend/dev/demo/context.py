@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from dev.clock import clock
 from keelway.bookings.models import Booking
@@ -9,6 +9,7 @@ from keelway.cargo.models import CargoOrder
 from keelway.core.database import db
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
+from keelway.sof.models import PortCall
 from keelway.voyages.models import Voyage
 
 
@@ -22,6 +23,13 @@ class Demo:
     voyages: dict[str, Voyage] = field(default_factory=dict)
     cargo_orders: dict[str, CargoOrder] = field(default_factory=dict)
     bookings: dict[str, Booking] = field(default_factory=dict)
+    # The start and the end, if any, of loading or discharge, by the voyage's key.
+    cargo_work: dict[str, dict[PortCall, tuple[datetime, datetime | None]]] = field(
+        default_factory=dict
+    )
+
+    def get_admin(self, org_id: str) -> Actor:
+        return next(admin for admin in self.admins.values() if admin.org_id == org_id)
 
 
 @contextmanager

@@ -10,6 +10,7 @@ from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
 from dev.demo.market import seed_saved_searches
+from dev.demo.operations import complete_arrived_voyages, seed_port_calls
 from dev.demo.organizations import seed_organizations
 from dev.demo.voyages import seed_voyages
 from dev.demo.wallet import seed_wallets
@@ -23,6 +24,8 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_fleet,
     seed_voyages,
     seed_cargo_orders,
+    seed_port_calls,
+    complete_arrived_voyages,
     seed_bookings,
     seed_saved_searches,
 ]

@@ -73,10 +73,11 @@ _MARKET_TRADES = [
 
 # Their laycans have begun, so that later steps can book, load and sail them.
 _PAST_TRADES = {
-    "underway": Trade("Selat Dawn", "BRSSZ", "NLRTM", 36_000, "31.50", "granaria", "Soybean meal", 24_000, -14),
+    "underway": Trade("Selat Dawn", "BRSSZ", "NLRTM", 36_000, "31.50", "granaria", "Soybeans", 20_000, -13),
     "underway_heron": Trade("Pacific Heron", "BRPNG", "CNQDG", 68_000, "37.25", "granaria", "Soybeans", 63_000, -24),
-    "loading": Trade("Selat Pearl", "IDBPN", "VNSGN", 54_000, "9.80", "nusa", "Palm kernel shells", 32_000, -3),
+    "loading": Trade("Selat Pearl", "IDBPN", "VNSGN", 54_000, "9.80", "granaria", "Palm kernel expeller", 32_000, -2),
     "completed": Trade("Baltic Heron", "ARBUE", "ESVLC", 35_000, "34.00", "granaria", "Yellow corn", 30_000, -62),
+    "completed_selat": Trade("Selat Dawn", "ARBUE", "BRSSZ", 36_000, "17.50", "granaria", "Milling wheat", 25_000, -29),
 }
 # fmt: on
 
