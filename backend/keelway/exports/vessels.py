@@ -1,12 +1,11 @@
 """The fleet as rows that `vessel_imports` reads back."""
 
-from decimal import Decimal
-
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
 from keelway.core.csv_files import CsvValue
 from keelway.core.database import db
+from keelway.exports.tonnes import format_tonnes
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.vessel_imports.cells import LIST_SEPARATOR
@@ -38,7 +37,7 @@ def list_vessel_rows(actor: Actor) -> list[list[CsvValue]]:
 
 
 def _build_row(vessel: Vessel) -> list[CsvValue]:
-    holds = (f"{hold.number}: {_format_tonnes(hold.capacity_t)}" for hold in vessel.holds)
+    holds = (f"{hold.number}: {format_tonnes(hold.capacity_t)}" for hold in vessel.holds)
     windows = (
         f"{window.open_port} {window.from_date} {window.to_date}" for window in vessel.availability
     )
@@ -46,7 +45,7 @@ def _build_row(vessel: Vessel) -> list[CsvValue]:
         vessel.name,
         vessel.imo,
         vessel.type,
-        _format_tonnes(vessel.dwt),
+        format_tonnes(vessel.dwt),
         vessel.loa,
         vessel.beam,
         vessel.draft,
@@ -56,8 +55,3 @@ def _build_row(vessel: Vessel) -> list[CsvValue]:
         f" {LIST_SEPARATOR} ".join(windows),
         "yes" if vessel.listed else "no",
     ]
-
-
-def _format_tonnes(tonnes: Decimal) -> str:
-    """Avoid exactly three decimals, which some locales read as a group of thousands."""
-    return format(tonnes, ".0f" if tonnes == tonnes.to_integral_value() else ".4f")

@@ -15,6 +15,7 @@ export * from './EmptyState';
 export * from './errorMessage';
 export * from './ErrorNotice';
 export * from './ErrorState';
+export * from './ForbiddenScreen';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconText';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../../core/api/types';
 import type { ScreenProps } from '../../../navigation/routes';
-import { QueryScreen, showToast } from '../../../ui';
+import { ForbiddenScreen, QueryScreen, showToast } from '../../../ui';
 import {
   ChoiceChipsField,
   CountryField,
@@ -16,7 +16,6 @@ import {
   TonnesField,
 } from '../../../ui/form';
 import { usePermission } from '../../session';
-import { ForbiddenScreen } from '../ForbiddenScreen';
 import { useCreateVessel, useUpdateVessel, useVessel, type Vessel } from '../queries';
 import { useVesselTypeOptions } from '../vesselTypes';
 import { AvailabilityEditor } from './AvailabilityEditor';

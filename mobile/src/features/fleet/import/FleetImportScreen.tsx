@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   ErrorNotice,
+  ForbiddenScreen,
   ListGroup,
   ListRow,
   Screen,
@@ -14,7 +15,6 @@ import {
   showToast,
 } from '../../../ui';
 import { usePermission } from '../../session';
-import { ForbiddenScreen } from '../ForbiddenScreen';
 import { ImportPreviewList } from './ImportPreviewList';
 import { countRows, useFleetImport } from './useFleetImport';
 

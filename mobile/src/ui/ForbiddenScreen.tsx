@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState, Screen, ScreenHeader } from '../../ui';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 export function ForbiddenScreen({ title }: { title: string }): ReactNode {
   return (
