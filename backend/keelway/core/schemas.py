@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Any
 
 from babel import Locale
 from email_validator import EmailNotValidError, validate_email
@@ -47,9 +47,13 @@ class ResponseModel(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         from_attributes=True,
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        # APIFlask asks for validation mode, and `json_schema_mode_override` breaks nested refs.
+        return super().model_json_schema(*args, **kwargs | {"mode": "serialization"})
 
 
 class ErrorResponse(ResponseModel):

@@ -79,7 +79,7 @@ class PortLaytimeTerms(_TermsModel):
     allowed_hours: Hours | None = None
     rate_t_per_day: DailyTonnes | None = None
     commencement: Commencement = Commencement.TURN_TIME
-    turn_time_hours: Hours = Decimal(0)
+    turn_time_hours: Hours = Field(default_factory=Decimal)
     next_day_start: TimeOfDay = "00:00"
     unless_sooner_commenced: bool = False
     unless_used: bool = False
