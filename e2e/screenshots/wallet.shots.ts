@@ -1,6 +1,7 @@
 import { createOrganization, signIn } from '../support/actors';
+import { createBooking } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
-import { payByCard } from '../support/wallet';
+import { fundWallet, payByCard } from '../support/wallet';
 
 test('wallet', async ({ openApp, capture }) => {
   const page = await openApp(await signIn('ana@granaria.example'), '/wallet');
@@ -44,6 +45,26 @@ test('empty wallet and bank transfer', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'Get bank details' }).click();
   await expect(page.getByText('Payment reference')).toBeVisible();
   await capture(page, 'top-up-bank-transfer');
+});
+
+test('deposit by card', async ({ openApp, capture }) => {
+  const { shipper, booking } = await createBooking('confirmed');
+  await fundWallet(shipper, '500.00');
+  const page = await openApp(
+    shipper,
+    `/wallet/top-up?currency=USD&amount=1500.00&bookingId=${booking.id}`,
+  );
+  await expect(page.getByText('Needed for the deposit')).toBeVisible();
+  await capture(page, 'top-up-deposit');
+
+  await payByCard(page, 'succeeded');
+  await expect(page.getByText('Deposit paid.')).toBeVisible();
+  await capture(page, 'top-up-deposit-paid');
+
+  await page.goto('/wallet');
+  await page.getByRole('button', { name: /held in 1 deposit/ }).click();
+  await expect(page.getByRole('heading', { name: 'Deposits held' })).toBeVisible();
+  await capture(page, 'wallet-deposits');
 });
 
 for (const status of ['succeeded', 'failed', 'pending'] as const) {

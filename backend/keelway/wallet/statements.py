@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, Select, case, func, select
 from keelway.core.csv_files import CsvValue
 from keelway.core.database import db
 from keelway.core.errors import FieldError, NotFoundError
-from keelway.core.i18n import _
+from keelway.core.i18n import Message, _
 from keelway.organizations.models import Organization
 from keelway.wallet.models import ZERO, Account, LedgerEntry, Transaction, TransactionType
 from keelway.wallet.schemas import StatementQuery
@@ -55,7 +55,7 @@ def build_statement(org_id: str, wallet_id: str, query: StatementQuery, language
     rows: list[list[CsvValue]] = [
         [
             row.at.strftime("%Y-%m-%d %H:%M:%S"),
-            TYPE_LABELS[row.type].render(language),
+            _get_posting_label(row.type, row.amount).render(language),
             row.reference,
             row.counterparty,
             wallet.currency,
@@ -69,6 +69,13 @@ def build_statement(org_id: str, wallet_id: str, query: StatementQuery, language
     ]
     header = [title.render(language) for title in COLUMN_TITLES]
     return Statement(f"keelway-statement-{wallet.currency}.csv", header, rows)
+
+
+def _get_posting_label(transaction_type: TransactionType, balance_change: Decimal) -> Message:
+    # A withdrawal's first posting debits the balance. Its second one pays it out or returns it.
+    if transaction_type == TransactionType.WITHDRAWAL and balance_change >= 0:
+        return _("Withdrawal rejected") if balance_change > 0 else _("Withdrawal paid")
+    return TYPE_LABELS[transaction_type]
 
 
 def _select_postings(wallet_id: str, query: StatementQuery) -> Select[*tuple[Any, ...]]:

@@ -28,7 +28,7 @@ def test_statement_has_a_row_per_posting_with_running_totals(admin):
     assert [(row["Type"], row["Amount"], row["Balance"], row["Reserved"]) for row in rows] == [
         ("Top-up", "1000.00", "1000.00", "0.00"),
         ("Withdrawal", "-600.50", "399.50", "600.50"),
-        ("Withdrawal", "600.50", "1000.00", "0.00"),
+        ("Withdrawal rejected", "600.50", "1000.00", "0.00"),
     ]
 
 
