@@ -1,0 +1,2 @@
+export type { MapLine, MapMarker } from '../../platform/map';
+export { RouteMap } from './RouteMap';

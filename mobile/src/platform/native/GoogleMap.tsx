@@ -1,0 +1,131 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type Camera, type LatLng } from 'react-native-maps';
+
+import type { Waypoint } from '../../core/distance';
+import { buildGeodesicLine, wrapLongitude } from '../../core/map/geodesic';
+import {
+  convertScaleToZoom,
+  convertZoomToScale,
+  projectToWorld,
+  unprojectFromWorld,
+  type Viewport,
+} from '../../core/map/viewport';
+import { useMapColors } from '../../ui/map/mapColors';
+import { MarkerGlyph } from '../../ui/map/MarkerGlyph';
+import { isLabelOnLeft, MarkerLabel } from '../../ui/map/MarkerLabel';
+import type { MapMarker, MapSurfaceProps } from '../map';
+import { reportError } from './reportError';
+
+const LINE_STYLES = {
+  solid: { strokeWidth: 3 },
+  dotted: { strokeWidth: 2, lineDashPattern: [6, 10] },
+  muted: { strokeWidth: 1 },
+};
+/** Google draws a marker's view into a bitmap. Redrawing it continuously drains the battery. */
+const MARKER_REDRAW_MS = 500;
+
+function convertToLatLng([latitude, longitude]: Waypoint): LatLng {
+  return { latitude, longitude: wrapLongitude(longitude) };
+}
+
+function convertToWaypoint({ latitude, longitude }: LatLng): Waypoint {
+  return [latitude, longitude];
+}
+
+// `fitToCoordinates` ignores the antimeridian, so the camera comes from the viewport.
+function convertToCamera({ center, scale }: Viewport): Camera {
+  const zoom = convertScaleToZoom(scale);
+  return { center: convertToLatLng(unprojectFromWorld(center)), zoom, heading: 0, pitch: 0 };
+}
+
+function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }): ReactNode {
+  const appearance = [marker.label, marker.courseDeg, marker.isHighlighted, useMapColors().land].join();
+  const [drawnAppearance, setDrawnAppearance] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnAppearance(appearance), MARKER_REDRAW_MS);
+    return () => clearTimeout(timer);
+  }, [appearance]);
+  const sharedProps = {
+    coordinate: convertToLatLng(marker.position),
+    tracksViewChanges: drawnAppearance !== appearance,
+  };
+  return (
+    <>
+      {marker.label !== undefined && (
+        <Marker {...sharedProps} tappable={false} anchor={{ x: isLabelOnLeft(marker, viewport) ? 1 : 0, y: 0.5 }}>
+          <MarkerLabel marker={marker} />
+        </Marker>
+      )}
+      <Marker
+        {...sharedProps}
+        stopPropagation
+        anchor={{ x: 0.5, y: 0.5 }}
+        zIndex={marker.variant === 'vessel' ? 2 : 1}
+        accessibilityLabel={marker.accessibilityLabel}
+        draggable={marker.onDragEnd !== undefined}
+        onPress={() => marker.onPress?.()}
+        onDragEnd={({ nativeEvent }) => marker.onDragEnd?.(convertToWaypoint(nativeEvent.coordinate))}
+      >
+        <MarkerGlyph marker={marker} />
+      </Marker>
+    </>
+  );
+}
+
+export function GoogleMap(props: MapSurfaceProps): ReactNode {
+  const { lines, markers, viewport, isFitted, isInteractive, onViewportChange, onPress } = props;
+  const colors = useMapColors();
+  const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (isReady && isFitted) map.current?.animateCamera(convertToCamera(viewport));
+  }, [isReady, isFitted, viewport]);
+
+  async function publishCamera(): Promise<void> {
+    const camera = await map.current?.getCamera();
+    if (camera?.zoom === undefined) return;
+    const center = projectToWorld(convertToWaypoint(camera.center));
+    onViewportChange({ ...viewport, center, scale: convertZoomToScale(camera.zoom) });
+  }
+
+  return (
+    <MapView
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialCamera={convertToCamera(viewport)}
+      customMapStyle={[
+        { elementType: 'geometry', stylers: [{ color: colors.land }] },
+        { featureType: 'water', elementType: 'geometry', stylers: [{ color: colors.water }] },
+        { elementType: 'labels', stylers: [{ visibility: 'off' }] },
+        { featureType: 'road', stylers: [{ visibility: 'off' }] },
+      ]}
+      scrollEnabled={isInteractive || !isFitted}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(_region, { isGesture }) => {
+        if (isGesture) publishCamera().catch(reportError);
+      }}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onPress?.(convertToWaypoint(nativeEvent.coordinate));
+      }}
+    >
+      {lines.map(({ key, waypoints, variant }) => (
+        <Polyline
+          key={key}
+          {...LINE_STYLES[variant]}
+          geodesic
+          coordinates={buildGeodesicLine(waypoints).map(convertToLatLng)}
+          strokeColor={colors.lines[variant]}
+        />
+      ))}
+      {markers.map((marker) => (
+        <GoogleMarker key={marker.key} marker={marker} viewport={viewport} />
+      ))}
+    </MapView>
+  );
+}
