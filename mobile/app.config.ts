@@ -2,6 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = 'com.keelway.app';
+const LOCATION_USAGE =
+  'Keelway reports the position of your vessel every 15 minutes during a voyage, so that shippers can follow their cargo.';
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Keelway',
@@ -28,12 +32,30 @@ const config: ExpoConfig = {
       backgroundColor: '#C9301C',
     },
   },
+  extra: {
+    hasGoogleMapsKey: {
+      ios: Boolean(iosGoogleMapsApiKey),
+      android: Boolean(androidGoogleMapsApiKey),
+    },
+  },
   plugins: [
     'expo-font',
     'expo-localization',
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#C9301C' }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
+    ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_USAGE,
+        locationAlwaysAndWhenInUsePermission: `${LOCATION_USAGE} “Always” keeps it working after the app is closed.`,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     [
       'expo-splash-screen',
       {

@@ -6,6 +6,7 @@ import { FakeCheckoutView } from './FakeCheckoutView';
 import { FakeDateTimeDialog } from './FakeDateTimeDialog';
 import { createFakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakeFiles } from './fakeFiles';
+import { createFakeLocation } from './fakeLocation';
 
 export function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -29,6 +30,8 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     subscribeToForegroundStatus: () => () => {},
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     files: createFakeFiles(),
+    location: createFakeLocation(),
+    OnlineMap: null,
     localNotifications: createFakeLocalNotifications(),
     createId: randomUUID,
     reportError: jest.fn(),

@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../../../mobile/src/platform/adapters';
 import { BrowserCheckoutView } from './BrowserCheckoutView';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserFiles } from './browserFiles';
+import { browserLocation } from './browserLocation';
 import { browserNotifications } from './browserNotifications';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
 import { createBrowserStorage } from './browserStorage';
@@ -22,6 +23,8 @@ export const previewAdapters: PlatformAdapters = {
   subscribeToForegroundStatus,
   haptics: { playSelection() {}, playSuccess() {}, playError() {} },
   files: browserFiles,
+  location: browserLocation,
+  OnlineMap: null,
   localNotifications: browserNotifications,
   createId: randomUUID,
   reportError: console.error,

@@ -4,6 +4,8 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { EnumerableStorage, KeyValueStorage } from '../core/storage';
 import type { CheckoutViewProps } from './checkout';
 import type { Files } from './files';
+import type { BackgroundLocation } from './location';
+import type { MapSurfaceProps } from './map';
 import type { LocalNotifications } from './localNotifications';
 
 export type { EnumerableStorage, KeyValueStorage };
@@ -45,6 +47,9 @@ export interface PlatformAdapters {
   haptics: Haptics;
   localNotifications: LocalNotifications;
   files: Files;
+  location: BackgroundLocation;
+  /** Null if the build has no Maps key. The app then draws its bundled chart. */
+  OnlineMap: ComponentType<MapSurfaceProps> | null;
   /** Returns a random UUID. */
   createId: () => string;
   /** Records an error that the user cannot act on. */

@@ -6,7 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { buildGeodesicLine } from '../../core/map/geodesic';
-import { fitViewport, zoomViewport, type Insets, type Size, type Viewport } from '../../core/map/viewport';
+import {
+  fitViewport,
+  zoomViewport,
+  type Insets,
+  type Size,
+  type Viewport,
+} from '../../core/map/viewport';
 import type { MapSurfaceProps } from '../../platform/map';
 import { usePlatform } from '../../platform/PlatformContext';
 import { IconButton, radius, spacing, useTheme } from '../../ui';
@@ -44,7 +50,8 @@ export function RouteMap(props: RouteMapProps): ReactNode {
   }, [size, userViewport, lines, markers, insets]);
 
   const Surface = OnlineMap && isOnline && variant !== 'backdrop' ? OnlineMap : ChartMap;
-  const zoomBy = (factor: number) => () => setUserViewport(viewport && zoomViewport(viewport, factor));
+  const zoomBy = (factor: number) => () =>
+    setUserViewport(viewport && zoomViewport(viewport, factor));
   const controls = [
     { icon: LocateFixed, label: t('recenter'), onPress: () => setUserViewport(null) },
     // The chart has no pinch gesture.

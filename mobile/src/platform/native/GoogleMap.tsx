@@ -1,6 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type Camera, type LatLng } from 'react-native-maps';
+import MapView, {
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type Camera,
+  type LatLng,
+} from 'react-native-maps';
 
 import type { Waypoint } from '../../core/distance';
 import { buildGeodesicLine, wrapLongitude } from '../../core/map/geodesic';
@@ -40,7 +46,12 @@ function convertToCamera({ center, scale }: Viewport): Camera {
 }
 
 function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }): ReactNode {
-  const appearance = [marker.label, marker.courseDeg, marker.isHighlighted, useMapColors().land].join();
+  const appearance = [
+    marker.label,
+    marker.courseDeg,
+    marker.isHighlighted,
+    useMapColors().land,
+  ].join();
   const [drawnAppearance, setDrawnAppearance] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setDrawnAppearance(appearance), MARKER_REDRAW_MS);
@@ -53,7 +64,11 @@ function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewp
   return (
     <>
       {marker.label !== undefined && (
-        <Marker {...sharedProps} tappable={false} anchor={{ x: isLabelOnLeft(marker, viewport) ? 1 : 0, y: 0.5 }}>
+        <Marker
+          {...sharedProps}
+          tappable={false}
+          anchor={{ x: isLabelOnLeft(marker, viewport) ? 1 : 0, y: 0.5 }}
+        >
           <MarkerLabel marker={marker} />
         </Marker>
       )}
@@ -65,7 +80,9 @@ function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewp
         accessibilityLabel={marker.accessibilityLabel}
         draggable={marker.onDragEnd !== undefined}
         onPress={() => marker.onPress?.()}
-        onDragEnd={({ nativeEvent }) => marker.onDragEnd?.(convertToWaypoint(nativeEvent.coordinate))}
+        onDragEnd={({ nativeEvent }) =>
+          marker.onDragEnd?.(convertToWaypoint(nativeEvent.coordinate))
+        }
       >
         <MarkerGlyph marker={marker} />
       </Marker>
@@ -111,7 +128,8 @@ export function GoogleMap(props: MapSurfaceProps): ReactNode {
         if (isGesture) publishCamera().catch(reportError);
       }}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') onPress?.(convertToWaypoint(nativeEvent.coordinate));
+        if (nativeEvent.action !== 'marker-press')
+          onPress?.(convertToWaypoint(nativeEvent.coordinate));
       }}
     >
       {lines.map(({ key, waypoints, variant }) => (

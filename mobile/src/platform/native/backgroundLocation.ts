@@ -34,7 +34,10 @@ function isExpoGo(): boolean {
   return Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
 }
 
-function convertPermission({ granted, canAskAgain }: Location.PermissionResponse): LocationPermission {
+function convertPermission({
+  granted,
+  canAskAgain,
+}: Location.PermissionResponse): LocationPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }

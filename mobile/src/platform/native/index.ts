@@ -3,12 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { PlatformAdapters } from '../adapters';
+import { backgroundLocation } from './backgroundLocation';
 import { CheckoutView } from './CheckoutView';
 import { DateTimeDialog } from './DateTimeDialog';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './deviceStatus';
 import { files } from './files';
 import { haptics } from './haptics';
 import { localNotifications } from './localNotifications';
+import { OnlineMap } from './onlineMap';
 import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
 
@@ -27,6 +29,8 @@ export const nativeAdapters: PlatformAdapters = {
   haptics,
   localNotifications,
   files,
+  location: backgroundLocation,
+  OnlineMap,
   createId: randomUUID,
   reportError,
 };

@@ -7,7 +7,13 @@ import { GLYPH_SIZE, MarkerGlyph } from './MarkerGlyph';
 import { isLabelOnLeft, MarkerLabel } from './MarkerLabel';
 import { useDrag } from './useDrag';
 
-export function ChartMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }): ReactNode {
+export function ChartMarker({
+  marker,
+  viewport,
+}: {
+  marker: MapMarker;
+  viewport: Viewport;
+}): ReactNode {
   const { onPress, onDragEnd } = marker;
   const [x, y] = projectPosition(marker.position, viewport);
   const { offset, handlers } = useDrag({
@@ -47,5 +53,10 @@ export function ChartMarker({ marker, viewport }: { marker: MapMarker; viewport:
 const styles = StyleSheet.create({
   glyph: { position: 'absolute', pointerEvents: 'none' },
   activeGlyph: { position: 'absolute', pointerEvents: 'box-only' },
-  label: { position: 'absolute', height: GLYPH_SIZE, justifyContent: 'center', pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    height: GLYPH_SIZE,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

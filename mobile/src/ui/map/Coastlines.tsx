@@ -8,7 +8,11 @@ import { useMapColors } from './mapColors';
 const WORLD_OFFSETS_DEG = [-360, 0, 360];
 
 /** Draws the land that is visible in `viewport`, repeating the world across the antimeridian. */
-export const Coastlines = memo(function Coastlines({ viewport }: { viewport: Viewport }): ReactNode {
+export const Coastlines = memo(function Coastlines({
+  viewport,
+}: {
+  viewport: Viewport;
+}): ReactNode {
   const { land, coast } = useMapColors();
   const { center, scale, width, height } = viewport;
   const unitScale = scale / COASTLINE_UNITS_PER_DEGREE;

@@ -24,7 +24,10 @@ export function MarkerLabel({ marker }: { marker: MapMarker }): ReactNode {
   return (
     <View style={isVessel ? styles.vesselFrame : styles.portFrame}>
       <View
-        style={[isVessel ? styles.vessel : styles.port, { backgroundColor: isVessel ? vesselTint : `${land}CC` }]}
+        style={[
+          isVessel ? styles.vessel : styles.port,
+          { backgroundColor: isVessel ? vesselTint : `${land}CC` },
+        ]}
       >
         <Text
           variant="footnote"
