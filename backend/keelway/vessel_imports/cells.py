@@ -18,6 +18,8 @@ LIST_SEPARATOR = "|"
 MAX_QUOTED_LENGTH = 120
 
 _BLANK_MARKERS = {"", "-", "–", "—", "?", "n/a", "#n/a", "null", "unknown", "tba"}
+# Control characters other than white space, the zero-width space and the byte order mark.
+_INVISIBLE_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
 _HOLD_PATTERN = re.compile(r"([0-9]{1,2}):(.*)")
 
 
@@ -37,7 +39,7 @@ class NumberConvention:
 
 def get_cell_text(cell: Cell) -> str:
     """Return the cell with single spaces between its words, and without invisible characters."""
-    text = " ".join(str(cell).replace("\u200b", "").replace("\ufeff", "").split())
+    text = " ".join(_INVISIBLE_PATTERN.sub("", str(cell)).split())
     return unicodedata.normalize("NFC", text)
 
 

@@ -35,7 +35,9 @@ def find_readings(text: str, decimal_separator: str, units: Collection[str]) -> 
     if multiplier is None:
         return []
     readings = [_parse_integer(digits), _parse_decimal(digits)]
-    if decimal_separator in digits:
+    if exponent:
+        readings = [readings[1] or readings[0]]
+    elif decimal_separator in digits:
         readings.reverse()
     return [Decimal(sign + reading + exponent) * multiplier for reading in readings if reading]
 

@@ -17,6 +17,7 @@ FILES = {
     "semicolons": "imo;name;type;dwt;built\nIMO 9074729;São Luís;BULKER;38 200 mt;1995",
     "tabs": "imo\tname\ttype\tdwt\tbuilt\r9074729\tSão Luís\tbulk\t38.2k\t1995.0",
     "title_and_empty_rows": f"Our fleet\n\n{CSV},,,,\n\n",
+    "invisible_characters": CSV.replace("Luís", "Luís\x00\u200b"),
     "repeated_header": CSV + CSV.splitlines()[0],
     "byte_order_mark": "\ufeff" + CSV.replace("\n", "\r\n"),
     "workbook": build_workbook(

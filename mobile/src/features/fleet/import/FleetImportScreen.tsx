@@ -57,7 +57,12 @@ export function FleetImportScreen(): ReactNode {
       onPress={() => confirmImport(preview.request)}
     />
   ) : (
-    <Button label={t('import.choose')} loading={isBusy} onPress={pickFile} />
+    <Button
+      testID="choose-spreadsheet"
+      label={t('import.choose')}
+      loading={isBusy}
+      onPress={pickFile}
+    />
   );
 
   return (
