@@ -30,37 +30,42 @@ export function MatchesScreen({ route, navigation }: ScreenProps<'Matches'>): Re
 
   return (
     <QueryScreen query={query} title={t('matches.title')} skeleton={<SkeletonList />}>
-      {({ items, title, isMatchable, isAtLimit, speedKn }) => {
-        const emptyKey = isMatchable ? kind : 'noAvailability';
-        return (
-          <Screen
-            header={<ScreenHeader title={t('matches.title')} subtitle={title} />}
-            onRefresh={query.refetch}
-          >
-            {items.length > 0 ? (
-              <Section
-                title={t(`matches.${isAtLimit ? 'countsAtLimit' : 'counts'}.${kind}`, {
-                  count: items.length,
-                })}
-              >
-                <Text variant="caption">
-                  {t('matches.ranking', { speed: format.speed(speedKn) })}
-                </Text>
-                {items.map((match) => (
-                  <MatchCard key={match.listing.id} match={match} subject={subject} />
-                ))}
-              </Section>
-            ) : (
-              <EmptyState
-                icon={SearchX}
-                title={t(`matches.empty.${emptyKey}.title`)}
-                message={t(`matches.empty.${emptyKey}.message`)}
-                action={{ label: t('matches.empty.action'), onPress: openMarket }}
-              />
-            )}
-          </Screen>
-        );
-      }}
+      {({ items, title, isMatchable, isAtLimit, speedKn }) => (
+        <Screen
+          header={<ScreenHeader title={t('matches.title')} subtitle={title} />}
+          onRefresh={query.refetch}
+        >
+          {items.length > 0 ? (
+            <Section
+              title={t(`matches.${isAtLimit ? 'countsAtLimit' : 'counts'}.${kind}`, {
+                count: items.length,
+              })}
+            >
+              <Text variant="caption">
+                {t('matches.ranking', { speed: format.speed(speedKn) })}
+              </Text>
+              {items.map((match) => (
+                <MatchCard key={match.listing.id} match={match} subject={subject} />
+              ))}
+            </Section>
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={
+                isMatchable
+                  ? t(`matches.empty.${kind}.title`)
+                  : t('matches.empty.noAvailability.title')
+              }
+              message={
+                isMatchable
+                  ? t(`matches.empty.${kind}.message`)
+                  : t('matches.empty.noAvailability.message')
+              }
+              action={{ label: t('matches.empty.action'), onPress: openMarket }}
+            />
+          )}
+        </Screen>
+      )}
     </QueryScreen>
   );
 }

@@ -19,15 +19,15 @@ function getMatchesRequest(subject: MatchSubject) {
   if ('cargoOrderId' in subject) {
     return [
       '/api/v1/cargo-orders/{cargo_order_id}/matches',
-      { cargo_order_id: subject.cargoOrderId },
+      { path: { cargo_order_id: subject.cargoOrderId } },
     ] as const;
   }
   return 'voyageId' in subject
-    ? (['/api/v1/voyages/{voyage_id}/matches', { voyage_id: subject.voyageId }] as const)
-    : (['/api/v1/vessels/{vessel_id}/matches', { vessel_id: subject.vesselId }] as const);
+    ? (['/api/v1/voyages/{voyage_id}/matches', { path: { voyage_id: subject.voyageId } }] as const)
+    : (['/api/v1/vessels/{vessel_id}/matches', { path: { vessel_id: subject.vesselId } }] as const);
 }
 
 export function useMatches(subject: MatchSubject): ApiQuery<MatchesPath> {
-  const [url, path] = getMatchesRequest(subject);
-  return useApiQuery(url, { path });
+  const [url, options] = getMatchesRequest(subject);
+  return useApiQuery(url, options);
 }

@@ -28,7 +28,6 @@ export function OrganizationProfileScreen({
   return (
     <QueryScreen query={query} title={t('profile.title')}>
       {(profile) => {
-        const status = profile.isVerified ? 'verified' : 'unverified';
         const joinDate = convertToCalendarDate(Date.parse(profile.createdAt));
         return (
           <Screen header={<ScreenHeader title={t('profile.title')} />} onRefresh={query.refetch}>
@@ -51,15 +50,23 @@ export function OrganizationProfileScreen({
                 value={format.date(joinDate, { showYear: true })}
               />
             </Card>
-            <Notice
-              tone={profile.isVerified ? 'info' : 'warning'}
-              icon={profile.isVerified ? BadgeCheck : ShieldAlert}
-              lead={t(`profile.${status}.lead`)}
-              message={t(`profile.${status}.message`)}
-            />
+            <VerificationNotice isVerified={profile.isVerified} />
           </Screen>
         );
       }}
     </QueryScreen>
+  );
+}
+
+function VerificationNotice({ isVerified }: { isVerified: boolean }): ReactNode {
+  const { t } = useTranslation('market');
+  const status = isVerified ? 'verified' : 'unverified';
+  return (
+    <Notice
+      tone={isVerified ? 'info' : 'warning'}
+      icon={isVerified ? BadgeCheck : ShieldAlert}
+      lead={t(`profile.${status}.lead`)}
+      message={t(`profile.${status}.message`)}
+    />
   );
 }
