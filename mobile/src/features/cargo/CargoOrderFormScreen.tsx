@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
 import type { ScreenProps } from '../../navigation/routes';
-import { Notice, QueryScreen } from '../../ui';
+import { ForbiddenScreen, Notice, QueryScreen } from '../../ui';
 import {
   ChoiceChipsField,
   CurrencyField,
@@ -16,7 +16,7 @@ import {
   TextField,
   TonnesField,
 } from '../../ui/form';
-import { ForbiddenScreen, ItineraryFields, publishDraft } from '../itinerary';
+import { ItineraryFields, publishDraft } from '../itinerary';
 import { PACKAGINGS } from '../market';
 import { usePermission } from '../session';
 import { useVoyage } from '../voyages';

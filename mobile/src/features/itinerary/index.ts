@@ -1,5 +1,4 @@
 export { ActionBar } from './ActionBar';
-export { ForbiddenScreen } from './ForbiddenScreen';
 export { GroupChips } from './GroupChips';
 export { ItineraryCard } from './ItineraryCard';
 export { ItineraryFields } from './ItineraryFields';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
 import type { ScreenProps } from '../../navigation/routes';
-import { Notice, QueryScreen } from '../../ui';
+import { ForbiddenScreen, Notice, QueryScreen } from '../../ui';
 import {
   CurrencyField,
   FieldRow,
@@ -14,7 +14,7 @@ import {
   NumberField,
   TonnesField,
 } from '../../ui/form';
-import { ForbiddenScreen, ItineraryFields, publishDraft } from '../itinerary';
+import { ItineraryFields, publishDraft } from '../itinerary';
 import { usePermission } from '../session';
 import { useSaveVoyage, useVoyage, useVoyageCommand, type Voyage } from './queries';
 import { useVoyageForm, type VoyageFormOptions } from './useVoyageForm';
