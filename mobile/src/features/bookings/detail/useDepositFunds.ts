@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import { roundMoney } from '../../../core/money';
 import { useApiQuery } from '../../session';
+import { getWallet } from '../../wallet';
 import type { Booking } from '../queries';
 
 export interface DepositFunds {
@@ -15,7 +16,7 @@ export function useDepositFunds(booking: Booking): DepositFunds | undefined {
   const canPay = booking.allowedActions.includes('pay_deposit');
   const { data } = useApiQuery('/api/v1/wallets', { enabled: canPay, staleTime: 0 });
   if (!canPay || !data) return undefined;
-  const balance = data.items.find(({ currency }) => currency === booking.currency)?.balance ?? '0';
+  const { balance } = getWallet(data, booking.currency);
   const difference = new Big(booking.depositAmount).minus(balance);
   return { balance, shortfall: difference.gt(0) ? roundMoney(difference) : null };
 }
