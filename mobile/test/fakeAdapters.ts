@@ -7,6 +7,7 @@ import { FakeDateTimeDialog } from './FakeDateTimeDialog';
 import { createFakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeLocation } from './fakeLocation';
+import { FakeSignaturePad } from './FakeSignaturePad';
 
 export function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -24,6 +25,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     SheetTextInput: TextInput,
     DateTimeDialog: FakeDateTimeDialog,
     CheckoutView: FakeCheckoutView,
+    SignaturePad: FakeSignaturePad,
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     subscribeToOnlineStatus: () => () => {},

@@ -9,6 +9,7 @@ import { browserLocation } from './browserLocation';
 import { browserNotifications } from './browserNotifications';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
 import { createBrowserStorage } from './browserStorage';
+import { BrowserSignaturePad } from './BrowserSignaturePad';
 
 export const previewAdapters: PlatformAdapters = {
   // Browser tests set `apiUrl`, so that one export serves a server on any port.
@@ -17,6 +18,7 @@ export const previewAdapters: PlatformAdapters = {
   SheetTextInput: TextInput,
   DateTimeDialog: BrowserDateTimeDialog,
   CheckoutView: BrowserCheckoutView,
+  SignaturePad: BrowserSignaturePad,
   secureStorage: createBrowserStorage('secure:'),
   storage: createBrowserStorage('storage:'),
   subscribeToOnlineStatus,

@@ -7,6 +7,7 @@ import type { Files } from './files';
 import type { BackgroundLocation } from './location';
 import type { MapSurfaceProps } from './map';
 import type { LocalNotifications } from './localNotifications';
+import type { SignaturePadProps } from './signature';
 
 export type { EnumerableStorage, KeyValueStorage };
 
@@ -39,6 +40,7 @@ export interface PlatformAdapters {
   /** Open while it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   CheckoutView: ComponentType<CheckoutViewProps>;
+  SignaturePad: ComponentType<SignaturePadProps>;
   /** Encrypted storage for small secrets, readable by background tasks. */
   secureStorage: KeyValueStorage;
   storage: EnumerableStorage;

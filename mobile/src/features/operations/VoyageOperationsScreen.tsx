@@ -13,17 +13,21 @@ import {
   ScreenHeader,
   spacing,
 } from '../../ui';
-import { useApiQuery } from '../session';
+import { useVoyageRoom } from '../realtime';
+import { useVoyage } from '../voyages/queries';
 import { SectionChips } from './SectionChips';
 import { SECTIONS } from './sections';
 
 export function VoyageOperationsScreen({ route }: ScreenProps<'VoyageOperations'>): ReactNode {
-  const { voyageId, section } = route.params;
+  const { voyageId, section, failedEntryId } = route.params;
   const { t } = useTranslation('operations');
-  const query = useApiQuery('/api/v1/voyages/{voyage_id}', { path: { voyage_id: voyageId } });
+  const query = useVoyage(voyageId);
+  useVoyageRoom(query.data?.isFollowing ? voyageId : null);
   return (
     <QueryScreen query={query} title={t(`sections.${section}.title`)}>
-      {(voyage) => <SectionScreen voyage={voyage} section={section} />}
+      {(voyage) => (
+        <SectionScreen voyage={voyage} section={section} failedEntryId={failedEntryId} />
+      )}
     </QueryScreen>
   );
 }
@@ -31,9 +35,10 @@ export function VoyageOperationsScreen({ route }: ScreenProps<'VoyageOperations'
 interface SectionScreenProps {
   voyage: Schema<'VoyageResponse'>;
   section: VoyageSection;
+  failedEntryId?: string;
 }
 
-function SectionScreen({ voyage, section }: SectionScreenProps): ReactNode {
+function SectionScreen({ voyage, section, failedEntryId }: SectionScreenProps): ReactNode {
   const { t } = useTranslation('operations');
   const banner = useContext(ScreenBannerContext);
   const Content = SECTIONS[section]?.Content;
@@ -58,7 +63,7 @@ function SectionScreen({ voyage, section }: SectionScreenProps): ReactNode {
   );
   return (
     <ScreenBannerContext value={bannerAndChips}>
-      <Content key={voyage.id} voyage={voyage} header={header} />
+      <Content key={voyage.id} voyage={voyage} header={header} failedEntryId={failedEntryId} />
     </ScreenBannerContext>
   );
 }

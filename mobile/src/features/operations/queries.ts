@@ -1,11 +1,9 @@
-import type { Schema } from '../../core/api/types';
-import { useApiCache, useApiMutation, type ApiMutation } from '../session';
+import { useApiMutation, type ApiMutation } from '../session';
+import { useCacheVoyage, type Voyage } from '../voyages/queries';
 
-export function useCompleteVoyage(voyageId: string): ApiMutation<Schema<'VoyageResponse'>> {
-  const cache = useApiCache();
-  const path = { voyage_id: voyageId };
-  return useApiMutation((api) => api.post('/api/v1/voyages/{voyage_id}/complete', { path }), {
-    errorToast: false,
-    onSuccess: (voyage) => cache.setData('/api/v1/voyages/{voyage_id}', { path }, voyage),
-  });
+export function useCompleteVoyage(voyageId: string): ApiMutation<Voyage> {
+  return useApiMutation(
+    (api) => api.post('/api/v1/voyages/{voyage_id}/complete', { path: { voyage_id: voyageId } }),
+    { errorToast: false, onSuccess: useCacheVoyage() },
+  );
 }

@@ -6,6 +6,8 @@ export interface SectionProps {
   voyage: Schema<'VoyageResponse'>;
   /** Pass it to the section's `Screen`, which then also shows the section chips. */
   header: ReactNode;
+  /** A rejected entry whose form should open. */
+  failedEntryId?: string;
 }
 
 export interface OperationsSection {

@@ -1,4 +1,5 @@
 import type { VoyageSection } from '../../navigation/routes';
+import { sofSection } from '../sof/SofSection';
 import type { OperationsSection } from './section';
 
 export const SECTION_ORDER: readonly VoyageSection[] = [
@@ -9,4 +10,6 @@ export const SECTION_ORDER: readonly VoyageSection[] = [
   'plan',
 ];
 
-export const SECTIONS: Partial<Record<VoyageSection, OperationsSection>> = {};
+export const SECTIONS: Partial<Record<VoyageSection, OperationsSection>> = {
+  sof: sofSection,
+};

@@ -13,6 +13,7 @@ import { localNotifications } from './localNotifications';
 import { OnlineMap } from './onlineMap';
 import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
+import { SignaturePad } from './SignaturePad';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
@@ -22,6 +23,7 @@ export const nativeAdapters: PlatformAdapters = {
   SheetTextInput: BottomSheetTextInput,
   DateTimeDialog,
   CheckoutView,
+  SignaturePad,
   secureStorage,
   storage: AsyncStorage,
   subscribeToOnlineStatus,
