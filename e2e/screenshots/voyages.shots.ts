@@ -9,7 +9,7 @@ async function getVoyageId(carrier: Actor, group: Schema<'VoyageGroup'>, vesselN
 
 test('voyages', async ({ openApp, capture }) => {
   const page = await openApp(await signIn('nikos@heron.example'), '/voyages');
-  await expect(page.getByText('Coral Heron').first()).toBeVisible();
+  await expect(page.getByText('Pacific Heron').first()).toBeVisible();
   await capture(page, 'voyages');
 });
 

@@ -46,6 +46,7 @@ class VoyagePatch(ItineraryPatch):
 
 
 class VoyageGroup(StrEnum):
+    CURRENT = "current"
     ACTIVE = "active"
     UNDERWAY = "underway"
     UPCOMING = "upcoming"
@@ -54,7 +55,9 @@ class VoyageGroup(StrEnum):
 
 
 class VoyageQuery(PageQuery):
-    group: VoyageGroup | None = Field(default=None, description="`active` is upcoming or underway")
+    group: VoyageGroup | None = Field(
+        default=None, description="`active` is upcoming or underway, and `current` adds drafts"
+    )
     vessel_id: EntityId | None = None
     is_own: bool | None = Field(default=None, description="Whether the caller is the carrier")
 

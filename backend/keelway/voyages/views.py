@@ -32,6 +32,7 @@ from keelway.voyages.schemas import (
 ResponseT = TypeVar("ResponseT", bound=VoyageListItem)
 
 GROUP_STATUSES: dict[VoyageGroup, Set[VoyageStatus]] = {
+    VoyageGroup.CURRENT: ACTIVE_STATUSES | {VoyageStatus.DRAFT},
     VoyageGroup.ACTIVE: ACTIVE_STATUSES,
     VoyageGroup.UNDERWAY: {VoyageStatus.IN_PROGRESS},
     VoyageGroup.UPCOMING: UPCOMING_STATUSES,
@@ -54,7 +55,10 @@ _DETAIL_STATEMENT = (
 
 
 def list_voyages(actor: Actor, query: VoyageQuery) -> VoyagePage:
-    """List the organization's voyages and those that carry its cargo, newest first."""
+    """List the organization's voyages and those that carry its cargo.
+
+    Groups of unfinished voyages start with the earliest laycan; other lists are newest first.
+    """
     statement = _VOYAGES.join(VoyageParty).where(
         VoyageParty.org_id == actor.org_id, VoyageParty.is_following == true()
     )
@@ -65,7 +69,12 @@ def list_voyages(actor: Actor, query: VoyageQuery) -> VoyagePage:
     if query.is_own is not None:
         is_own = Voyage.org_id == actor.org_id
         statement = statement.where(is_own if query.is_own else ~is_own)
-    rows, next_cursor = fetch_page(statement, query, VoyageParty.voyage_id)
+    if query.group in (None, VoyageGroup.PAST):
+        rows, next_cursor = fetch_page(statement, query, VoyageParty.voyage_id)
+    else:
+        rows, next_cursor = fetch_page(
+            statement, query, Voyage.laycan_start, Voyage.id, is_descending=False
+        )
     items = [_build_response(VoyageListItem, actor, row[0], is_following=True) for row in rows]
     return VoyagePage(items=items, next_cursor=next_cursor)
 

@@ -16,7 +16,7 @@ from keelway.voyages.offerings import create_voyage_for_booking
 from tests.organizations.factories import create_admin
 from tests.support.application import call_service, record_statements
 from tests.support.client import get_error, get_json
-from tests.voyages.factories import create_draft_voyage, create_published_voyage
+from tests.voyages.factories import create_draft_voyage, create_published_voyage, format_date_in
 
 
 def store_position(voyage_id):
@@ -127,6 +127,18 @@ def test_list_filters_by_group_and_vessel():
 
     assert list_voyage_ids(carrier, group="upcoming") == [published["id"]]
     assert list_voyage_ids(carrier, vesselId=draft["vesselId"]) == [draft["id"]]
+
+
+def test_current_voyages_page_by_earliest_laycan():
+    carrier = create_admin()
+    second, first, third = (
+        create_draft_voyage(carrier, laycanStart=format_date_in(days))["id"] for days in (5, 2, 8)
+    )
+
+    page = get_json(carrier.get("/voyages", group="current", limit=2))
+
+    assert [voyage["id"] for voyage in page["items"]] == [first, second]
+    assert list_voyage_ids(carrier, group="current", cursor=page["nextCursor"]) == [third]
 
 
 def test_list_takes_two_statements():

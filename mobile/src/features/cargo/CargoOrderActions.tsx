@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../../i18n/useFormat';
-import { ConfirmSheet, type SheetAction } from '../../ui';
-import { ActionBar } from '../itinerary';
+import { ConfirmSheet } from '../../ui';
+import { ActionBar, type BarAction } from '../itinerary';
 import { useCargoOrderCommand, type CargoOrder } from './queries';
 
 /** In order of prominence. */
@@ -53,7 +53,7 @@ export function CargoOrderActions({ order }: { order: CargoOrder }): ReactNode {
     cancel.reset();
   }
 
-  const details: Record<(typeof ACTIONS)[number], Omit<SheetAction, 'label'>> = {
+  const details: Record<(typeof ACTIONS)[number], Omit<BarAction, 'label'>> = {
     offer_vessel: { onPress: () => navigation.navigate('EnquiryForm', { cargoOrderId }) },
     open: { onPress: () => open.mutate(cargoOrderId) },
     book: { onPress: () => navigation.navigate('Matches', { cargoOrderId }) },
@@ -61,6 +61,7 @@ export function CargoOrderActions({ order }: { order: CargoOrder }): ReactNode {
     edit: { icon: Pencil, onPress: () => navigation.navigate('CargoOrderForm', { cargoOrderId }) },
     duplicate: {
       icon: Copy,
+      isSecondary: true,
       onPress: () => navigation.navigate('CargoOrderForm', { duplicateOfId: cargoOrderId }),
     },
     reopen: { icon: Store, onPress: () => reopen.mutate(cargoOrderId) },

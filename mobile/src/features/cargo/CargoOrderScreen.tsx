@@ -25,7 +25,7 @@ function CargoOrderCards({ order }: { order: CargoOrder }): ReactNode {
       {isOwn && STEPS.includes(status) && (
         <StepBar
           steps={STEPS.map((step) => t(`statuses.${step}`))}
-          currentIndex={STEPS.indexOf(status)}
+          currentIndex={status === 'delivered' ? STEPS.length : STEPS.indexOf(status)}
         />
       )}
       <CargoNotice order={order} />

@@ -10,14 +10,14 @@ import { usePermission } from '../session';
 import { CargoOrderCard } from './CargoOrderCard';
 import { useCargoOrders } from './queries';
 
-const GROUPS = ['open', 'shipping', 'draft', 'past'] as const;
+const GROUPS = ['all', 'open', 'shipping', 'draft', 'past'] as const;
 
 export function CargoScreen(): ReactNode {
   const { t } = useTranslation('cargo');
   const navigation = useNavigation();
   const isTab = useRoute().name === 'CargoTab';
-  const [group, setGroup] = useState<(typeof GROUPS)[number]>();
-  const query = useCargoOrders({ group });
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>('all');
+  const query = useCargoOrders({ group: group === 'all' ? undefined : group });
   const createAction = usePermission('trade')
     ? { label: t('new'), icon: Plus, onPress: () => navigation.navigate('CargoOrderForm') }
     : undefined;
@@ -45,7 +45,7 @@ export function CargoScreen(): ReactNode {
         empty={
           <EmptyState
             icon={Package}
-            title={t(`empty.titles.${group ?? 'all'}`)}
+            title={t(`empty.titles.${group}`)}
             message={t('empty.message')}
             createAction={createAction}
           />

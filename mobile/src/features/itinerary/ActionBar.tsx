@@ -8,8 +8,13 @@ interface ActionBarProps {
   /** The title of the menu. */
   title: string;
   /** The first is the main button and the others are in a menu. */
-  actions: readonly SheetAction[];
+  actions: readonly BarAction[];
   isPending: boolean;
+}
+
+export interface BarAction extends SheetAction {
+  /** Shown as an outlined button if it comes first, because it is not a next step. */
+  isSecondary?: boolean;
 }
 
 export function ActionBar({ title, actions, isPending }: ActionBarProps): ReactNode {
@@ -27,7 +32,13 @@ export function ActionBar({ title, actions, isPending }: ActionBarProps): ReactN
         />
       )}
       {mainAction && (
-        <Button fill label={mainAction.label} loading={isPending} onPress={mainAction.onPress} />
+        <Button
+          fill
+          variant={mainAction.isSecondary ? 'outline' : 'primary'}
+          label={mainAction.label}
+          loading={isPending}
+          onPress={mainAction.onPress}
+        />
       )}
       <ActionSheet
         visible={isMenuOpen}

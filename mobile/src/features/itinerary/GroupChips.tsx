@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../ui';
 
 interface GroupChipsProps<Group> {
   groups: readonly Group[];
   getLabel: (group: Group) => string;
-  /** Undefined selects "All". */
-  value: Group | undefined;
-  onChange: (group: Group | undefined) => void;
+  value: Group;
+  onChange: (group: Group) => void;
 }
 
 export function GroupChips<Group extends string>({
@@ -17,13 +15,12 @@ export function GroupChips<Group extends string>({
   value,
   onChange,
 }: GroupChipsProps<Group>): ReactNode {
-  const { t } = useTranslation();
   return (
     <ChipRow>
-      {[undefined, ...groups].map((group) => (
+      {groups.map((group) => (
         <Chip
-          key={group ?? ''}
-          label={group ? getLabel(group) : t('all')}
+          key={group}
+          label={getLabel(group)}
           selected={group === value}
           onPress={() => onChange(group)}
         />

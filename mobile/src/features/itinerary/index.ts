@@ -1,4 +1,4 @@
-export { ActionBar } from './ActionBar';
+export { ActionBar, type BarAction } from './ActionBar';
 export { GroupChips } from './GroupChips';
 export { ItineraryCard } from './ItineraryCard';
 export { ItineraryFields } from './ItineraryFields';

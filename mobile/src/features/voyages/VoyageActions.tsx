@@ -10,8 +10,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
-import { Button, ButtonRow, ConfirmSheet, type SheetAction } from '../../ui';
-import { ActionBar } from '../itinerary';
+import { Button, ButtonRow, ConfirmSheet } from '../../ui';
+import { ActionBar, type BarAction } from '../itinerary';
 import { CompleteVoyageSheet } from '../operations';
 import { useVoyageCommand, type Voyage } from './queries';
 
@@ -62,7 +62,7 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
   const [isCompleting, setIsCompleting] = useState(false);
   const { id, bookedT } = voyage;
 
-  const details: Record<(typeof CARRIER_ACTIONS)[number], Omit<SheetAction, 'label'>> = {
+  const details: Record<(typeof CARRIER_ACTIONS)[number], Omit<BarAction, 'label'>> = {
     publish: { onPress: () => publish.mutate(id) },
     operate: {
       icon: ClipboardList,
@@ -73,6 +73,7 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
     edit: { icon: Pencil, onPress: () => navigation.navigate('VoyageForm', { voyageId: id }) },
     duplicate: {
       icon: Copy,
+      isSecondary: true,
       onPress: () => navigation.navigate('VoyageForm', { duplicateOfId: id }),
     },
     close: { icon: EyeOff, subtitle: t('actions.closeHint'), onPress: () => close.mutate(id) },

@@ -31,7 +31,7 @@ test('offers a viewer no way to create a voyage', async () => {
   fakeApi.on('get', URL, createPage([]));
   await renderScreen(VoyagesScreen, { membership: { role: 'viewer', type: 'owner' } });
 
-  await screen.findByText('No voyages yet');
+  await screen.findByText('No current voyages');
 
   expect(screen.queryByText('New voyage')).toBeNull();
 });
@@ -41,5 +41,5 @@ test('shows a failure instead of an empty list', async () => {
   await renderScreen(VoyagesScreen);
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
-  expect(screen.queryByText('No voyages yet')).toBeNull();
+  expect(screen.queryByText('No current voyages')).toBeNull();
 });

@@ -10,12 +10,12 @@ import { useOrganization, usePermission } from '../session';
 import { useVoyages } from './queries';
 import { VoyageCard } from './VoyageCard';
 
-const GROUPS = ['underway', 'upcoming', 'draft', 'past'] as const;
+const GROUPS = ['current', 'underway', 'draft', 'past'] as const;
 
 export function VoyagesScreen(): ReactNode {
   const { t } = useTranslation('voyages');
   const navigation = useNavigation();
-  const [group, setGroup] = useState<(typeof GROUPS)[number]>();
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>('current');
   const query = useVoyages({ group });
   const audience = useOrganization().type === 'shipper' ? 'shipper' : 'carrier';
   const createAction = usePermission('trade')
@@ -46,7 +46,7 @@ export function VoyagesScreen(): ReactNode {
         empty={
           <EmptyState
             icon={Route}
-            title={t(`empty.titles.${group ?? 'all'}`)}
+            title={t(`empty.titles.${group}`)}
             message={t(`empty.messages.${audience}`)}
             {...(audience === 'shipper' ? { action: marketAction } : { createAction })}
           />
