@@ -1,7 +1,9 @@
 from pathlib import Path
+from types import TracebackType
 from typing import Literal
 
 from apiflask import APIFlask
+from flask import request
 from flask.typing import ResponseReturnValue
 from flask_compress import Compress
 from flask_migrate import Migrate
@@ -24,6 +26,8 @@ API_PREFIX = "/api/v1"
 JSON_BODY_LIMIT_BYTES = 2**20
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
+SocketMode = Literal["threading", "gevent"]
+
 
 class TransactionalApp(APIFlask):
     request_class = JsonRequest
@@ -31,11 +35,17 @@ class TransactionalApp(APIFlask):
     def dispatch_request(self) -> ResponseReturnValue:
         return run_in_transaction(super().dispatch_request)
 
+    def log_exception(
+        self, exc_info: tuple[type, BaseException, TracebackType] | tuple[None, None, None]
+    ) -> None:
+        """Log the endpoint. Flask logs the path, which can hold a share token."""
+        self.logger.error("Unhandled exception in %s", request.endpoint, exc_info=exc_info[1])
+
 
 def create_app(
     settings: Settings,
     integrations: Integrations,
-    socket_mode: Literal["threading", "gevent"] = "threading",
+    socket_mode: SocketMode = "threading",
 ) -> APIFlask:
     app = TransactionalApp("keelway", title="Keelway API", version="1", docs_path=None)
     app.extensions.update(settings=settings, integrations=integrations)

@@ -3,7 +3,7 @@
 from apscheduler.schedulers.blocking import BlockingScheduler
 
 from keelway.core.jobs import schedule_periodic_jobs
-from keelway.production import create_production_app
+from keelway.production.app import create_production_app
 
 if __name__ == "__main__":
     create_production_app()

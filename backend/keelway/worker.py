@@ -1,5 +1,5 @@
 """Celery entry point: `celery -A keelway.worker worker`."""
 
-from keelway.production import create_production_app
+from keelway.production.app import create_production_app
 
 celery = create_production_app().extensions["celery"]

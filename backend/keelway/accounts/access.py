@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import wraps
 from typing import Any
 
-from flask import request
+from flask import g, request
 from sqlalchemy import select
 
 from keelway.accounts.models import UserSession
@@ -57,6 +57,8 @@ def require_session(view: View) -> View:
 
     @wraps(view)
     def authenticate_request(**kwargs: Any) -> Any:
-        return view(identity=authenticate_token(get_bearer_token()), **kwargs)
+        identity = authenticate_token(get_bearer_token())
+        g.user_id = identity.user_id
+        return view(identity=identity, **kwargs)
 
     return declare_security(authenticate_request, "session")

@@ -36,6 +36,8 @@ db = SQLAlchemy(
     engine_options={
         # Under REPEATABLE READ, a read after a lock still sees the snapshot from before the lock.
         "isolation_level": "READ COMMITTED",
+        # Keeps users' values out of exception messages and logs.
+        "hide_parameters": True,
         "pool_recycle": 1800,
         "connect_args": {"charset": "utf8mb4", "connect_timeout": 2},
     },

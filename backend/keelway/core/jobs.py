@@ -60,6 +60,7 @@ def init_celery(app: Flask, broker_url: str | None) -> None:
         task_eager_propagates=True,
         task_ignore_result=True,
         task_acks_late=True,
+        worker_hijack_root_logger=False,
         # A request must not wait for a broker that is down. Periodic jobs recover the work.
         task_publish_retry=False,
     )

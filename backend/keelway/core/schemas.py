@@ -53,7 +53,8 @@ class ResponseModel(BaseModel):
     @classmethod
     def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
         # APIFlask asks for validation mode, and `json_schema_mode_override` breaks nested refs.
-        return super().model_json_schema(*args, **kwargs | {"mode": "serialization"})
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
 
 
 class ErrorResponse(ResponseModel):

@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from keelway.accounts.access import allow_anonymous
 from keelway.core.schemas import ResponseModel
+from keelway.health.readiness import check_dependencies
 
 blueprint = APIBlueprint("health", __name__)
 
@@ -16,4 +17,12 @@ class HealthResponse(ResponseModel):
 @allow_anonymous
 @blueprint.output(HealthResponse)
 def get_health() -> HealthResponse:
+    return HealthResponse()
+
+
+@blueprint.get("/ready")
+@allow_anonymous
+@blueprint.output(HealthResponse)
+def get_readiness() -> HealthResponse:
+    check_dependencies()
     return HealthResponse()

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import wraps
 from typing import Any
 
-from flask import request
+from flask import g, request
 from sqlalchemy import and_, bindparam, select
 
 from keelway.accounts.access import View, declare_security, get_bearer_token
@@ -87,6 +87,7 @@ def require_permission(permission: Permission) -> Callable[[View], View]:
         def authorize_request(**kwargs: Any) -> Any:
             org_id = request.headers.get("X-Organization-Id", "")
             actor = authenticate_actor(get_bearer_token(), org_id)
+            g.user_id = actor.user_id
             check_permission(actor, permission)
             return view(actor=actor, **kwargs)
 
