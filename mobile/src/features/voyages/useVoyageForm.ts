@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import { CURRENCIES } from '../../core/money';
+import { CURRENCIES, DEFAULT_DEPOSIT_PCT } from '../../core/money';
 import { useFormat } from '../../i18n/useFormat';
 import { useFieldSchemas, useZodForm } from '../../ui/form';
 import { createItineraryShape, getItineraryDefaults } from '../itinerary';
 import { useOrganization } from '../session';
 import type { Voyage } from './queries';
 
-const DEFAULT_DEPOSIT_PCT = 10;
 const MAX_DEPOSIT_PCT = 50;
 
 export interface VoyageFormOptions {
