@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { fakeApi } from '../../../test/fakeApi';
+import { createFakeLocalNotifications } from '../../../test/fakeLocalNotifications';
+import { getSocket } from '../../../test/fakeSocket';
+import { buildNotification } from '../../../test/notificationFactories';
+import { renderElement } from '../../../test/renderScreen';
+import type { LocalNotifications } from '../../platform/localNotifications';
+import { RealtimeService } from '../realtime/RealtimeService';
+import { NotificationService } from './NotificationService';
+import { PermissionNotice } from './PermissionNotice';
+
+const LINK_ROUTE = {
+  name: 'RecordLink',
+  params: { entityId: 'booking-1', orgId: 'org-1', notificationId: 'notification-1' },
+};
+
+async function renderService(overrides: Partial<LocalNotifications> = {}) {
+  const localNotifications = createFakeLocalNotifications(overrides);
+  const element = (
+    <>
+      <RealtimeService />
+      <NotificationService />
+      <PermissionNotice />
+    </>
+  );
+  return {
+    localNotifications,
+    ...(await renderElement(element, { adapters: { localNotifications } })),
+  };
+}
+
+async function tapNotification(notification: ReturnType<typeof buildNotification>) {
+  const subscribeToTaps = jest.fn((_listener: (value: typeof notification) => void) => () => {});
+  const { getCurrentRoute } = await renderService({ subscribeToTaps });
+  act(() => subscribeToTaps.mock.lastCall?.[0](notification));
+  return getCurrentRoute();
+}
+
+test('displays a notification through the system', async () => {
+  const { localNotifications } = await renderService();
+  const notification = buildNotification();
+
+  await getSocket().receive('notification', notification);
+
+  expect(localNotifications.display).toHaveBeenCalledWith(notification, 'Notifications');
+});
+
+test('shows a toast that opens the record when permission is denied', async () => {
+  const { getCurrentRoute } = await renderService({ getPermission: async () => 'denied' });
+
+  await getSocket().receive('notification', buildNotification());
+  fireEvent.press(await screen.findByRole('button', { name: 'Open' }));
+
+  expect(getCurrentRoute()).toMatchObject(LINK_ROUTE);
+});
+
+test('opens the record of a tapped notification', async () => {
+  expect(await tapNotification(buildNotification())).toMatchObject(LINK_ROUTE);
+});
+
+test("ignores a tap on another user's notification", async () => {
+  const route = await tapNotification(buildNotification({ userId: 'user-2' }));
+
+  expect(route?.name).toBe('ScreenUnderTest');
+});
+
+test('asks for permission only on request', async () => {
+  const requestPermission = jest.fn(async () => 'granted' as const);
+  await renderService({ getPermission: async () => 'undetermined', requestPermission });
+  expect(requestPermission).not.toHaveBeenCalled();
+
+  fireEvent.press(await screen.findByText('Turn on alerts'));
+
+  await waitFor(() => expect(screen.queryByText('Turn on alerts')).toBeNull());
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('dismisses displayed notifications at sign-out', async () => {
+  fakeApi.on('delete', '/api/v1/auth/sessions/current');
+  const { localNotifications, sessionStore } = await renderService();
+
+  await act(() => sessionStore.getState().actions.signOut());
+
+  expect(localNotifications.dismissAll).toHaveBeenCalled();
+});
