@@ -1,4 +1,4 @@
-import { addMember } from './support/actors';
+import { addMember, createOrganization } from './support/actors';
 import { createBooking, createTrade } from './support/bookings';
 import { expect, test } from './support/fixtures';
 import { fundWallet } from './support/wallet';
@@ -97,4 +97,47 @@ test('cancelling a paid booking refunds the deposit', async ({ openApp }) => {
   await expect(page.getByText(/“Sale fell through”/)).toBeVisible();
   const { items } = await shipper.api.get('/api/v1/wallets');
   expect(items).toMatchObject([{ balance: '2000.00', held: '0.00' }]);
+});
+
+test('rejecting a request moves it to Past', async ({ openApp }) => {
+  const { carrier, booking } = await createBooking();
+  const page = await openApp(carrier, '/bookings');
+
+  await page.getByText(booking.reference).click();
+  await page.getByRole('button', { name: 'Reject', exact: true }).click();
+  await page.getByRole('button', { name: 'Reject request' }).click();
+  await expect(page.getByText('Request rejected')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('No open bookings')).toBeVisible();
+  await page.getByText('Past', { exact: true }).click();
+  await expect(page.getByText(booking.reference)).toBeVisible();
+});
+
+test('sends a request in three taps from the Market', async ({ openApp }) => {
+  // The Market sorts by laycan, so an early start puts this voyage first.
+  const { shipper } = await createTrade({ ratePerT: '7.77', laycanStart: '2020-01-01' });
+  const page = await openApp(shipper, '/market');
+
+  await page.getByText('$7.77').click();
+  await page.getByRole('button', { name: 'Book', exact: true }).click();
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await expect(page.getByText('Freight at $7.77/t')).toBeVisible();
+});
+
+test('creates the first cargo order from the request', async ({ openApp }) => {
+  const { voyage } = await createTrade();
+  const shipper = await createOrganization({ type: 'shipper' });
+  const page = await openApp(shipper, `/bookings/request?voyageId=${voyage.id}`);
+
+  await page.getByRole('button', { name: 'New cargo order' }).click();
+  await page.getByLabel('Commodity', { exact: true }).fill('Raw sugar');
+  await page.getByLabel('Quantity', { exact: true }).fill('800');
+  await page.getByText('Bulk', { exact: true }).click();
+  await page.getByRole('button', { name: 'Continue to booking' }).click();
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await expect(page.getByText(/^KW-/)).toBeVisible();
+  await expect(page.getByText('Raw sugar · 800 t')).toBeVisible();
 });

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, Select, bindparam, select
 from sqlalchemy.orm import Bundle, aliased
 
 from keelway.bookings.actions import get_booking_role, list_allowed_actions
@@ -46,43 +46,49 @@ _SUMMARY_STATEMENT = (
         Voyage.laycan_start,
         Voyage.laycan_end,
     )
-    .select_from(BookingParty)
-    .join(Booking, Booking.id == BookingParty.booking_id)
-    # Every match exists. Outer joins keep the optimizer from starting with one of these tables.
-    .outerjoin(_shipper, _shipper.id == Booking.shipper_org_id)
-    .outerjoin(_carrier, _carrier.id == Booking.carrier_org_id)
-    .outerjoin(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
-    .outerjoin(Voyage, Voyage.id == Booking.voyage_id)
-    .outerjoin(Vessel, Vessel.id == Booking.vessel_id)
+    .select_from(Booking)
+    .join(_shipper, _shipper.id == Booking.shipper_org_id)
+    .join(_carrier, _carrier.id == Booking.carrier_org_id)
+    .join(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
+    .join(Voyage, Voyage.id == Booking.voyage_id)
+    .join(Vessel, Vessel.id == Booking.vessel_id)
 )
+_PAGE_STATEMENT = _SUMMARY_STATEMENT.where(
+    Booking.id.in_(bindparam("booking_ids", expanding=True))
+).order_by(Booking.id.desc())
 _DETAIL_STATEMENT = _SUMMARY_STATEMENT.add_columns(
     Voyage.distance_nm, Booking.laytime_terms, Booking.remark
-).where(
-    BookingParty.org_id == bindparam("org_id"), BookingParty.booking_id == bindparam("booking_id")
-)
+).where(Booking.id == bindparam("booking_id"))
 
 
 def list_bookings(actor: Actor, query: BookingQuery) -> BookingPage:
     """List the bookings in which the organization is shipper or carrier, newest first."""
-    statement = _SUMMARY_STATEMENT.where(BookingParty.org_id == actor.org_id)
-    if query.group:
-        statement = statement.where(BookingParty.status_group == query.group)
-    if query.voyage_id:
-        statement = statement.where(Booking.voyage_id == query.voyage_id)
-    if query.cargo_order_id:
-        statement = statement.where(Booking.cargo_order_id == query.cargo_order_id)
-    rows, next_cursor = fetch_page(statement, query, BookingParty.booking_id)
+    # The page is chosen before the joins, which would make MySQL sort all matching bookings.
+    id_rows, next_cursor = fetch_page(_select_ids(actor, query), query, BookingParty.booking_id)
+    rows = db.session.execute(_PAGE_STATEMENT, {"booking_ids": [row[0] for row in id_rows]})
     items = [BookingSummary.model_validate(_build_fields(actor, row)) for row in rows]
     return BookingPage(items=items, next_cursor=next_cursor)
 
 
 def get_booking_response(actor: Actor, booking_id: str) -> BookingResponse:
-    parameters = {"org_id": actor.org_id, "booking_id": booking_id}
-    row = db.session.execute(_DETAIL_STATEMENT, parameters).first()
-    if row is None:
+    row = db.session.execute(_DETAIL_STATEMENT, {"booking_id": booking_id}).first()
+    if row is None or actor.org_id not in (row.shipper_org_id, row.carrier_org_id):
         raise NotFoundError
     timeline = [{"status": event.to_status, "at": event.at} for event in list_status_events(row.id)]
     return BookingResponse.model_validate({**_build_fields(actor, row), "timeline": timeline})
+
+
+def _select_ids(actor: Actor, query: BookingQuery) -> Select[str]:
+    statement = select(BookingParty.booking_id).where(BookingParty.org_id == actor.org_id)
+    if query.group:
+        statement = statement.where(BookingParty.status_group == query.group)
+    if query.voyage_id or query.cargo_order_id:
+        statement = statement.join(Booking, Booking.id == BookingParty.booking_id)
+    if query.voyage_id:
+        statement = statement.where(Booking.voyage_id == query.voyage_id)
+    if query.cargo_order_id:
+        statement = statement.where(Booking.cargo_order_id == query.cargo_order_id)
+    return statement
 
 
 def _build_fields(actor: Actor, row: Row[*tuple[Any, ...]]) -> dict[str, object]:

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, PageTitle, Screen, SegmentedControl } from '../../ui';
+import { EmptyState, IconButton, PagedList, PageTitle, Screen, SegmentedControl } from '../../ui';
+import { useShareDownload } from '../files';
 import { useOrganization, usePermission } from '../session';
 import { BookingCard } from './BookingCard';
 import { useBookings, type BookingGroup } from './queries';
@@ -32,6 +34,22 @@ function NoBookings({ group }: { group: BookingGroup }): ReactNode {
   );
 }
 
+function ExportButton(): ReactNode {
+  const { t } = useTranslation('bookings');
+  const download = useShareDownload(
+    { name: 'bookings.csv', mimeType: 'text/csv' },
+    '/api/v1/exports/bookings',
+  );
+  return (
+    <IconButton
+      icon={Download}
+      label={t('export')}
+      loading={download.isPending}
+      onPress={() => download.mutate()}
+    />
+  );
+}
+
 export function BookingsScreen(): ReactNode {
   const { t } = useTranslation('bookings');
   const [group, setGroup] = useState<BookingGroup>('open');
@@ -42,7 +60,7 @@ export function BookingsScreen(): ReactNode {
         query={query}
         header={
           <>
-            <PageTitle title={t('title')} />
+            <PageTitle title={t('title')} trailing={<ExportButton />} />
             <SegmentedControl
               options={GROUPS.map((value) => ({ value, label: t(`groups.${value}`) }))}
               value={group}

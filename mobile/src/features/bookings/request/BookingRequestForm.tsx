@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DEFAULT_DEPOSIT_PCT } from '../../../core/money';
 import { useFormat } from '../../../i18n/useFormat';
 import type { RootStackParamList } from '../../../navigation/routes';
 import { IconButton, Notice, showToast, Stack } from '../../../ui';
@@ -25,9 +26,6 @@ import { RequestCapacityBar } from './RequestCapacityBar';
 import { TargetCard } from './TargetCard';
 import { useRequestForm, type RequestFormSettings, type RequestValues } from './useRequestForm';
 
-/** The server's deposit for a vessel booking without a quote. */
-const DEFAULT_DEPOSIT_PCT = 10;
-
 interface BookingRequestFormProps extends RequestFormSettings {
   onSubmit: (values: RequestValues) => Promise<Booking>;
   onCreateOrder?: () => void;
@@ -40,6 +38,7 @@ export function BookingRequestForm({
   ...settings
 }: BookingRequestFormProps): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'request' });
+  const { t: translateMarket } = useTranslation('market');
   const format = useFormat();
   const fields = useFieldSchemas();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
@@ -57,7 +56,11 @@ export function BookingRequestForm({
 
   const orderOptions = orders.map((option) => ({
     value: option.id,
-    label: `${option.commodity} · ${format.tonnes(option.remainingT)}`,
+    label: [
+      option.commodity,
+      format.tonnes(option.remainingT),
+      translateMarket(`packagings.${option.packaging}`),
+    ].join(' · '),
     description: t('orderDescription', {
       loadPort: option.loadPortDetails.name,
       dischargePort: option.dischargePortDetails.name,
@@ -96,6 +99,7 @@ export function BookingRequestForm({
           control={control}
           name="quantityT"
           label={t('quantity')}
+          unit={t('tonnes')}
           disabled={settings.fixedQuantityT !== undefined}
         />
         <RequestCapacityBar target={target} quantityT={quantityT} />

@@ -128,6 +128,21 @@ test('proposes a rate for a vessel', async () => {
   await waitFor(() => expect(getSentBody()).toMatchObject({ vesselId: 'vessel-1', rate: '18.50' }));
 });
 
+test('prefers the order that loads where the vessel is open', async () => {
+  const window = {
+    id: 'window-1',
+    fromDate: '2027-02-01',
+    toDate: '2027-02-15',
+    openPort: SANTOS.code,
+    openPortDetails: SANTOS,
+  };
+  fakeApi.on('get', '/api/v1/vessels/vessel-1', buildVessel({ availability: [window] }));
+  fakeApi.on('get', ORDERS_URL, createPage([COAL, SOYBEANS]));
+  await renderScreen(BookingRequestScreen, { params: { vesselId: 'vessel-1' } });
+
+  expect(await screen.findByText(/^Soybeans · 1,000 t/)).toBeOnTheScreen();
+});
+
 test('shows a conflict from the server', async () => {
   await renderRequest();
   const message = 'This voyage no longer takes bookings.';

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { ErrorState, QueryScreen, Screen, ScreenHeader } from '../../../ui';
-import { useApiQuery, usePermission } from '../../session';
+import { useVessel } from '../../fleet';
+import { usePermission } from '../../session';
+import { useVoyage } from '../../voyages';
 import { ListingRequest } from './ListingRequest';
 
 interface RequestProps {
@@ -13,7 +15,7 @@ interface RequestProps {
 
 function VoyageRequest({ id, cargoOrderId }: RequestProps): ReactNode {
   const { t } = useTranslation('bookings');
-  const query = useApiQuery('/api/v1/voyages/{voyage_id}', { path: { voyage_id: id } });
+  const query = useVoyage(id);
   return (
     <QueryScreen query={query} title={t('request.title')}>
       {(voyage) => (
@@ -28,12 +30,12 @@ function VoyageRequest({ id, cargoOrderId }: RequestProps): ReactNode {
 
 function VesselRequest({ id, cargoOrderId }: RequestProps): ReactNode {
   const { t } = useTranslation('bookings');
-  const query = useApiQuery('/api/v1/vessels/{vessel_id}', { path: { vessel_id: id } });
+  const query = useVessel(id);
   return (
     <QueryScreen query={query} title={t('request.title')}>
       {(vessel) => (
         <ListingRequest
-          target={{ vessel, carrier: vessel.organization }}
+          target={{ vessel, carrier: vessel.organization, availability: vessel.availability }}
           cargoOrderId={cargoOrderId}
         />
       )}

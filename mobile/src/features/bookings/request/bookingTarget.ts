@@ -7,6 +7,8 @@ export interface BookingTarget {
   vessel: Schema<'VesselSummary'>;
   carrier: Schema<'OrganizationSummary'>;
   voyage?: Schema<'VoyageListItem'>;
+  /** Where and when the vessel is open, if there is no voyage. */
+  availability?: readonly Schema<'AvailabilityResponse'>[];
 }
 
 export type BookingTerms = Pick<Schema<'BookingResponse'>, 'rate' | 'currency' | 'depositPct'>;
@@ -34,11 +36,16 @@ export function compareWithVoyage(
 /** Each criterion outweighs all later ones together. */
 function scoreFit(target: BookingTarget, order: CargoOrder): number {
   const { isSameLoadPort, isSameDischargePort, doDatesOverlap } = compareWithVoyage(target, order);
+  const windows = target.availability ?? [];
   const criteria = [
     (order.packaging === 'liquid') === (target.vessel.type === 'tanker'),
     isSameLoadPort,
     isSameDischargePort,
     doDatesOverlap,
+    windows.some(
+      (window) => order.laycanStart <= window.toDate && order.laycanEnd >= window.fromDate,
+    ),
+    windows.some((window) => window.openPort === order.loadPort),
     order.remainingT <= getFreeTonnes(target),
   ];
   return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
