@@ -6,6 +6,7 @@ from keelway.core.clock import get_now
 from keelway.core.database import db, lock_entity
 from keelway.core.errors import ConflictError, FieldError, NotFoundError
 from keelway.core.i18n import _
+from keelway.core.ids import generate_id
 from keelway.fleet.change_checks import run_vessel_checks
 from keelway.fleet.holds import get_custom_holds, replace_holds, resolve_holds
 from keelway.fleet.listing import write_listing
@@ -38,11 +39,16 @@ def validate_vessel(body: VesselRequest) -> VesselRequest:
 
 def insert_vessels(org_id: str, bodies: Sequence[VesselRequest]) -> list[Vessel]:
     """Store `bodies`, which passed `validate_vessel`. The caller holds `lock_vessels_by_imo`."""
+    # Rows that already have their ids are inserted in batches instead of one by one.
     vessels = [
         Vessel(
+            id=generate_id(),
             org_id=org_id,
-            holds=[Hold(**hold.model_dump()) for hold in body.holds],
-            availability=[Availability(**window.model_dump()) for window in body.availability],
+            holds=[Hold(id=generate_id(), **hold.model_dump()) for hold in body.holds],
+            availability=[
+                Availability(id=generate_id(), **window.model_dump())
+                for window in body.availability
+            ],
             **body.model_dump(exclude=_CHILD_FIELDS),
         )
         for body in bodies

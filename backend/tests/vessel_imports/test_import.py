@@ -1,7 +1,8 @@
 import pytest
 
-from tests.fleet.factories import create_vessel
+from tests.fleet.factories import create_vessel, generate_imo
 from tests.organizations.factories import create_admin
+from tests.support.application import record_statements
 from tests.support.client import get_json
 from tests.support.concurrency import run_in_parallel
 from tests.vessel_imports.factories import HEADER, preview_rows, upload_file
@@ -118,3 +119,13 @@ def test_optional_cells_are_read(owner, heading, text, field, expected):
     (row,) = preview_rows(owner, f"{HEADER},{heading}\nTern,9074729,bulk,8000,{text}")
 
     assert row["vessel"][field] == expected
+
+
+def test_statement_count_does_not_grow_with_the_rows(owner):
+    def count_statements(row_count):
+        rows = (f"Tern,{generate_imo()},bulk,8000" for _ in range(row_count))
+        with record_statements() as statements:
+            get_json(upload_file(owner, "\n".join([HEADER, *rows])))
+        return len(statements)
+
+    assert count_statements(20) == count_statements(2)

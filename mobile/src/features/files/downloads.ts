@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { ApiPath, GetParameters, OptionsArgument, RequestOptions } from '../../core/api/types';
+import type { ApiPath, GetParameters, OptionsArgument } from '../../core/api/types';
 import type { FileDescription, LocalFile } from '../../platform/files';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useApi, useApiMutation, type ApiMutation } from '../session';

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi';
 import { createFakeFiles } from '../../../test/fakeFiles';
 import { buildVessel } from '../../../test/fleetFactories';
+import { SANTOS } from '../../../test/ports';
 import { renderScreen, type RenderOptions } from '../../../test/renderScreen';
 import { FleetScreen } from './FleetScreen';
 
@@ -20,6 +21,13 @@ test('opens a vessel', async () => {
   const { getCurrentRoute } = await renderFleet();
   fireEvent.press(await screen.findByText('Baltic Heron'));
   expect(getCurrentRoute()).toMatchObject({ name: 'Vessel', params: { vesselId: 'vessel-1' } });
+});
+
+test('marks an offered vessel whose open dates have passed', async () => {
+  const dates = { fromDate: '2020-01-01', toDate: '2020-01-10' };
+  const window = { id: 'window-1', openPort: SANTOS.code, openPortDetails: SANTOS, ...dates };
+  await renderFleet([buildVessel({ listed: true, availability: [window] })]);
+  expect(await screen.findByText('Dates passed')).toBeOnTheScreen();
 });
 
 test('an empty fleet leads to the form', async () => {

@@ -19,11 +19,20 @@ import { getCurrentWindows } from './availability';
 import type { Vessel } from './queries';
 
 const PROFILE_WIDTH = 96;
+const STATUS_TONES = { listed: 'success', expired: 'warning', unlisted: 'neutral' } as const;
+
+/** An offered vessel leaves the Market when the last of its windows has ended. */
+function getMarketStatus({ listed, availability }: Vessel): keyof typeof STATUS_TONES {
+  if (!listed) return 'unlisted';
+  const isExpired = availability.length > 0 && getCurrentWindows(availability).length === 0;
+  return isExpired ? 'expired' : 'listed';
+}
 
 export function VesselCard({ vessel }: { vessel: Vessel }): ReactNode {
   const { t } = useTranslation('fleet');
   const format = useFormat();
   const navigation = useNavigation();
+  const status = getMarketStatus(vessel);
   const [nextWindow] = getCurrentWindows(vessel.availability);
   const availabilityText = nextWindow
     ? t('list.open', {
@@ -37,12 +46,7 @@ export function VesselCard({ vessel }: { vessel: Vessel }): ReactNode {
       <CardHeader
         title={vessel.name}
         subtitle={t('typeAndImo', { type: t(`types.${vessel.type}`), imo: vessel.imo })}
-        trailing={
-          <StatusPill
-            label={t(vessel.listed ? 'status.listed' : 'status.unlisted')}
-            tone={vessel.listed ? 'success' : 'neutral'}
-          />
-        }
+        trailing={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
       />
       <Divider />
       <Row gap="md">

@@ -28,7 +28,9 @@ function groupByUnknownType(rows: readonly ImportRow[]): [string, ImportRow[]][]
   const groups = new Map<string, ImportRow[]>();
   for (const row of rows) {
     if (row.unknownType === null) continue;
-    groups.set(row.unknownType, [...(groups.get(row.unknownType) ?? []), row]);
+    const group = groups.get(row.unknownType) ?? [];
+    group.push(row);
+    groups.set(row.unknownType, group);
   }
   return [...groups]
     .sort(([, firstRows], [, secondRows]) => secondRows.length - firstRows.length)
