@@ -1,8 +1,14 @@
+from datetime import UTC, datetime
+from uuid import uuid4
+
 import pytest
 
+from tests.bookings.factories import create_booking
 from tests.fleet.factories import build_holds, build_vessel_body, create_vessel
+from tests.operations.factories import record_entries
 from tests.organizations.factories import create_admin
-from tests.support.client import get_json
+from tests.support.client import get_error, get_json
+from tests.voyages.factories import create_published_voyage
 
 
 @pytest.fixture
@@ -56,3 +62,22 @@ def test_edit_keeps_the_ids_of_remaining_holds(owner):
 
     assert get_capacities(updated) == {2: 250, 3: 300}
     assert updated["holds"][0]["id"] == vessel["holds"][1]["id"]
+
+
+def test_hold_with_a_tally_entry_cannot_be_removed(owner):
+    vessel = create_vessel(owner, holds=build_holds(7000, 7000))
+    voyage = create_published_voyage(owner, vesselId=vessel["id"])
+    entry = {
+        "id": str(uuid4()),
+        "kind": "tally",
+        "holdId": vessel["holds"][1]["id"],
+        "bookingId": create_booking("deposit_paid", carrier=owner, voyage=voyage).id,
+        "direction": "load",
+        "tonnes": 100,
+        "at": datetime.now(UTC).isoformat(),
+    }
+    record_entries(owner, voyage["id"], entry)
+
+    response = owner.patch(f"/vessels/{vessel['id']}", {"holds": build_holds(7000)})
+
+    assert get_error(response) == (409, "hold_in_use")

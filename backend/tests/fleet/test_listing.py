@@ -3,6 +3,7 @@ import pytest
 from tests.fleet.factories import build_vessel_body, create_vessel
 from tests.organizations.factories import create_admin
 from tests.support.client import get_error, get_json
+from tests.voyages.factories import create_published_voyage
 
 
 @pytest.fixture
@@ -79,3 +80,13 @@ def test_unverified_organization_cannot_offer_a_saved_vessel():
     response = owner.patch(f"/vessels/{vessel['id']}", {"listed": True})
 
     assert get_error(response) == (403, "verification_required")
+
+
+def test_unlisted_vessel_with_a_published_voyage_is_visible_without_its_windows(owner, shipper):
+    window = {"fromDate": "2090-02-01", "toDate": "2090-02-10", "openPort": "NLRTM"}
+    vessel = create_vessel(owner, availability=[window])
+    create_published_voyage(owner, vesselId=vessel["id"])
+
+    response = get_json(shipper.get(f"/vessels/{vessel['id']}"))
+
+    assert (response["availability"], response["allowedActions"]) == ([], ["enquire"])
