@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
 import { ConfirmSheet, Notice, showToast } from '../../ui';
+import { useUnsentEntries } from '../offline/useQueue';
 import { useIsOnline } from '../session';
+import { useSof } from '../sof/queries';
+import { isCurrent } from '../sof/rows';
 import { useCompleteVoyage } from './queries';
 
 interface CompleteVoyageSheetProps {
@@ -12,14 +15,23 @@ interface CompleteVoyageSheetProps {
   onClose: () => void;
 }
 
-export function CompleteVoyageSheet({
-  voyage,
-  visible,
-  onClose,
-}: CompleteVoyageSheetProps): ReactNode {
+export function CompleteVoyageSheet({ visible, ...props }: CompleteVoyageSheetProps): ReactNode {
+  return visible ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({ voyage, onClose }: Omit<CompleteVoyageSheetProps, 'visible'>): ReactNode {
   const { t } = useTranslation('operations');
   const isOnline = useIsOnline();
   const completeVoyage = useCompleteVoyage(voyage.id);
+  const { data: sof } = useSof(voyage.id);
+  // Freight and laytime are settled from the tally and the SOF that the server has.
+  const hasUnsentEntries = useUnsentEntries().some(
+    ({ voyageId, item }) => voyageId === voyage.id && item.kind !== 'position',
+  );
+  const hasDischargeEnded = sof?.discharge.entries.some(
+    (entry) => entry.type === 'discharge_end' && isCurrent(entry),
+  );
+  const unpaidReferences = sof?.unpaidBookingReferences ?? [];
 
   function handleCompleted(): void {
     onClose();
@@ -28,17 +40,29 @@ export function CompleteVoyageSheet({
 
   return (
     <ConfirmSheet
-      visible={visible}
+      visible
       onClose={onClose}
       onConfirm={() => completeVoyage.mutate(undefined, { onSuccess: handleCompleted })}
       title={t('complete.title')}
       message={t('complete.message', { port: voyage.dischargePortDetails.name })}
       confirmLabel={t('complete.action')}
       loading={completeVoyage.isPending}
-      disabled={!isOnline}
+      disabled={!isOnline || hasUnsentEntries}
       error={completeVoyage.error}
     >
       {!isOnline && <Notice tone="warning" message={t('complete.needsConnection')} />}
+      {isOnline && hasUnsentEntries && (
+        <Notice tone="warning" message={t('complete.unsentEntries')} />
+      )}
+      {hasDischargeEnded === false && (
+        <Notice tone="warning" message={t('complete.dischargeNotEnded')} />
+      )}
+      {unpaidReferences.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('complete.unpaid', { references: unpaidReferences.join(', ') })}
+        />
+      )}
     </ConfirmSheet>
   );
 }

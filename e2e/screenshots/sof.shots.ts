@@ -1,0 +1,53 @@
+import { signIn, type Actor } from '../support/actors';
+import { expect, test } from '../support/fixtures';
+import { drawSignature } from '../support/sof';
+
+async function getSofUrl(actor: Actor, loadPort: string, dischargePort: string) {
+  const { items } = await actor.api.get('/api/v1/voyages', { query: { limit: 100 } });
+  const voyage = items.find(
+    (item) => item.loadPort === loadPort && item.dischargePort === dischargePort,
+  );
+  if (!voyage) throw new Error(`The demo has no voyage from ${loadPort} to ${dischargePort}`);
+  return `/voyages/${voyage.id}/sof`;
+}
+
+test('sof in port', async ({ openApp, capture }) => {
+  const operator = await signIn('ravi@selat.example');
+  const page = await openApp(operator, await getSofUrl(operator, 'IDBPN', 'VNSGN'));
+  await page.getByRole('button', { name: 'Sign off' }).click();
+  await drawSignature(page);
+  await capture(page, 'sof-sign-off');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Add event' }).click();
+  await capture(page, 'sof-add-event');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  // The page stays offline, so that these events never reach the demo data.
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Stopped', exact: true }).click();
+  await page.getByRole('radio', { name: 'Weather' }).click();
+  await capture(page, 'sof-stoppage');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Resumed', exact: true }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Pending', { exact: true })).toHaveCount(2);
+  await capture(page, 'sof-offline');
+});
+
+test('sof after sign-off', async ({ openApp, capture }) => {
+  const operator = await signIn('ravi@selat.example');
+  const page = await openApp(operator, await getSofUrl(operator, 'BRSSZ', 'NLRTM'));
+  await expect(page.getByText('No events at Rotterdam yet')).toBeVisible();
+  await capture(page, 'sof-empty');
+
+  await page.getByRole('tab', { name: 'Santos' }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /NOR tendered/ }).click();
+  await page.getByLabel('Remark').click();
+  await page.getByLabel('Remark').fill('Tendered by e-mail, not by VHF');
+  await capture(page, 'sof-correction');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Corrected')).toBeVisible();
+  await capture(page, 'sof-signed-off');
+});
