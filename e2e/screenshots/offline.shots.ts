@@ -1,5 +1,4 @@
 import { signIn } from '../support/actors';
-import { createTrade } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 import { storeEntries } from '../support/queue';
 
@@ -10,12 +9,13 @@ test('notifications', async ({ openApp, capture }) => {
 });
 
 test('unsent entries', async ({ openApp, capture }) => {
-  const { carrier, voyage } = await createTrade();
+  const carrier = await signIn('ravi@selat.example');
+  const { items } = await carrier.api.get('/api/v1/voyages', { query: { group: 'active' } });
   const page = await openApp(carrier, '/unsent-entries');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await capture(page, 'unsent-entries-empty');
 
-  const voyageId = voyage.id;
+  const voyageId = items[0]?.id ?? '';
   const event = { kind: 'sof', portCall: 'load', at: new Date().toISOString() };
   const reportedAt = new Date(Date.now() + 86_400_000).toISOString();
   const position = { kind: 'position', lat: -24, lon: -46.3, reportedAt, source: 'manual' };

@@ -4,10 +4,13 @@ A socket joins the room that revokes an access before that access is checked. A 
 revocation therefore either fails the check or disconnects the socket.
 """
 
+import logging
+
 from flask import session
 from flask_socketio import join_room, leave_room
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy.exc import SQLAlchemyError
 
 from keelway.accounts.access import authenticate_token
 from keelway.accounts.sessions import decode_session_id
@@ -23,6 +26,8 @@ from keelway.core.sockets import (
 )
 from keelway.organizations.access import authenticate_actor
 from keelway.voyages.access import get_followed_voyage
+
+logger = logging.getLogger(__name__)
 
 
 class Credentials(RequestModel):
@@ -45,6 +50,10 @@ def authorize_connection(auth: object = None) -> None:
         raise SocketRefusedError("validation_failed") from error
     except ApiError as error:
         raise SocketRefusedError(error.code) from error
+    except SQLAlchemyError as error:
+        # Without a refusal, the client would wait for an answer and never retry.
+        logger.exception("Socket authorization failed")
+        raise SocketRefusedError("unavailable") from error
     join_room(get_organization_room(actor.org_id))
     # Flask-SocketIO keeps one session per socket, in memory.
     session.update(token=credentials.token, org_id=actor.org_id)

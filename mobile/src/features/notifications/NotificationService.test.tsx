@@ -31,7 +31,7 @@ async function renderService(overrides: Partial<LocalNotifications> = {}) {
 }
 
 async function tapNotification(notification: ReturnType<typeof buildNotification>) {
-  const subscribeToTaps = jest.fn((_listener: (value: typeof notification) => void) => () => {});
+  const subscribeToTaps = jest.fn().mockReturnValue(() => {});
   const { getCurrentRoute } = await renderService({ subscribeToTaps });
   act(() => subscribeToTaps.mock.lastCall?.[0](notification));
   return getCurrentRoute();

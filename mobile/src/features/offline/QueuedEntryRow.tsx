@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { QueuedEntry } from '../../core/queue/entries';
-import { Button, Notice, Row, Stack, StatusPill } from '../../ui';
+import { Button, Notice, Row, spacing, Stack, StatusPill } from '../../ui';
 import { useErrorToast } from '../session';
 import { DiscardEntrySheet } from './DiscardEntrySheet';
 import { useQueue } from './useQueue';
@@ -33,7 +34,7 @@ export function QueuedEntryRow({
   const isPending = entry?.state.status === 'pending';
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Row>
         <Stack gap="none" fill>
           {children}
@@ -43,7 +44,7 @@ export function QueuedEntryRow({
       </Row>
       {failure && <Notice tone="error" message={failure.message} />}
       {entry && (failure || (isPending && canDiscardPending)) && (
-        <Row gap="lg" justify="flex-end" wrap>
+        <Row gap="lg" justify="flex-end" wrap style={styles.actions}>
           <Button
             variant="link"
             label={t('common:actions.discard')}
@@ -67,3 +68,8 @@ export function QueuedEntryRow({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons' touch targets already include vertical space.
+  actions: { marginVertical: -spacing.sm },
+});

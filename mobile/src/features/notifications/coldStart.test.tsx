@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
+import { createFakeLocalNotifications } from '../../../test/fakeLocalNotifications';
+import { buildNotification } from '../../../test/notificationFactories';
+import { renderApp } from '../../../test/renderApp';
+import { buildMembership, buildSession } from '../../../test/sessionFactories';
+
+jest.mock('../home/HomeScreen', () => ({ HomeScreen: () => null }));
+jest.mock('../../app/TabHeader', () => ({ TabHeader: () => null }));
+
+test('opens the record of the tap that launched the app, in its organization', async () => {
+  const bookingUrl = '/api/v1/bookings/booking-1';
+  const readUrl = '/api/v1/notifications/notification-1/read';
+  const launchTaps = [buildNotification({ orgId: 'org-2' })];
+  fakeApi.on('get', bookingUrl, createErrorResponse(404, 'not_found', 'Not found'));
+  fakeApi.on('post', readUrl, buildNotification({ read: true }));
+  const localNotifications = createFakeLocalNotifications({
+    subscribeToTaps(listener) {
+      launchTaps.splice(0).forEach(listener);
+      return () => {};
+    },
+  });
+
+  await renderApp({
+    session: buildSession({ memberships: [buildMembership(), buildMembership({ id: 'org-2' })] }),
+    adapters: { localNotifications },
+  });
+
+  expect(await screen.findByRole('heading', { name: 'Booking' })).toBeOnTheScreen();
+  const requests = [fakeApi.getRequests('get', bookingUrl), fakeApi.getRequests('post', readUrl)];
+  expect(requests.flat().map(({ headers }) => headers['X-Organization-Id'])).toEqual([
+    'org-2',
+    'org-2',
+  ]);
+});
