@@ -35,7 +35,7 @@ export function QueuedEntryRow({
 
   return (
     <Stack gap="sm">
-      <Row>
+      <Row align="flex-start">
         <Stack gap="none" fill>
           {children}
         </Stack>

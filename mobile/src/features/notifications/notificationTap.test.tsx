@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
 import { createFakeLocalNotifications } from '../../../test/fakeLocalNotifications';
@@ -33,4 +33,27 @@ test('opens the record of the tap that launched the app, in its organization', a
     'org-2',
     'org-2',
   ]);
+});
+
+test("closes the previous organization's screens before it switches", async () => {
+  const notFound = createErrorResponse(404, 'not_found', 'Not found');
+  fakeApi.on('get', '/api/v1/bookings/booking-1', notFound);
+  fakeApi.on('get', '/api/v1/bookings/booking-2', notFound);
+  fakeApi.on('post', '/api/v1/notifications/notification-1/read', buildNotification());
+  const subscribeToTaps = jest.fn().mockReturnValue(() => {});
+  await renderApp({
+    session: buildSession({ memberships: [buildMembership(), buildMembership({ id: 'org-2' })] }),
+    adapters: { localNotifications: createFakeLocalNotifications({ subscribeToTaps }) },
+  });
+  const getOrganizationIds = (bookingId: string) =>
+    fakeApi
+      .getRequests('get', `/api/v1/bookings/${bookingId}`)
+      .map(({ headers }) => headers['X-Organization-Id']);
+
+  for (const overrides of [{}, { orgId: 'org-2', entityId: 'booking-2' }]) {
+    await act(async () => subscribeToTaps.mock.lastCall[0](buildNotification(overrides)));
+  }
+
+  await waitFor(() => expect(getOrganizationIds('booking-2')).toEqual(['org-2']));
+  expect(getOrganizationIds('booking-1')).toEqual(['org-1']);
 });
