@@ -16,7 +16,10 @@ UNAVAILABLE_COURSE_DEG = 360
 
 
 def record_position(actor: Actor, voyage: Voyage, item: PositionEntryRequest) -> PositionReport:
-    """Add a report to a locked voyage, or raise without changing anything."""
+    """Add a report to a locked voyage, or raise without changing anything.
+
+    The report stays flagged until `apply_new_reports` has judged its batch.
+    """
     if item.reported_at > get_now() + MAX_CLOCK_SKEW:
         raise FieldError("reportedAt", _("This time is in the future. Check the phone’s clock."))
     report = PositionReport(
@@ -29,6 +32,7 @@ def record_position(actor: Actor, voyage: Voyage, item: PositionEntryRequest) ->
         reported_at=item.reported_at,
         source=item.source,
         reporter_id=actor.user_id,
+        is_flagged=True,
     )
     db.session.add(report)
     return report

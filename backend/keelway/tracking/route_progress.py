@@ -1,0 +1,37 @@
+"""Locates a position along a planned route."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+
+from keelway.ports.distance import Position
+from keelway.sea_routes.geometry import calculate_distances_nm, convert_to_vectors, densify_path
+
+STEP_NM = 20
+# A vessel off the route is assumed to rejoin it this many times its offset further on.
+REJOIN_FACTOR = 3
+
+
+@dataclass(frozen=True)
+class RouteLocation:
+    remaining_nm: float
+    next_waypoint_index: int
+
+
+class MeasuredRoute:
+    def __init__(self, waypoints: Sequence[Position]) -> None:
+        self._points, self._waypoint_indexes = densify_path(convert_to_vectors(waypoints), STEP_NM)
+        step_lengths_nm = calculate_distances_nm(self._points[:-1], self._points[1:])
+        self._sailed_nm = np.concatenate([[0], np.cumsum(step_lengths_nm)])
+        self.length_nm = float(self._sailed_nm[-1])
+
+    def locate_position(self, position: Position) -> RouteLocation:
+        distances_nm = calculate_distances_nm(self._points, convert_to_vectors([position]))
+        nearest_index = int(distances_nm.argmin())
+        rejoin_nm = self._sailed_nm[nearest_index] + REJOIN_FACTOR * distances_nm[nearest_index]
+        rejoin_index = min(int(np.searchsorted(self._sailed_nm, rejoin_nm)), len(self._points) - 1)
+        remaining_nm = distances_nm[rejoin_index] + self.length_nm - self._sailed_nm[rejoin_index]
+        return RouteLocation(
+            float(remaining_nm), int(np.searchsorted(self._waypoint_indexes, rejoin_index))
+        )

@@ -1,0 +1,28 @@
+"""Keeps a bounded set of track points, so that reading a track never scans the reports."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
+from keelway.core.database import db
+from keelway.tracking.models import PositionReport
+
+MAX_TRACK_POINT_COUNT = 240
+
+
+def extend_track(voyage_id: str, trusted_reports: Sequence[PositionReport]) -> None:
+    """Add `trusted_reports`, then keep one point per interval, doubling it until they fit."""
+    stored_points = db.session.scalars(
+        select(PositionReport).filter_by(voyage_id=voyage_id, is_track_point=True)
+    )
+    candidates = sorted([*stored_points, *trusted_reports], key=lambda point: point.reported_at)
+    points, interval_seconds = candidates, 60
+    while len(points) > MAX_TRACK_POINT_COUNT:
+        first_points: dict[float, PositionReport] = {}
+        for point in points:
+            first_points.setdefault(point.reported_at.timestamp() // interval_seconds, point)
+        points = list(first_points.values())
+        interval_seconds *= 2
+    retained_ids = {point.id for point in points}
+    for candidate in candidates:
+        candidate.is_track_point = candidate.id in retained_ids
