@@ -21,7 +21,7 @@ def build_fonts() -> None:
             "--flavor=woff2",
             f"--output-file={OUTPUT_DIRECTORY}/inter-{style[:3]}.woff2",
         ]
-        subprocess.run([sys.executable, "-m", "fontTools.subset", *arguments], check=True)  # noqa: S603
+        subprocess.run([sys.executable, "-m", "fontTools.subset", *arguments], check=True)
     shutil.copyfile(SOURCE_DIRECTORY / "LICENSE_FONT", OUTPUT_DIRECTORY / "LICENSE")
 
 

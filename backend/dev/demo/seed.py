@@ -12,6 +12,7 @@ from dev.demo.logins import DEMO_LOGINS
 from dev.demo.market import seed_saved_searches
 from dev.demo.operations import complete_arrived_voyages, seed_port_calls
 from dev.demo.organizations import seed_organizations
+from dev.demo.tracking import seed_tracks
 from dev.demo.voyages import seed_voyages
 from dev.demo.wallet import seed_wallets
 from keelway.accounts.users import find_user_by_email
@@ -25,6 +26,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_voyages,
     seed_cargo_orders,
     seed_port_calls,
+    seed_tracks,
     complete_arrived_voyages,
     seed_bookings,
     seed_saved_searches,

@@ -17,6 +17,7 @@ from keelway.sof.schemas import SofEntryRequest
 from keelway.tally.models import TallyEntry
 from keelway.tally.recording import record_tally_entry
 from keelway.tally.schemas import TallyEntryRequest
+from keelway.tracking.live_position import apply_new_reports, publish_position
 from keelway.tracking.models import PositionReport
 from keelway.tracking.recording import record_position
 from keelway.tracking.schemas import PositionEntryRequest
@@ -31,7 +32,9 @@ def apply_entries(
 ) -> list[EntryResult]:
     voyage = lock_own_voyage(actor, voyage_id)
     voyage_ids_by_entry_id = _find_stored_entries([item.id for item in items])
+    previous_sailed_at = voyage.sailed_at
     results = []
+    new_reports = []
     for item in items:
         if voyage_ids_by_entry_id.get(item.id) == voyage.id:
             results.append(EntryResult(id=item.id, status=EntryStatus.DUPLICATE))
@@ -39,13 +42,19 @@ def apply_entries(
         try:
             if item.id in voyage_ids_by_entry_id:
                 raise ConflictError("entry_id_in_use", _("This entry belongs to another voyage."))
-            _record_entry(actor, voyage, item)
+            entry = _record_entry(actor, voyage, item)
         except ApiError as error:
             body = build_error_body(error, language)
             results.append(EntryResult(id=item.id, status=EntryStatus.REJECTED, error=body))
         else:
             voyage_ids_by_entry_id[item.id] = voyage.id
             results.append(EntryResult(id=item.id, status=EntryStatus.CREATED))
+            if isinstance(entry, PositionReport):
+                new_reports.append(entry)
+    if new_reports:
+        apply_new_reports(voyage, new_reports)
+    elif voyage.sailed_at != previous_sailed_at:
+        publish_position(voyage)
     # Positions have their own event.
     if any(
         result.status == EntryStatus.CREATED and not isinstance(item, PositionEntryRequest)

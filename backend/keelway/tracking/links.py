@@ -26,10 +26,14 @@ from keelway.voyages.models import ACTIVE_STATUSES, Voyage, VoyageStatus
 TOKEN_BYTE_COUNT = 24
 
 
-def create_link(actor: Actor, voyage_id: str, body: TrackingLinkRequest) -> CreatedTrackingLinkResponse:
+def create_link(
+    actor: Actor, voyage_id: str, body: TrackingLinkRequest
+) -> CreatedTrackingLinkResponse:
     voyage = get_own_voyage(actor, voyage_id)
     if voyage.status not in ACTIVE_STATUSES:
-        raise ConflictError("voyage_not_active", _("Only an upcoming or running voyage can be shared."))
+        raise ConflictError(
+            "voyage_not_active", _("Only an upcoming or running voyage can be shared.")
+        )
     token = secrets.token_urlsafe(TOKEN_BYTE_COUNT)
     link = insert_entity(
         TrackingLink(
@@ -40,7 +44,9 @@ def create_link(actor: Actor, voyage_id: str, body: TrackingLinkRequest) -> Crea
         )
     )
     url = f"{get_settings().public_url}/track/{token}"
-    return CreatedTrackingLinkResponse(id=link.id, label=link.label, expires_at=link.expires_at, url=url)
+    return CreatedTrackingLinkResponse(
+        id=link.id, label=link.label, expires_at=link.expires_at, url=url
+    )
 
 
 def list_links(actor: Actor, voyage_id: str, query: PageQuery) -> TrackingLinkPage:

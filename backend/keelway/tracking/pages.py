@@ -10,8 +10,8 @@ from flask import Response
 
 from keelway.accounts.access import allow_anonymous
 from keelway.core.clock import get_now
+from keelway.core.html_pages import render_page
 from keelway.core.i18n import _, get_request_language
-from keelway.core.pages import render_page
 from keelway.ports.catalog import get_port
 from keelway.tracking.chart import build_chart
 from keelway.tracking.links import find_linked_voyage
@@ -74,13 +74,16 @@ def show_tracking_page(token: str) -> Response:
     )
 
 
-def _describe_eta(tracking: TrackingResponse, zone: ZoneInfo, language: str) -> dict[str, object] | None:
+def _describe_eta(
+    tracking: TrackingResponse, zone: ZoneInfo, language: str
+) -> dict[str, object] | None:
     if tracking.eta_at is None or tracking.remaining_nm is None:
         return None
     local_time = tracking.eta_at.astimezone(zone)
+    day = format_skeleton("MMMEd", local_time, zone, locale=language)
     offset = get_timezone_gmt(local_time, "iso8601")
     return {
-        "time": f"{format_skeleton('MMMEd', local_time, zone, locale=language)}, {local_time:%H:%M}",
+        "time": f"{day}, {local_time:%H:%M}",
         "zone": _("Port time, UTC{offset}", offset=offset.removesuffix("Z")).render(language),
         "to_go": f"{format_decimal(round(tracking.remaining_nm), locale=language)} nm",
         "progress": tracking.progress,
@@ -89,9 +92,10 @@ def _describe_eta(tracking: TrackingResponse, zone: ZoneInfo, language: str) -> 
 
 def _describe_position(position: LatestPositionResponse, language: str) -> dict[str, object]:
     age = max(get_now() - position.reported_at, timedelta(minutes=1))
+    lat, lon = _format_angle(position.lat, "NS", 2), _format_angle(position.lon, "EW", 3)
     speed_kn, course_deg = position.speed_kn, position.course_deg
     return {
-        "coordinates": f"{_format_angle(position.lat, 'NS', 2)} {_format_angle(position.lon, 'EW', 3)}",
+        "coordinates": f"{lat} {lon}",
         "age": format_timedelta(-age, add_direction=True, locale=language),
         "is_stale": age > STALE_AFTER,
         "speed": None if speed_kn is None else f"{format_decimal(speed_kn, '0.0', language)} kn",

@@ -13,7 +13,9 @@ from keelway.voyages.access import get_own_voyage, lock_own_voyage
 from keelway.voyages.models import VoyageStatus
 
 
-def get_reporting_device(actor: Actor, voyage_id: str, device_id: str) -> ReportingDeviceResponse:
+def get_reporting_device(
+    actor: Actor, voyage_id: str, device_id: str | None
+) -> ReportingDeviceResponse:
     voyage = get_own_voyage(actor, voyage_id)
     row = db.session.execute(
         select(ReportingDevice.device_id, User.id, User.display_name)
@@ -37,7 +39,9 @@ def claim_reporting(actor: Actor, voyage_id: str, device_id: str) -> None:
         )
     if not get_entity(User, actor.user_id).is_sharing_location:
         raise ConflictError("location_sharing_off", _("Turn on location sharing first."))
-    db.session.merge(ReportingDevice(voyage_id=voyage.id, user_id=actor.user_id, device_id=device_id))
+    db.session.merge(
+        ReportingDevice(voyage_id=voyage.id, user_id=actor.user_id, device_id=device_id)
+    )
 
 
 def release_reporting(actor: Actor, voyage_id: str, device_id: str) -> None:

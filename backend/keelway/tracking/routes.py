@@ -7,6 +7,7 @@ from keelway.tracking import history, links, reporting_devices, views
 from keelway.tracking.schemas import (
     CreatedTrackingLinkResponse,
     PositionReportPage,
+    ReportingDeviceQuery,
     ReportingDeviceRequest,
     ReportingDeviceResponse,
     TrackingLinkPage,
@@ -35,9 +36,11 @@ def list_positions(actor: Actor, voyage_id: str, query: PageQuery) -> PositionRe
 
 @blueprint.get("/voyages/<voyage_id>/reporting-device")
 @require_permission(Permission.OPERATE)
-@blueprint.input(ReportingDeviceRequest, "query", arg_name="query")
+@blueprint.input(ReportingDeviceQuery, "query", arg_name="query")
 @blueprint.output(ReportingDeviceResponse)
-def get_reporting_device(actor: Actor, voyage_id: str, query: ReportingDeviceRequest) -> ReportingDeviceResponse:
+def get_reporting_device(
+    actor: Actor, voyage_id: str, query: ReportingDeviceQuery
+) -> ReportingDeviceResponse:
     return reporting_devices.get_reporting_device(actor, voyage_id, query.device_id)
 
 
@@ -45,7 +48,9 @@ def get_reporting_device(actor: Actor, voyage_id: str, query: ReportingDeviceReq
 @require_permission(Permission.OPERATE)
 @blueprint.input(ReportingDeviceRequest, arg_name="body")
 @blueprint.output(ReportingDeviceResponse)
-def claim_reporting(actor: Actor, voyage_id: str, body: ReportingDeviceRequest) -> ReportingDeviceResponse:
+def claim_reporting(
+    actor: Actor, voyage_id: str, body: ReportingDeviceRequest
+) -> ReportingDeviceResponse:
     reporting_devices.claim_reporting(actor, voyage_id, body.device_id)
     return reporting_devices.get_reporting_device(actor, voyage_id, body.device_id)
 
@@ -54,7 +59,9 @@ def claim_reporting(actor: Actor, voyage_id: str, body: ReportingDeviceRequest) 
 @require_permission(Permission.OPERATE)
 @blueprint.input(ReportingDeviceRequest, arg_name="body")
 @blueprint.output(ReportingDeviceResponse)
-def release_reporting(actor: Actor, voyage_id: str, body: ReportingDeviceRequest) -> ReportingDeviceResponse:
+def release_reporting(
+    actor: Actor, voyage_id: str, body: ReportingDeviceRequest
+) -> ReportingDeviceResponse:
     reporting_devices.release_reporting(actor, voyage_id, body.device_id)
     return reporting_devices.get_reporting_device(actor, voyage_id, body.device_id)
 
@@ -72,7 +79,9 @@ def list_tracking_links(actor: Actor, voyage_id: str, query: PageQuery) -> Track
 @require_permission(Permission.OPERATE)
 @blueprint.input(TrackingLinkRequest, arg_name="body")
 @blueprint.output(CreatedTrackingLinkResponse, 201)
-def create_tracking_link(actor: Actor, voyage_id: str, body: TrackingLinkRequest) -> CreatedTrackingLinkResponse:
+def create_tracking_link(
+    actor: Actor, voyage_id: str, body: TrackingLinkRequest
+) -> CreatedTrackingLinkResponse:
     return links.create_link(actor, voyage_id, body)
 
 

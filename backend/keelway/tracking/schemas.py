@@ -53,6 +53,10 @@ class ReportingDeviceRequest(RequestModel):
     device_id: EntityId
 
 
+class ReportingDeviceQuery(RequestModel):
+    device_id: EntityId | None = None
+
+
 class ReportingDeviceResponse(ResponseModel):
     is_this_device: bool
     reporter_name: str | None = Field(description="Null while no device reports")

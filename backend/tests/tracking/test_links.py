@@ -9,7 +9,13 @@ from tests.operations.factories import record_entries
 from tests.organizations.factories import create_admin
 from tests.support.application import fetch_all
 from tests.support.client import get_json
-from tests.tracking.factories import build_report, create_link, create_sailed_voyage, open_link, set_sharing
+from tests.tracking.factories import (
+    build_report,
+    create_link,
+    create_sailed_voyage,
+    open_link,
+    set_sharing,
+)
 
 
 def list_links(client, voyage_id):
@@ -22,7 +28,14 @@ def test_page_shows_route_position_and_eta_without_commercial_data(carrier):
 
     page = open_link(create_link(carrier, voyage_id))
 
-    for text in ("Santos → Rotterdam", "01°30.0", "12.4 kn", "026°", "Stale · 7 hours ago", "UTC+0"):
+    for text in (
+        "Santos → Rotterdam",
+        "01°30.0",
+        "12.4 kn",
+        "026°",
+        "Stale · 7 hours ago",
+        "UTC+0",
+    ):
         assert text in page.text
     assert not re.search(rf"4,?321\.87|USD|Port agent|https?://|{voyage_id}", page.text)
     assert page.headers["X-Robots-Tag"] == "noindex, nofollow"
@@ -41,7 +54,12 @@ def test_turning_sharing_off_removes_every_trace_of_device_positions(carrier, vo
     record_entries(carrier, voyage_id, build_report(0, 900))
     manual_only_page = open_link(link).text
     set_sharing(carrier, True)
-    record_entries(carrier, voyage_id, build_report(1, 600, source="device"), build_report(3, 0, source="device"))
+    record_entries(
+        carrier,
+        voyage_id,
+        build_report(1, 600, source="device"),
+        build_report(3, 0, source="device"),
+    )
     assert "03°00.0" in open_link(link).text
 
     set_sharing(carrier, False)

@@ -121,7 +121,9 @@ def test_eta_appears_when_a_voyage_with_a_position_sails(carrier):
 
     record_entries(carrier, voyage_id, build_sof_entry("sailed"))
 
-    assert datetime.fromisoformat(get_voyage(carrier, voyage_id)["etaAt"]) > NOW + timedelta(days=17)
+    assert datetime.fromisoformat(get_voyage(carrier, voyage_id)["etaAt"]) > NOW + timedelta(
+        days=17
+    )
 
 
 def test_batch_emits_one_position_event(carrier, voyage_id):
