@@ -1098,6 +1098,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "laytime_states",
+        sa.Column("booking_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("loaded_t", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("demurrage_notified_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_laytime_states_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id"),
+    )
+    op.create_table(
         "tally_entries",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("hold_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),

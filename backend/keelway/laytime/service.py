@@ -1,0 +1,79 @@
+"""Runs the calculator on a booking's terms and its voyage's Statement of Facts."""
+
+from collections.abc import Mapping
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.mysql import insert
+
+from keelway.bookings.models import LIVE_STATUSES, Booking
+from keelway.core.clock import get_now
+from keelway.core.database import db, get_entity
+from keelway.laytime.calculator import LaytimeResult, calculate_laytime
+from keelway.laytime.facts import PortCallFacts, build_port_call_facts
+from keelway.laytime.models import LaytimeState
+from keelway.ports.catalog import get_port
+from keelway.sof.models import PortCall
+from keelway.sof.reading import list_current_entries
+from keelway.voyages.models import Voyage
+
+_EMPTY_RESULT = LaytimeResult([], Decimal("0.00"), Decimal("0.00"))
+
+
+def calculate_booking_laytime(
+    booking: Booking,
+    tonnes_by_booking_id: Mapping[str, Decimal],
+    port_calls: list[PortCallFacts] | None = None,
+) -> LaytimeResult:
+    """Return the booking's share. It is empty without terms or a key in `tonnes_by_booking_id`.
+
+    `tonnes_by_booking_id` has every live booking of the voyage. Pass `port_calls` to read the
+    SOF once for several bookings.
+    """
+    if booking.laytime_terms is None or booking.id not in tonnes_by_booking_id:
+        return _EMPTY_RESULT
+    return calculate_laytime(
+        booking.laytime_terms,
+        port_calls or load_port_call_facts(get_entity(Voyage, booking.voyage_id)),
+        total_t=sum(tonnes_by_booking_id.values(), Decimal(0)),
+        share_t=tonnes_by_booking_id[booking.id],
+        now=int(get_now().timestamp()),
+    )
+
+
+def load_port_call_facts(voyage: Voyage) -> list[PortCallFacts]:
+    entries = list_current_entries(voyage.id)
+    has_reached_discharge = any(entry.port_call == PortCall.DISCHARGE for entry in entries)
+    return [
+        build_port_call_facts(
+            PortCall.LOAD,
+            entries,
+            time_zone=ZoneInfo(get_port(voyage.load_port).time_zone),
+            laycan_start=voyage.laycan_start,
+            has_departed=voyage.sailed_at is not None or has_reached_discharge,
+        ),
+        build_port_call_facts(
+            PortCall.DISCHARGE,
+            entries,
+            time_zone=ZoneInfo(get_port(voyage.discharge_port).time_zone),
+            laycan_start=None,
+            has_departed=voyage.completed_at is not None,
+        ),
+    ]
+
+
+def get_tonnes_by_booking_id(voyage_id: str) -> dict[str, Decimal]:
+    """Return the stated loaded tonnes of each live booking, or else its booked tonnes."""
+    statement = (
+        select(Booking.id, func.coalesce(LaytimeState.loaded_t, Booking.quantity_t))
+        .outerjoin(LaytimeState)
+        .where(Booking.voyage_id == voyage_id, Booking.status.in_(LIVE_STATUSES))
+    )
+    return dict(db.session.execute(statement).tuples().all())
+
+
+def set_loaded_tonnes(booking_id: str, loaded_t: Decimal) -> None:
+    """Record the tonnes of the booking's freight statement. They replace the booked tonnes."""
+    statement = insert(LaytimeState).values(booking_id=booking_id, loaded_t=loaded_t)
+    db.session.execute(statement.on_duplicate_key_update(loaded_t=loaded_t))
