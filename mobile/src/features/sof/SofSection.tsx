@@ -1,12 +1,13 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { EmptyState, getVisibleData, QueryView, Screen, SegmentedControl } from '../../ui';
 import type { OperationsSection, SectionProps } from '../operations/section';
 import { EventSheet } from './EventSheet';
 import { useSof } from './queries';
-import { isFailed, type PortCall } from './rows';
+import { isFailed, isUnsent, type PortCall } from './rows';
 import { SignOffCard } from './SignOffCard';
 import { SofFooter } from './SofFooter';
 import { SofTimeline } from './SofTimeline';
@@ -60,9 +61,19 @@ function StatementScreen({
   const statement = statements[portCall];
   const { port, rows, signOff } = statement;
 
+  // A new event is appended, which on a long statement is below the visible area.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const unsentLastId = rows.slice(-1).find(isUnsent)?.id;
+  useEffect(() => {
+    if (!unsentLastId) return undefined;
+    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [unsentLastId]);
+
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
       footer={canOperate && <SofFooter statement={statement} onAdd={setTarget} />}
     >
