@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../i18n/useFormat';
+import { Card, QueryView, Skeleton, Stack, Text } from '../../ui';
+import { useApiQuery } from '../session';
+import type { TrackedVoyage } from './queries';
+import { TrackingBackdrop } from './TrackingBackdrop';
+import { useLiveTracking } from './useLiveTracking';
+import { useAgeLabel } from './useMapContent';
+
+const MIN_HEIGHT = 168;
+
+function ShipmentHero({ voyage }: { voyage: TrackedVoyage }): ReactNode {
+  const { t } = useTranslation('tracking');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const live = useLiveTracking(voyage.id);
+  const ageLabel = useAgeLabel(live);
+  const { etaAt, remainingNm } = live.query.data ?? {};
+  const { name: port, timeZone } = voyage.dischargePortDetails;
+  return (
+    <Card variant="hero" style={styles.card} onPress={() => navigation.navigate('Voyage', { voyageId: voyage.id })}>
+      <TrackingBackdrop voyage={voyage} live={live} />
+      <Stack gap="xs">
+        <Text variant="label" tone={live.isStale ? 'warning' : undefined}>
+          {ageLabel ?? t('atSea')}
+        </Text>
+        <Text variant="section">{voyage.vessel.name}</Text>
+        {typeof remainingNm === 'number' && (
+          <Text variant="caption">{t('distanceToGo', { distance: format.distance(remainingNm) })}</Text>
+        )}
+      </Stack>
+      <Stack gap="xs">
+        <Text variant="label">{t('eta', { port })}</Text>
+        <Text variant="bodyStrong">{etaAt ? format.portTime(etaAt, timeZone) : t('noEta')}</Text>
+      </Stack>
+    </Card>
+  );
+}
+
+/** Compact live tracking of a voyage in progress. It opens the voyage. */
+export function ShipmentTracker({ voyageId }: { voyageId: string }): ReactNode {
+  const query = useApiQuery('/api/v1/voyages/{voyage_id}', { path: { voyage_id: voyageId } });
+  return (
+    <QueryView query={query} skeleton={<Skeleton height={MIN_HEIGHT} />}>
+      {(voyage) => <ShipmentHero voyage={voyage} />}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ card: { minHeight: MIN_HEIGHT, justifyContent: 'space-between' } });
