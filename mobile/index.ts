@@ -3,7 +3,9 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './src/app/App';
+import { reportFix } from './src/features/tracking/reporting/reporter';
 import { nativeAdapters } from './src/platform/native';
 
+nativeAdapters.location.setFixHandler((fix) => reportFix(nativeAdapters, fix));
 preventAutoHideAsync().catch(nativeAdapters.reportError);
 registerRootComponent(() => createElement(App, { adapters: nativeAdapters, onReady: hide }));

@@ -8,7 +8,10 @@ function formatHoursAgo(hours: number): string {
 }
 
 async function sendEntry({ carrier, voyage }: Trade, item: EntryItem): Promise<void> {
-  await carrier.api.post('/api/v1/voyages/{voyage_id}/entries', { path: { voyage_id: voyage.id }, body: { items: [item] } });
+  await carrier.api.post('/api/v1/voyages/{voyage_id}/entries', {
+    path: { voyage_id: voyage.id },
+    body: { items: [item] },
+  });
 }
 
 /** Starts the voyage of `trade` ten days ago, and reports one position. */
@@ -16,6 +19,18 @@ export async function sailToPosition(
   trade: Trade,
   { ageHours, ...position }: { lat: number; lon: number; courseDeg: number; ageHours: number },
 ): Promise<void> {
-  await sendEntry(trade, { id: randomUUID(), kind: 'sof', portCall: 'load', type: 'sailed', at: formatHoursAgo(240) });
-  await sendEntry(trade, { id: randomUUID(), kind: 'position', ...position, speedKn: 12.4, reportedAt: formatHoursAgo(ageHours) });
+  await sendEntry(trade, {
+    id: randomUUID(),
+    kind: 'sof',
+    portCall: 'load',
+    type: 'sailed',
+    at: formatHoursAgo(240),
+  });
+  await sendEntry(trade, {
+    id: randomUUID(),
+    kind: 'position',
+    ...position,
+    speedKn: 12.4,
+    reportedAt: formatHoursAgo(ageHours),
+  });
 }

@@ -2,7 +2,15 @@ import type { Position, Tracking } from '../src/features/tracking/queries';
 
 export function buildPosition(ageHours = 0, overrides: Partial<Position> = {}): Position {
   const reportedAt = new Date(Date.now() - ageHours * 3_600_000).toISOString();
-  return { lat: 15, lon: -22, speedKn: 12.4, courseDeg: 26, source: 'manual', reportedAt, ...overrides };
+  return {
+    lat: 15,
+    lon: -22,
+    speedKn: 12.4,
+    courseDeg: 26,
+    source: 'manual',
+    reportedAt,
+    ...overrides,
+  };
 }
 
 export function buildTracking(overrides: Partial<Tracking> = {}): Tracking {
@@ -12,7 +20,10 @@ export function buildTracking(overrides: Partial<Tracking> = {}): Tracking {
     etaAt: '2027-01-19T13:00:00Z',
     remainingNm: 2520,
     progress: 0.54,
-    route: [[-24, -46], [52, 4]],
+    route: [
+      [-24, -46],
+      [52, 4],
+    ],
     track: [[-24, -46]],
     remainingRoute: [[52, 4]],
     hasUnconfirmedJump: false,

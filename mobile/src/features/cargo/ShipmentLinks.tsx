@@ -7,6 +7,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { ListGroup, ListRow } from '../../ui';
 import { useBookings, type BookingSummary } from '../bookings';
 import { getPagedItems } from '../session';
+import { ShipmentTracker } from '../tracking';
 
 const CARRIED_STATUSES: BookingSummary['status'][] = [
   'confirmed',
@@ -24,17 +25,25 @@ export function ShipmentLinks({ cargoOrderId }: { cargoOrderId: string }): React
     CARRIED_STATUSES.includes(status),
   );
   if (bookings.length === 0) return null;
+  const activeVoyageIds = new Set(
+    bookings.filter(({ status }) => status === 'active').map(({ voyageId }) => voyageId),
+  );
   return (
-    <ListGroup>
-      {bookings.map(({ id, voyageId, vesselName, quantityT }) => (
-        <ListRow
-          key={id}
-          icon={Ship}
-          title={t('detail.follow', { vessel: vesselName })}
-          subtitle={t('booked', { tonnes: format.tonnes(quantityT) })}
-          onPress={() => navigation.navigate('Voyage', { voyageId })}
-        />
+    <>
+      {[...activeVoyageIds].map((voyageId) => (
+        <ShipmentTracker key={voyageId} voyageId={voyageId} />
       ))}
-    </ListGroup>
+      <ListGroup>
+        {bookings.map(({ id, voyageId, vesselName, quantityT }) => (
+          <ListRow
+            key={id}
+            icon={Ship}
+            title={t('detail.follow', { vessel: vesselName })}
+            subtitle={t('booked', { tonnes: format.tonnes(quantityT) })}
+            onPress={() => navigation.navigate('Voyage', { voyageId })}
+          />
+        ))}
+      </ListGroup>
+    </>
   );
 }

@@ -10,6 +10,8 @@ interface ActionBarProps {
   /** The first is the main button and the others are in a menu. */
   actions: readonly BarAction[];
   isPending: boolean;
+  /** A button before the main one. */
+  children?: ReactNode;
 }
 
 export interface BarAction extends SheetAction {
@@ -17,7 +19,7 @@ export interface BarAction extends SheetAction {
   isSecondary?: boolean;
 }
 
-export function ActionBar({ title, actions, isPending }: ActionBarProps): ReactNode {
+export function ActionBar({ title, actions, isPending, children }: ActionBarProps): ReactNode {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [mainAction, ...menuActions] = actions;
@@ -31,6 +33,7 @@ export function ActionBar({ title, actions, isPending }: ActionBarProps): ReactN
           onPress={() => setIsMenuOpen(true)}
         />
       )}
+      {children}
       {mainAction && (
         <Button
           fill

@@ -5,7 +5,13 @@ import { Share } from 'react-native';
 import { z } from 'zod';
 
 import { Button, Card, ErrorNotice, Sheet, Text } from '../../ui';
-import { ChoiceChipsField, TextField, useFieldSchemas, useFormSubmit, useZodForm } from '../../ui/form';
+import {
+  ChoiceChipsField,
+  TextField,
+  useFieldSchemas,
+  useFormSubmit,
+  useZodForm,
+} from '../../ui/form';
 import { useErrorToast } from '../session';
 import { useCreateTrackingLink } from './queries';
 
@@ -48,7 +54,11 @@ export function CreateLinkSheet({ voyageId, visible, onClose }: CreateLinkSheetP
         url === null ? (
           <Button label={t('create')} loading={isSubmitting} onPress={submit} />
         ) : (
-          <Button icon={Share2} label={t('share')} onPress={() => void Share.share({ message: url }).catch(showErrorToast)} />
+          <Button
+            icon={Share2}
+            label={t('share')}
+            onPress={() => void Share.share({ message: url }).catch(showErrorToast)}
+          />
         )
       }
     >
@@ -59,7 +69,10 @@ export function CreateLinkSheet({ voyageId, visible, onClose }: CreateLinkSheetP
             control={form.control}
             name="validDays"
             label={t('validity')}
-            options={VALID_DAYS.map((value) => ({ value, label: t('days', { count: Number(value) }) }))}
+            options={VALID_DAYS.map((value) => ({
+              value,
+              label: t('days', { count: Number(value) }),
+            }))}
           />
           <ErrorNotice error={error} />
         </>
@@ -67,7 +80,9 @@ export function CreateLinkSheet({ voyageId, visible, onClose }: CreateLinkSheetP
         <>
           <Text tone="secondary">{t('readyHint')}</Text>
           <Card variant="muted">
-            <Text variant="bodySmall" selectable>{url}</Text>
+            <Text variant="bodySmall" selectable>
+              {url}
+            </Text>
           </Card>
         </>
       )}

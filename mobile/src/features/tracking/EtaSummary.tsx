@@ -21,7 +21,9 @@ export function EtaSummary({ port, etaAt, progress }: EtaSummaryProps): ReactNod
         <Row justify="space-between" wrap>
           <Text variant="price">{etaAt ? format.dateTime(etaAt, port.timeZone) : t('noEta')}</Text>
           {etaAt && (
-            <Text variant="caption">{t('portTime', { offset: format.utcOffset(etaAt, port.timeZone) })}</Text>
+            <Text variant="caption">
+              {t('portTime', { offset: format.utcOffset(etaAt, port.timeZone) })}
+            </Text>
           )}
         </Row>
       </Stack>

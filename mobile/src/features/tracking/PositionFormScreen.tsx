@@ -5,7 +5,15 @@ import { z } from 'zod';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { ForbiddenScreen, Notice, showToast } from '../../ui';
-import { DateTimeField, FieldRow, FormScreen, NumberField, PositionField, useFieldSchemas, useZodForm } from '../../ui/form';
+import {
+  DateTimeField,
+  FieldRow,
+  FormScreen,
+  NumberField,
+  PositionField,
+  useFieldSchemas,
+  useZodForm,
+} from '../../ui/form';
 import { useEditableEntry, useEntryActions } from '../offline';
 import { usePermission } from '../session';
 
@@ -56,10 +64,12 @@ export function PositionFormScreen({ route, navigation }: ScreenProps<'PositionF
       onSuccess={() => {
         showToast({ message: t('saved') });
         if (navigation.canGoBack()) navigation.goBack();
- else navigation.replace('Voyage', { voyageId: route.params.voyageId });
+        else navigation.replace('Voyage', { voyageId: route.params.voyageId });
       }}
     >
-      {failedEntry?.state.status === 'failed' && <Notice tone="error" message={failedEntry.state.failure.message} />}
+      {failedEntry?.state.status === 'failed' && (
+        <Notice tone="error" message={failedEntry.state.failure.message} />
+      )}
       <PositionField control={control} name="position" label={t('position')} />
       <FieldRow>
         <NumberField control={control} name="speedKn" label={t('speed')} unit={t('knots')} />

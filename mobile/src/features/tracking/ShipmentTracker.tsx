@@ -22,7 +22,11 @@ function ShipmentHero({ voyage }: { voyage: TrackedVoyage }): ReactNode {
   const { etaAt, remainingNm } = live.query.data ?? {};
   const { name: port, timeZone } = voyage.dischargePortDetails;
   return (
-    <Card variant="hero" style={styles.card} onPress={() => navigation.navigate('Voyage', { voyageId: voyage.id })}>
+    <Card
+      variant="hero"
+      style={styles.card}
+      onPress={() => navigation.navigate('Voyage', { voyageId: voyage.id })}
+    >
       <TrackingBackdrop voyage={voyage} live={live} />
       <Stack gap="xs">
         <Text variant="label" tone={live.isStale ? 'warning' : undefined}>
@@ -30,7 +34,9 @@ function ShipmentHero({ voyage }: { voyage: TrackedVoyage }): ReactNode {
         </Text>
         <Text variant="section">{voyage.vessel.name}</Text>
         {typeof remainingNm === 'number' && (
-          <Text variant="caption">{t('distanceToGo', { distance: format.distance(remainingNm) })}</Text>
+          <Text variant="caption">
+            {t('distanceToGo', { distance: format.distance(remainingNm) })}
+          </Text>
         )}
       </Stack>
       <Stack gap="xs">
@@ -51,4 +57,6 @@ export function ShipmentTracker({ voyageId }: { voyageId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { minHeight: MIN_HEIGHT, justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  card: { minHeight: MIN_HEIGHT, justifyContent: 'space-between' },
+});

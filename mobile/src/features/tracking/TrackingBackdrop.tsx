@@ -12,7 +12,13 @@ import { useMapContent } from './useMapContent';
 const INSETS = { top: 18, right: 24, bottom: 18, left: 200 };
 
 /** Fills a hero card with the voyage's live chart. */
-export function TrackingBackdrop({ voyage, live }: { voyage: TrackedVoyage; live: LiveTracking }): ReactNode {
+export function TrackingBackdrop({
+  voyage,
+  live,
+}: {
+  voyage: TrackedVoyage;
+  live: LiveTracking;
+}): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
   const { lines, markers } = useMapContent(voyage, live);

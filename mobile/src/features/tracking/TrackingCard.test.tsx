@@ -22,7 +22,9 @@ async function renderCard(tracking = buildTracking(), adapters = {}) {
     { adapters },
   );
   await screen.findByText('ETA Rotterdam');
-  fireEvent(screen.getByTestId('route-map'), 'layout', { nativeEvent: { layout: { width: 358, height: 300 } } });
+  fireEvent(screen.getByTestId('route-map'), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 300 } },
+  });
   return result;
 }
 
@@ -50,7 +52,10 @@ test('a position event moves the marker before the refetch answers', async () =>
   await renderCard();
   fakeApi.on('get', URL, createDeferredReply());
 
-  await getSocket().receive('position', { voyageId: 'voyage-1', latestPosition: buildPosition(0, { lat: 16 }) });
+  await getSocket().receive('position', {
+    voyageId: 'voyage-1',
+    latestPosition: buildPosition(0, { lat: 16 }),
+  });
 
   expect(screen.getByLabelText(/Vessel at 16°/)).toBeTruthy();
 });
@@ -60,7 +65,12 @@ test('a queued position shows as pending', async () => {
   const item = { id: 'p1', kind: 'position', ...buildPosition(0, { lat: 17 }) } as const;
 
   await act(() =>
-    getEntryQueue(adapters.storage, 'user-1').enqueue({ organizationId: 'org-1', voyageId: 'voyage-1', item, label: '' }),
+    getEntryQueue(adapters.storage, 'user-1').enqueue({
+      organizationId: 'org-1',
+      voyageId: 'voyage-1',
+      item,
+      label: '',
+    }),
   );
 
   expect(screen.getByText(/^Pending/)).toBeTruthy();

@@ -12,7 +12,13 @@ import { useMapContent } from './useMapContent';
 
 const MISSING_VALUE = '–';
 
-function PositionDetails({ position, remainingNm }: { position: Position; remainingNm: number | null }): ReactNode {
+function PositionDetails({
+  position,
+  remainingNm,
+}: {
+  position: Position;
+  remainingNm: number | null;
+}): ReactNode {
   const { t } = useTranslation('tracking');
   const format = useFormat();
   const { speedKn, courseDeg, reportedAt } = position;
@@ -20,13 +26,22 @@ function PositionDetails({ position, remainingNm }: { position: Position; remain
     <>
       <StatGrid
         stats={[
-          { label: t('toGo'), value: remainingNm === null ? MISSING_VALUE : format.distance(remainingNm) },
+          {
+            label: t('toGo'),
+            value: remainingNm === null ? MISSING_VALUE : format.distance(remainingNm),
+          },
           { label: t('speed'), value: speedKn === null ? MISSING_VALUE : format.speed(speedKn) },
-          { label: t('course'), value: courseDeg === null ? MISSING_VALUE : format.course(courseDeg) },
+          {
+            label: t('course'),
+            value: courseDeg === null ? MISSING_VALUE : format.course(courseDeg),
+          },
         ]}
       />
       <Text variant="footnote">
-        {t('lastPosition', { position: format.position(position), time: format.dateTime(reportedAt) })}
+        {t('lastPosition', {
+          position: format.position(position),
+          time: format.dateTime(reportedAt),
+        })}
       </Text>
     </>
   );

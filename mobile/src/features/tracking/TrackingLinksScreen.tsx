@@ -5,7 +5,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Card, ConfirmSheet, EmptyState, ForbiddenScreen, IconButton, ListRow, Notice, PagedList, Screen, ScreenHeader } from '../../ui';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  EmptyState,
+  ForbiddenScreen,
+  IconButton,
+  ListRow,
+  Notice,
+  PagedList,
+  Screen,
+  ScreenHeader,
+} from '../../ui';
 import { usePermission } from '../session';
 import { CreateLinkSheet } from './CreateLinkSheet';
 import { useRevokeTrackingLink, useTrackingLinks, type TrackingLink } from './queries';
@@ -28,7 +40,13 @@ function LinkCard({ link }: { link: TrackingLink }): ReactNode {
         icon={Link}
         title={label}
         subtitle={t('expires', { time: format.dateTime(expiresAt) })}
-        trailing={<IconButton icon={Trash} label={t('revokeLabel', { label })} onPress={() => setIsRevoking(true)} />}
+        trailing={
+          <IconButton
+            icon={Trash}
+            label={t('revokeLabel', { label })}
+            onPress={() => setIsRevoking(true)}
+          />
+        }
       />
       <ConfirmSheet
         destructive
@@ -62,7 +80,11 @@ function LinkList({ voyageId }: { voyageId: string }): ReactNode {
         renderItem={(link) => <LinkCard key={link.id} link={link} />}
         empty={<EmptyState icon={Link} title={t('emptyTitle')} message={t('emptyMessage')} />}
       />
-      <CreateLinkSheet voyageId={voyageId} visible={isCreating} onClose={() => setIsCreating(false)} />
+      <CreateLinkSheet
+        voyageId={voyageId}
+        visible={isCreating}
+        onClose={() => setIsCreating(false)}
+      />
     </Screen>
   );
 }
@@ -70,5 +92,9 @@ function LinkList({ voyageId }: { voyageId: string }): ReactNode {
 export function TrackingLinksScreen({ route }: ScreenProps<'TrackingLinks'>): ReactNode {
   const { t } = useTranslation('tracking', { keyPrefix: 'links' });
   const canOperate = usePermission('operate');
-  return canOperate ? <LinkList voyageId={route.params.voyageId} /> : <ForbiddenScreen title={t('title')} />;
+  return canOperate ? (
+    <LinkList voyageId={route.params.voyageId} />
+  ) : (
+    <ForbiddenScreen title={t('title')} />
+  );
 }

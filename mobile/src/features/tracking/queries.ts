@@ -1,5 +1,12 @@
 import type { Schema } from '../../core/api/types';
-import { useApiMutation, useApiQuery, usePagedQuery, type ApiMutation, type ApiQuery, type PagedQuery } from '../session';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+} from '../session';
 
 export const TRACKING_URL = '/api/v1/voyages/{voyage_id}/tracking';
 const LINKS_URL = '/api/v1/voyages/{voyage_id}/tracking-links';

@@ -28,9 +28,9 @@ function useNow(): number {
     const resumeTimer = setTimeout(updateNow);
     const timer = setInterval(updateNow, CLOCK_TICK_MS);
     return () => {
- clearTimeout(resumeTimer);
- clearInterval(timer);
-};
+      clearTimeout(resumeTimer);
+      clearInterval(timer);
+    };
   }, [isForeground]);
   return now;
 }
@@ -58,7 +58,8 @@ export function useLiveTracking(voyageId: string): LiveTracking {
     for (const { item, state } of queuedEntries) {
       // A synced entry is left to the server, which may have flagged it as a jump.
       if (state.status !== 'pending') continue;
-      if (result.position && Date.parse(item.reportedAt) < Date.parse(result.position.reportedAt)) continue;
+      if (result.position && Date.parse(item.reportedAt) < Date.parse(result.position.reportedAt))
+        continue;
       const position: Position = { speedKn: null, courseDeg: null, source: 'manual', ...item };
       result = { position, isPending: true };
     }

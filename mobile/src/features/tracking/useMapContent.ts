@@ -34,12 +34,21 @@ export function useMapContent(
       ? [{ key: 'track', variant: 'solid', waypoints: [...track, ...remainingRoute] }]
       : [
           { key: 'route', variant: 'muted', waypoints: track.length > 0 ? route : [] },
-          { key: 'ahead', variant: 'dotted', waypoints: track.length > 0 ? [...vessel, ...remainingRoute] : route },
+          {
+            key: 'ahead',
+            variant: 'dotted',
+            waypoints: track.length > 0 ? [...vessel, ...remainingRoute] : route,
+          },
           { key: 'track', variant: 'solid', waypoints: [...track, ...vessel] },
         ];
     const markers: MapMarker[] = [
       { key: 'origin', variant: 'origin', position: [origin.lat, origin.lon], label: origin.name },
-      { key: 'destination', variant: 'destination', position: [destination.lat, destination.lon], label: destination.name },
+      {
+        key: 'destination',
+        variant: 'destination',
+        position: [destination.lat, destination.lon],
+        label: destination.name,
+      },
     ];
     if (position) {
       markers.push({

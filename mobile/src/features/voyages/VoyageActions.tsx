@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
@@ -82,6 +83,11 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
   const actions = CARRIER_ACTIONS.filter((name) => voyage.allowedActions.includes(name)).map(
     (name) => ({ label: t(`actions.${name}`), ...details[name] }),
   );
+  const isReporting = voyage.status === 'in_progress' && voyage.allowedActions.includes('operate');
+  const reportAction = {
+    label: t('actions.reportPosition'),
+    onPress: () => navigation.navigate('PositionForm', { voyageId: id }),
+  };
 
   function closeCancelSheet(): void {
     setIsCancelling(false);
@@ -92,9 +98,18 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
     <>
       <ActionBar
         title={voyage.vessel.name}
-        actions={actions}
+        actions={isReporting ? [reportAction, ...actions] : actions}
         isPending={publish.isPending || close.isPending}
-      />
+      >
+        {isReporting && (
+          <Button
+            variant="outline"
+            icon={Link}
+            label={t('actions.share', { ns: 'common' })}
+            onPress={() => navigation.navigate('TrackingLinks', { voyageId: id })}
+          />
+        )}
+      </ActionBar>
       <CompleteVoyageSheet
         voyage={voyage}
         visible={isCompleting}

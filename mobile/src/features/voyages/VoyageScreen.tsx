@@ -8,6 +8,7 @@ import { ItineraryCard, useRefreshScreen } from '../itinerary';
 import { MatchesCard } from '../matches';
 import { SectionChips } from '../operations';
 import { OrganizationRow } from '../profiles';
+import { ReportingCard, TrackingCard } from '../tracking';
 import { useVoyage, type Voyage } from './queries';
 import { hasVoyageActions, VoyageActions } from './VoyageActions';
 import { VoyageHistory } from './VoyageHistory';
@@ -18,11 +19,15 @@ import { VoyageVesselCard } from './VoyageVesselCard';
 
 function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
   const { id, isOwn, isFollowing, isOnMarket, status } = voyage;
+  const isTracked = isFollowing && (status === 'in_progress' || status === 'completed');
+  const canReport = status === 'in_progress' && voyage.allowedActions.includes('operate');
   return (
     <>
       <VoyageNotice voyage={voyage} />
-      <ItineraryCard itinerary={voyage} />
+      {isTracked ? <TrackingCard voyage={voyage} /> : <ItineraryCard itinerary={voyage} />}
       {status !== 'draft' && status !== 'cancelled' && <SectionChips voyage={voyage} />}
+      {canReport && <ReportingCard voyage={voyage} />}
+      {isTracked && <ItineraryCard itinerary={voyage} />}
       {(isOwn || isOnMarket) && <VoyageTermsCard voyage={voyage} />}
       {!isOwn && <OrganizationRow organization={voyage.organization} />}
       <VoyageVesselCard voyage={voyage} />

@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { QueryScreen, Screen, ScreenHeader } from '../../../ui';
 import { useApiCache } from '../../session';
 import { BookingStatusPill } from '../BookingStatusPill';
+import { ShipmentTracker } from '../../tracking';
 import { useBooking } from '../queries';
 import { BookingActionBar } from './BookingActionBar';
 import { BookingLinks } from './BookingLinks';
@@ -39,6 +40,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
         >
           <BookingSteps status={booking.status} />
           <BookingNotice booking={booking} />
+          {booking.status === 'active' && <ShipmentTracker voyageId={booking.voyageId} />}
           <ShipmentCard booking={booking} />
           <PaymentCard booking={booking} />
           <BookingLinks booking={booking} />

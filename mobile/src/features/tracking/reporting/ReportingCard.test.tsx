@@ -20,7 +20,10 @@ function StopSharingButton() {
 async function renderCard(location = createFakeLocation()) {
   fakeApi.on('get', URL, { isThisDevice: true, reporterName: null });
   fakeApi.on('post', `${URL}/claim`, { isThisDevice: true, reporterName: 'Ana' });
-  fakeApi.on('patch', '/api/v1/me', ({ body }) => ({ ...buildSession().account.user, ...(body as object) }));
+  fakeApi.on('patch', '/api/v1/me', ({ body }) => ({
+    ...buildSession().account.user,
+    ...(body as object),
+  }));
   await renderElement(
     <>
       <ReportingService />

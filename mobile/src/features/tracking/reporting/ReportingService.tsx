@@ -15,11 +15,14 @@ export function ReportingService(): null {
 
   useEffect(() => {
     if (!isForeground) return;
-    resumeReporting(adapters).then(() => verifyReporting(adapters)).catch(adapters.reportError);
+    resumeReporting(adapters)
+      .then(() => verifyReporting(adapters))
+      .catch(adapters.reportError);
   }, [adapters, isForeground]);
 
   useEffect(() => {
-    if (assignment && !isSharingLocation) stopReporting(adapters, assignment).catch(adapters.reportError);
+    if (assignment && !isSharingLocation)
+      stopReporting(adapters, assignment).catch(adapters.reportError);
   }, [adapters, assignment, isSharingLocation]);
 
   // Signing out unmounts the service.

@@ -16,7 +16,9 @@ export interface Assignment {
 }
 
 /** Mirrors the stored assignment for screens. */
-export const useAssignmentStore = create<{ assignment: Assignment | null }>(() => ({ assignment: null }));
+export const useAssignmentStore = create<{ assignment: Assignment | null }>(() => ({
+  assignment: null,
+}));
 
 export async function loadAssignment(storage: KeyValueStorage): Promise<Assignment | null> {
   const json = await storage.getItem(STORAGE_KEY);
@@ -25,7 +27,12 @@ export async function loadAssignment(storage: KeyValueStorage): Promise<Assignme
   return assignment;
 }
 
-export async function saveAssignment(storage: KeyValueStorage, assignment: Assignment | null): Promise<void> {
-  await (assignment ? storage.setItem(STORAGE_KEY, JSON.stringify(assignment)) : storage.removeItem(STORAGE_KEY));
+export async function saveAssignment(
+  storage: KeyValueStorage,
+  assignment: Assignment | null,
+): Promise<void> {
+  await (assignment
+    ? storage.setItem(STORAGE_KEY, JSON.stringify(assignment))
+    : storage.removeItem(STORAGE_KEY));
   useAssignmentStore.setState({ assignment });
 }

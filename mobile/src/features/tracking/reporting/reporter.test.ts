@@ -34,7 +34,10 @@ function buildSharingSession(userOverrides = {}) {
 
 function buildLocation(minutes: number, coords = {}) {
   const timestamp = START_TIME + minutes * 60_000;
-  return { timestamp, coords: { latitude: 15, longitude: -22, speed: 6.379, heading: 26, ...coords } };
+  return {
+    timestamp,
+    coords: { latitude: 15, longitude: -22, speed: 6.379, heading: 26, ...coords },
+  };
 }
 
 async function startTask() {
@@ -45,14 +48,22 @@ async function startTask() {
   fakeApi.on('post', ENTRIES_URL, NETWORK_FAILURE);
   backgroundLocation.setFixHandler((fix) => reportFix(adapters, fix));
   await startReporting(adapters, {
-    userId: 'user-1', organizationId: 'org-1', voyageId: 'voyage-1', vesselName: 'Selat Dawn', deviceId: 'device-1', lastReportTime: 0,
+    userId: 'user-1',
+    organizationId: 'org-1',
+    voyageId: 'voyage-1',
+    vesselName: 'Selat Dawn',
+    deviceId: 'device-1',
+    lastReportTime: 0,
   });
   const runTask = jest.mocked(defineTask).mock.calls[0][1] as (body: object) => Promise<void>;
   return {
     adapters,
     runTask,
     deliver: (...locations: object[]) => runTask({ data: { locations }, error: null }),
-    getItems: () => getEntryQueue(adapters.storage, 'user-1').getEntries().map(({ item }) => item),
+    getItems: () =>
+      getEntryQueue(adapters.storage, 'user-1')
+        .getEntries()
+        .map(({ item }) => item),
   };
 }
 
@@ -112,9 +123,18 @@ test('a missing fix on iOS does not end reporting', async () => {
 
 test.each([
   ['the server names another device', () => fakeApi.on('get', DEVICE_URL, { isThisDevice: false })],
-  ['the role is lost', () => fakeApi.on('get', DEVICE_URL, createErrorResponse(403, 'forbidden', 'No'))],
-  ['sharing is off', (adapters) => saveSession(adapters, buildSharingSession({ isSharingLocation: false }))],
-  ['another user signs in', (adapters) => saveSession(adapters, buildSharingSession({ id: 'user-2' }))],
+  [
+    'the role is lost',
+    () => fakeApi.on('get', DEVICE_URL, createErrorResponse(403, 'forbidden', 'No')),
+  ],
+  [
+    'sharing is off',
+    (adapters) => saveSession(adapters, buildSharingSession({ isSharingLocation: false })),
+  ],
+  [
+    'another user signs in',
+    (adapters) => saveSession(adapters, buildSharingSession({ id: 'user-2' })),
+  ],
   ['the user signs out', (adapters) => saveSession(adapters, null)],
 ])('stops without reporting when %s', async (_name, endCondition) => {
   const { adapters, deliver, getItems } = await startTask();

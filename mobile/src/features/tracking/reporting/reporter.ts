@@ -19,9 +19,18 @@ const ACCESS_LOST_STATUSES = [401, 403, 404];
 /** Guards the stored assignment. No request runs inside it, so that stopping never waits. */
 const runSerially = createSerialExecutor();
 
-function createClient({ apiUrl }: PlatformAdapters, session: Session, organizationId: string): ApiClient {
+function createClient(
+  { apiUrl }: PlatformAdapters,
+  session: Session,
+  organizationId: string,
+): ApiClient {
   const { token, account } = session;
-  return createApiClient({ baseUrl: apiUrl, language: account.user.language, token, organizationId });
+  return createApiClient({
+    baseUrl: apiUrl,
+    language: account.user.language,
+    token,
+    organizationId,
+  });
 }
 
 function startUpdates({ location }: PlatformAdapters, { vesselName }: Assignment): Promise<void> {
@@ -32,9 +41,15 @@ function startUpdates({ location }: PlatformAdapters, { vesselName }: Assignment
 }
 
 /** Without an answer from the server, the phone keeps reporting into its queue. */
-async function isStillAssigned(api: ApiClient, { voyageId, deviceId }: Assignment): Promise<boolean> {
+async function isStillAssigned(
+  api: ApiClient,
+  { voyageId, deviceId }: Assignment,
+): Promise<boolean> {
   try {
-    const device = await api.get(DEVICE_URL, { path: { voyage_id: voyageId }, query: { deviceId } });
+    const device = await api.get(DEVICE_URL, {
+      path: { voyage_id: voyageId },
+      query: { deviceId },
+    });
     return device.isThisDevice;
   } catch (error) {
     if (error instanceof NetworkError) return true;
@@ -56,7 +71,10 @@ function runIfCurrent(
   });
 }
 
-export async function stopReporting(adapters: PlatformAdapters, assignment: Assignment | null): Promise<void> {
+export async function stopReporting(
+  adapters: PlatformAdapters,
+  assignment: Assignment | null,
+): Promise<void> {
   await runIfCurrent(adapters, assignment, async () => {
     await saveAssignment(adapters.storage, null);
     await adapters.location.stopUpdates();
@@ -71,7 +89,10 @@ export function startReporting(adapters: PlatformAdapters, assignment: Assignmen
 }
 
 /** Resolves to the session that may report for `assignment`. If there is none, reporting stops. */
-async function authorizeReporting(adapters: PlatformAdapters, assignment: Assignment): Promise<Session | null> {
+async function authorizeReporting(
+  adapters: PlatformAdapters,
+  assignment: Assignment,
+): Promise<Session | null> {
   const session = await loadSession(adapters);
   const isAllowed =
     session?.account.user.id === assignment.userId &&
@@ -92,18 +113,23 @@ export async function verifyReporting(adapters: PlatformAdapters): Promise<void>
 export function resumeReporting(adapters: PlatformAdapters): Promise<void> {
   return runSerially(async () => {
     const assignment = await loadAssignment(adapters.storage);
-    if (assignment && (await adapters.location.getPermission()) === 'granted') await startUpdates(adapters, assignment);
+    if (assignment && (await adapters.location.getPermission()) === 'granted')
+      await startUpdates(adapters, assignment);
   });
 }
 
 /** Queues and sends at most one fix per interval. */
-export async function reportFix(adapters: PlatformAdapters, { timestamp, ...fix }: LocationFix): Promise<void> {
+export async function reportFix(
+  adapters: PlatformAdapters,
+  { timestamp, ...fix }: LocationFix,
+): Promise<void> {
   const { assignment, isDue } = await runSerially(async () => {
     const stored = await loadAssignment(adapters.storage);
     // The absolute difference survives a clock that was set back.
     const elapsedMs = Math.abs(timestamp - (stored?.lastReportTime ?? 0));
     const hasElapsed = elapsedMs >= REPORT_INTERVAL_MS - INTERVAL_TOLERANCE_MS;
-    if (stored && hasElapsed) await saveAssignment(adapters.storage, { ...stored, lastReportTime: timestamp });
+    if (stored && hasElapsed)
+      await saveAssignment(adapters.storage, { ...stored, lastReportTime: timestamp });
     return { assignment: stored, isDue: hasElapsed };
   });
   if (!assignment) return stopReporting(adapters, null);
@@ -120,5 +146,7 @@ export async function reportFix(adapters: PlatformAdapters, { timestamp, ...fix 
       label: i18n.t('reporting.entryLabel', { ns: 'tracking', vessel: assignment.vesselName }),
     }),
   );
-  await syncQueue(queue, { createClient: (organizationId) => createClient(adapters, session, organizationId) });
+  await syncQueue(queue, {
+    createClient: (organizationId) => createClient(adapters, session, organizationId),
+  });
 }

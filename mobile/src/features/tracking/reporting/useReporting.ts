@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { LocationPermission } from '../../../platform/location';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { showToast } from '../../../ui';
-import { useApiMutation, useApiQuery, useIsForeground, useOrganization, useSessionActions, useUser, type ApiMutation } from '../../session';
+import {
+  useApiMutation,
+  useApiQuery,
+  useIsForeground,
+  useOrganization,
+  useSessionActions,
+  useUser,
+  type ApiMutation,
+} from '../../session';
 import type { TrackedVoyage } from '../queries';
 import { useAssignmentStore } from './assignment';
 import { DEVICE_URL, startReporting, stopReporting } from './reporter';
@@ -27,7 +35,9 @@ export function useReporting({ id: voyageId, vessel }: TrackedVoyage): Reporting
   const { setUser } = useSessionActions();
   const isForeground = useIsForeground();
   const [permission, setPermission] = useState<LocationPermission>();
-  const assignment = useAssignmentStore((state) => (state.assignment?.voyageId === voyageId ? state.assignment : null));
+  const assignment = useAssignmentStore((state) =>
+    state.assignment?.voyageId === voyageId ? state.assignment : null,
+  );
   const path = { voyage_id: voyageId };
   const device = useApiQuery(DEVICE_URL, { path, query: { deviceId: assignment?.deviceId } }).data;
 
@@ -41,11 +51,19 @@ export function useReporting({ id: voyageId, vessel }: TrackedVoyage): Reporting
       const answer = await adapters.location.requestPermission();
       setPermission(answer);
       if (answer !== 'granted') return;
-      if (!user.isSharingLocation) setUser(await api.patch('/api/v1/me', { body: { isSharingLocation: true } }));
+      if (!user.isSharingLocation)
+        setUser(await api.patch('/api/v1/me', { body: { isSharingLocation: true } }));
       const body = { deviceId: adapters.createId() };
       await api.post(`${DEVICE_URL}/claim`, { path, body });
       try {
-        await startReporting(adapters, { ...body, userId: user.id, organizationId, voyageId, vesselName: vessel.name, lastReportTime: 0 });
+        await startReporting(adapters, {
+          ...body,
+          userId: user.id,
+          organizationId,
+          voyageId,
+          vesselName: vessel.name,
+          lastReportTime: 0,
+        });
       } catch (error) {
         adapters.reportError(error);
         showToast({ message: t('reporting.failed') });
