@@ -1,4 +1,6 @@
 import type { Position, Tracking } from '../src/features/tracking/queries';
+import { fakeApi } from './fakeApi';
+import { buildVoyage } from './voyageFactories';
 
 export function buildPosition(ageHours = 0, overrides: Partial<Position> = {}): Position {
   const reportedAt = new Date(Date.now() - ageHours * 3_600_000).toISOString();
@@ -29,4 +31,14 @@ export function buildTracking(overrides: Partial<Tracking> = {}): Tracking {
     hasUnconfirmedJump: false,
     ...overrides,
   };
+}
+
+/** Answers the requests of a `ShipmentTracker`. */
+export function serveVoyageAtSea(voyageId = 'voyage-1') {
+  fakeApi.on(
+    'get',
+    `/api/v1/voyages/${voyageId}`,
+    buildVoyage({ id: voyageId, status: 'in_progress' }),
+  );
+  fakeApi.on('get', `/api/v1/voyages/${voyageId}/tracking`, buildTracking({ voyageId }));
 }

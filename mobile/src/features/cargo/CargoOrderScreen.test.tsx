@@ -6,6 +6,7 @@ import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi'
 import { openActionMenu } from '../../../test/openActionMenu';
 import { pressText } from '../../../test/renderForm';
 import { renderScreen } from '../../../test/renderScreen';
+import { serveVoyageAtSea } from '../../../test/trackingFactories';
 import { CargoOrderScreen } from './CargoOrderScreen';
 import type { CargoOrder } from './queries';
 
@@ -33,8 +34,10 @@ test('leads to the voyage that carries the cargo', async () => {
     vesselName: 'Selat Dawn',
   });
   fakeApi.on('get', '/api/v1/bookings', createPage([booking]));
+  serveVoyageAtSea('voyage-7');
   const { getCurrentRoute } = await renderOrder({ status: 'in_transit', isOnMarket: false });
 
+  await screen.findByText('2,520 nm to go');
   await pressText('Follow Selat Dawn');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Voyage', params: { voyageId: 'voyage-7' } });

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -50,14 +51,14 @@ test('a position becomes stale as the clock passes 6 h', async () => {
 
 test('a position event moves the marker before the refetch answers', async () => {
   await renderCard();
-  fakeApi.on('get', URL, createDeferredReply());
+  fakeApi.on('get', URL, createDeferredReply().reply);
 
   await getSocket().receive('position', {
     voyageId: 'voyage-1',
     latestPosition: buildPosition(0, { lat: 16 }),
   });
 
-  expect(screen.getByLabelText(/Vessel at 16°/)).toBeTruthy();
+  expect(await screen.findByLabelText(/Vessel at 16°/)).toBeTruthy();
 });
 
 test('a queued position shows as pending', async () => {
@@ -84,14 +85,12 @@ test('says so when there is no position', async () => {
 });
 
 test('the bundled chart replaces Google Maps when the signal is lost', async () => {
-  const listeners = new Set<(isOnline: boolean) => void>();
   await renderCard(buildTracking(), {
     OnlineMap: () => <View testID="google-map" />,
-    subscribeToOnlineStatus: (listener) => (listeners.add(listener), () => {}),
   });
   expect(screen.getByTestId('google-map')).toBeTruthy();
 
-  await act(async () => listeners.forEach((listener) => listener(false)));
+  await act(async () => onlineManager.setOnline(false));
 
   expect(screen.queryByTestId('google-map')).toBeNull();
   expect(screen.getByLabelText(/Vessel at 15°/)).toBeTruthy();

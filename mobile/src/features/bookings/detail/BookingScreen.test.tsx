@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildBooking } from '../../../../test/bookingFactories';
 import { createErrorResponse, createPage, fakeApi } from '../../../../test/fakeApi';
 import { renderScreen } from '../../../../test/renderScreen';
+import { serveVoyageAtSea } from '../../../../test/trackingFactories';
 import type { Booking } from '../queries';
 import { BookingScreen } from './BookingScreen';
 
@@ -118,6 +119,7 @@ test('states the refund before cancelling a paid booking', async () => {
 });
 
 test('shows a proposed cancellation with both answers', async () => {
+  serveVoyageAtSea();
   await renderBooking({
     ...PAID,
     status: 'active',
