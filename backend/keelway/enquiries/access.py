@@ -1,0 +1,70 @@
+"""Which party may see an enquiry, and which actions it may take."""
+
+from enum import StrEnum
+
+from sqlalchemy.orm import joinedload
+
+from keelway.core.database import db, lock_entity
+from keelway.core.errors import ConflictError, NotFoundError
+from keelway.core.i18n import _
+from keelway.enquiries.models import Enquiry
+from keelway.enquiries.quote_status import QuoteStatus, get_quote_status
+from keelway.organizations.access import Actor
+from keelway.organizations.permissions import Permission
+
+
+class EnquiryAction(StrEnum):
+    MESSAGE = "message"
+    ADD_CARGO = "add_cargo"
+    QUOTE = "quote"
+    ACCEPT = "accept"
+    DECLINE = "decline"
+    CLOSE = "close"
+
+
+def get_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:
+    """Return an enquiry that has the actor's organization as a party, or raise a 404."""
+    relationships = (Enquiry.vessel, Enquiry.voyage, Enquiry.cargo_order, Enquiry.latest_quote)
+    options = [joinedload(relationship) for relationship in relationships]
+    return _check_party(actor, db.session.get(Enquiry, enquiry_id, options=options))
+
+
+def lock_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:
+    """Lock the enquiry. This lock comes before those of its vessel, voyage and cargo order."""
+    return _check_party(actor, lock_entity(Enquiry, enquiry_id))
+
+
+def lock_enquiry_for_action(actor: Actor, enquiry_id: str, action: EnquiryAction) -> Enquiry:
+    enquiry = lock_visible_enquiry(actor, enquiry_id)
+    if action not in list_allowed_actions(actor, enquiry):
+        raise ConflictError(
+            "status_changed", _("This enquiry has changed, so this is no longer possible.")
+        )
+    return enquiry
+
+
+def list_allowed_actions(actor: Actor, enquiry: Enquiry) -> list[EnquiryAction]:
+    if not actor.has_permission(Permission.TRADE):
+        return []
+    if not enquiry.is_active:
+        return [EnquiryAction.MESSAGE] if enquiry.booking_id else []
+    quote = enquiry.latest_quote
+    is_responder = actor.org_id != (quote.org_id if quote else enquiry.from_org_id)
+    is_quote_valid = quote is not None and get_quote_status(enquiry, quote) == QuoteStatus.VALID
+    # A shipper's quote or acceptance can lead to a booking, which needs a cargo order.
+    is_cargo_required = actor.org_id == enquiry.shipper_org_id and enquiry.cargo_order is None
+    conditions = {
+        EnquiryAction.MESSAGE: True,
+        EnquiryAction.ADD_CARGO: is_cargo_required,
+        EnquiryAction.QUOTE: not is_cargo_required,
+        EnquiryAction.ACCEPT: is_responder and is_quote_valid and not is_cargo_required,
+        EnquiryAction.DECLINE: is_responder,
+        EnquiryAction.CLOSE: True,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+def _check_party(actor: Actor, enquiry: Enquiry | None) -> Enquiry:
+    if enquiry is None or actor.org_id not in (enquiry.shipper_org_id, enquiry.carrier_org_id):
+        raise NotFoundError
+    return enquiry

@@ -1,0 +1,72 @@
+"""Every change to an enquiry appends a message, which also informs the counterparty."""
+
+from sqlalchemy import update
+
+from keelway.accounts.models import User
+from keelway.core.database import db, get_entity, insert_entity
+from keelway.core.sockets import enqueue_socket_event, get_organization_room
+from keelway.enquiries.access import EnquiryAction, lock_enquiry_for_action
+from keelway.enquiries.models import (
+    Enquiry,
+    EnquiryMessage,
+    EnquiryMessageKind,
+    EnquiryParty,
+    EnquiryStatus,
+    Quote,
+)
+from keelway.enquiries.notifications import notify_counterparty
+from keelway.enquiries.schemas import EnquiryMessageResponse
+from keelway.enquiries.transitions import change_enquiry_status
+from keelway.enquiries.unread import increment_unread_counts
+from keelway.enquiries.views import build_message_response
+from keelway.organizations.access import Actor
+
+
+def send_message(actor: Actor, enquiry_id: str, text: str) -> EnquiryMessageResponse:
+    enquiry = lock_enquiry_for_action(actor, enquiry_id, EnquiryAction.MESSAGE)
+    return append_message(actor, enquiry, EnquiryMessageKind.TEXT, text)
+
+
+def decline_enquiry(actor: Actor, enquiry_id: str) -> None:
+    enquiry = lock_enquiry_for_action(actor, enquiry_id, EnquiryAction.DECLINE)
+    change_enquiry_status(actor, enquiry, EnquiryStatus.DECLINED)
+    append_message(actor, enquiry, EnquiryMessageKind.DECLINED)
+
+
+def close_enquiry(actor: Actor, enquiry_id: str) -> None:
+    enquiry = lock_enquiry_for_action(actor, enquiry_id, EnquiryAction.CLOSE)
+    change_enquiry_status(actor, enquiry, EnquiryStatus.CLOSED)
+    append_message(actor, enquiry, EnquiryMessageKind.CLOSED)
+
+
+def append_message(
+    actor: Actor,
+    enquiry: Enquiry,
+    kind: EnquiryMessageKind,
+    text: str = "",
+    quote: Quote | None = None,
+) -> EnquiryMessageResponse:
+    """Add a message to the locked `enquiry`."""
+    enquiry.message_count += 1
+    message = insert_entity(
+        EnquiryMessage(
+            enquiry_id=enquiry.id,
+            number=enquiry.message_count,
+            kind=kind,
+            org_id=actor.org_id,
+            author_id=actor.user_id,
+            text=text,
+            quote_id=quote.id if quote else None,
+        )
+    )
+    db.session.execute(
+        update(EnquiryParty).filter_by(enquiry_id=enquiry.id).values(last_message_id=message.id)
+    )
+    increment_unread_counts(enquiry.id, enquiry.get_counterparty_id(actor.org_id))
+    notify_counterparty(enquiry, message)
+
+    author_name = get_entity(User, actor.user_id).display_name
+    response = build_message_response(enquiry, message, quote, author_name)
+    rooms = [get_organization_room(org_id) for org_id in (enquiry.from_org_id, enquiry.to_org_id)]
+    enqueue_socket_event(rooms, "enquiry:message", response)
+    return response

@@ -1,0 +1,61 @@
+from textwrap import shorten
+
+from keelway.core.database import get_entity
+from keelway.core.i18n import Message, MoneyParameter, _
+from keelway.core.status_events import EntityType
+from keelway.enquiries.models import Enquiry, EnquiryMessage, EnquiryMessageKind
+from keelway.notifications.sending import NotificationContent, notify_members
+from keelway.organizations.models import Organization
+from keelway.organizations.permissions import Permission
+
+PREVIEW_LENGTH = 140
+
+
+def notify_counterparty(enquiry: Enquiry, message: EnquiryMessage) -> None:
+    title, body = _describe_message(enquiry, message)
+    content = NotificationContent(
+        kind=f"enquiry.{message.kind}",
+        entity_type=EntityType.ENQUIRY,
+        entity_id=enquiry.id,
+        title=title,
+        body=body,
+    )
+    notify_members(enquiry.get_counterparty_id(message.org_id), Permission.TRADE, content)
+
+
+def _describe_message(enquiry: Enquiry, message: EnquiryMessage) -> tuple[Message, Message]:
+    parameters: dict[str, object] = {
+        "sender": get_entity(Organization, message.org_id).name,
+        "vessel": enquiry.vessel.name,
+        "text": shorten(message.text, PREVIEW_LENGTH, placeholder="…"),
+    }
+    if quote := enquiry.latest_quote:
+        parameters["rate"] = MoneyParameter(quote.rate, quote.currency)
+        parameters["quantity"] = quote.quantity_t
+    title, body = {
+        EnquiryMessageKind.TEXT: (
+            _("New enquiry") if message.number == 1 else _("New message"),
+            _("{sender}, about {vessel}: {text}"),
+        ),
+        EnquiryMessageKind.QUOTE: (
+            _("New quote"),
+            _("{sender} quotes {rate} per tonne for {quantity} t on {vessel}."),
+        ),
+        EnquiryMessageKind.CARGO_ADDED: (
+            _("Cargo added"),
+            _("{sender} added a cargo to the enquiry about {vessel}."),
+        ),
+        EnquiryMessageKind.ACCEPTED: (
+            _("Quote accepted"),
+            _("{sender} accepted {rate} per tonne for {quantity} t on {vessel}."),
+        ),
+        EnquiryMessageKind.DECLINED: (
+            _("Enquiry declined"),
+            _("{sender} declined the enquiry about {vessel}."),
+        ),
+        EnquiryMessageKind.CLOSED: (
+            _("Enquiry closed"),
+            _("{sender} closed the enquiry about {vessel}."),
+        ),
+    }[message.kind]
+    return title, Message(body.template, parameters)
