@@ -44,6 +44,7 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
     depositPct: 10,
     depositAmount: '2000.00',
     laytimeTerms: null,
+    otherTerms: null,
     requestedAt: '2027-01-10T09:00:00Z',
     confirmedAt: null,
     depositDueAt: null,

@@ -32,6 +32,7 @@ class BookingTerms:
     currency: Currency
     deposit_pct: Decimal = DEFAULT_DEPOSIT_PCT
     laytime_terms: LaytimeTerms | None = None
+    other_terms: str | None = None
 
 
 def request_booking(actor: Actor, body: BookingRequest) -> Booking:
@@ -164,6 +165,7 @@ def _insert_booking(
             deposit_pct=terms.deposit_pct,
             deposit_amount=calculate_deposit(quantity_t, terms.rate, terms.deposit_pct),
             laytime_terms=terms.laytime_terms,
+            other_terms=terms.other_terms,
         )
     )
     BOOKING_TRANSITIONS.record_creation(booking, actor.user_id)

@@ -80,6 +80,7 @@ class Booking(Entity):
     deposit_pct: Mapped[Decimal] = mapped_column(PERCENTAGE)
     deposit_amount: Mapped[Decimal] = mapped_column(MONEY)
     laytime_terms: Mapped[LaytimeTerms | None] = mapped_column(LaytimeTermsJson)
+    other_terms: Mapped[str | None] = mapped_column(Text)
 
     requested_at: Mapped[datetime] = mapped_column(default=get_now)
     confirmed_at: Mapped[datetime | None]

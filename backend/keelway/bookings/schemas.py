@@ -91,6 +91,7 @@ class BookingEventResponse(ResponseModel):
 class BookingResponse(BookingSummary):
     distance_nm: float
     laytime_terms: LaytimeTerms | None
+    other_terms: str | None = Field(description="The `terms` text of the accepted quote")
     remark: str | None = Field(description="The `reason` that a party gave")
     timeline: list[BookingEventResponse]
 

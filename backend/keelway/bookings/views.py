@@ -57,7 +57,7 @@ _PAGE_STATEMENT = _SUMMARY_STATEMENT.where(
     Booking.id.in_(bindparam("booking_ids", expanding=True))
 ).order_by(Booking.id.desc())
 _DETAIL_STATEMENT = _SUMMARY_STATEMENT.add_columns(
-    Voyage.distance_nm, Booking.laytime_terms, Booking.remark
+    Voyage.distance_nm, Booking.laytime_terms, Booking.other_terms, Booking.remark
 ).where(Booking.id == bindparam("booking_id"))
 
 

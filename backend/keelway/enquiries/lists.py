@@ -23,7 +23,7 @@ from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization, VerificationStatus
 
-_SUMMARY_STATEMENT = (
+_SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = (
     select(
         Enquiry.id,
         Enquiry.status,

@@ -52,7 +52,9 @@ def send_quote(actor: Actor, enquiry_id: str, body: QuoteRequest) -> Quote:
             enquiry_id=enquiry.id,
             org_id=actor.org_id,
             rate=body.rate,
-            previous_rate=previous.rate if previous and previous.currency == body.currency else None,
+            previous_rate=previous.rate
+            if previous and previous.currency == body.currency
+            else None,
             currency=body.currency,
             quantity_t=body.quantity_t,
             deposit_pct=deposit_pct if body.deposit_pct is None else body.deposit_pct,

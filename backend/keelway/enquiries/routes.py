@@ -5,7 +5,19 @@ from keelway.bookings.views import get_booking_response
 from keelway.core.idempotency import accept_idempotency_key
 from keelway.core.pagination import PageQuery
 from keelway.enquiries import creation, lists, messages, quotes, unread, views
-from keelway.enquiries.schemas import (EnquiryCargoRequest, EnquiryMessagePage, EnquiryMessageRequest, EnquiryMessageResponse, EnquiryPage, EnquiryQuery, EnquiryRequest, EnquiryResponse, EnquiryUnreadResponse, QuoteRequest, QuoteResponse,)
+from keelway.enquiries.schemas import (
+    EnquiryCargoRequest,
+    EnquiryMessagePage,
+    EnquiryMessageRequest,
+    EnquiryMessageResponse,
+    EnquiryPage,
+    EnquiryQuery,
+    EnquiryRequest,
+    EnquiryResponse,
+    EnquiryUnreadResponse,
+    QuoteRequest,
+    QuoteResponse,
+)
 from keelway.organizations.access import Actor, require_permission
 from keelway.organizations.permissions import Permission
 
@@ -64,7 +76,9 @@ def list_messages(actor: Actor, enquiry_id: str, query: PageQuery) -> EnquiryMes
 @accept_idempotency_key
 @blueprint.input(EnquiryMessageRequest, arg_name="body")
 @blueprint.output(EnquiryMessageResponse, 201)
-def send_message(actor: Actor, enquiry_id: str, body: EnquiryMessageRequest) -> EnquiryMessageResponse:
+def send_message(
+    actor: Actor, enquiry_id: str, body: EnquiryMessageRequest
+) -> EnquiryMessageResponse:
     return messages.send_message(actor, enquiry_id, body.text)
 
 

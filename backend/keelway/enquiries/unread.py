@@ -42,8 +42,10 @@ def count_unread_messages(actor: Actor) -> EnquiryUnreadResponse:
     rows = db.session.execute(
         select(EnquiryParty.box, func.sum(EnquiryUnreadCount.unread_count))
         .select_from(EnquiryUnreadCount)
-        .filter_by(user_id=actor.user_id, org_id=actor.org_id)
         .join(EnquiryParty, UNREAD_JOIN_CONDITION)
+        .where(
+            EnquiryUnreadCount.user_id == actor.user_id, EnquiryUnreadCount.org_id == actor.org_id
+        )
         .group_by(EnquiryParty.box)
     )
-    return EnquiryUnreadResponse.model_validate({box: count for box, count in rows})
+    return EnquiryUnreadResponse.model_validate(dict(rows.all()))

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, Numeric, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keelway.core.columns import NAME, TONNES
-from keelway.core.database import Entity
+from keelway.core.database import Base, Entity
 from keelway.core.shipping import VesselType
 
 METRES = Numeric(5, 2)
@@ -58,3 +58,12 @@ class Vessel(Entity):
     @property
     def is_archived(self) -> bool:
         return self.archived_at is not None
+
+
+class VesselParty(Base):
+    """Another organization that may see a vessel, as a party to an enquiry."""
+
+    __tablename__ = "vessel_parties"
+
+    vessel_id: Mapped[str] = mapped_column(ForeignKey("vessels.id"), primary_key=True)
+    org_id: Mapped[str] = mapped_column(ForeignKey("organizations.id"), primary_key=True)

@@ -9,6 +9,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from keelway.core.database import db
 from keelway.core.errors import NotFoundError
 from keelway.core.pagination import fetch_page
+from keelway.fleet.access import is_vessel_party
 from keelway.fleet.models import Availability, Hold, Vessel
 from keelway.fleet.schemas import VesselAction, VesselPage, VesselQuery, VesselResponse
 from keelway.market.listings import is_vessel_on_market
@@ -50,11 +51,15 @@ _VESSEL_STATEMENT = select(
 
 
 def get_vessel(actor: Actor, vessel_id: str) -> VesselResponse:
-    """Return a vessel of the actor's organization, or one that is on the Market."""
+    """Return a vessel that is the actor's, on the Market or shared with it, or raise a 404."""
     row = db.session.execute(_VESSEL_STATEMENT.where(Vessel.id == vessel_id)).first()
-    if row is None or (row.org_id != actor.org_id and not is_vessel_on_market(vessel_id)):
+    if row is None:
         raise NotFoundError
-    return _build_response(actor, row)
+    if row.org_id == actor.org_id or is_vessel_on_market(vessel_id):
+        return _build_response(actor, row)
+    if not is_vessel_party(vessel_id, actor.org_id):
+        raise NotFoundError
+    return _build_response(actor, row).model_copy(update={"allowed_actions": []})
 
 
 def list_vessels(actor: Actor, query: VesselQuery) -> VesselPage:

@@ -7,6 +7,7 @@ from keelway.cargo.models import CargoOrder, CargoOrderParty
 from keelway.core.clock import get_today
 from keelway.core.database import db
 from keelway.core.errors import NotFoundError
+from keelway.enquiries.models import EnquiryParty
 from keelway.market.models import Listing
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization, VerificationStatus
@@ -61,6 +62,9 @@ _PROFILE_STATEMENT = select(
         & exists().where(Listing.org_id == _PROFILE_ID, Listing.end_date >= bindparam("today")),
         _build_party_condition(_VIEWER_ID, _PROFILE_ID),
         _build_party_condition(_PROFILE_ID, _VIEWER_ID),
+        exists().where(
+            EnquiryParty.org_id == _VIEWER_ID, EnquiryParty.counterparty_id == _PROFILE_ID
+        ),
     ),
 )
 

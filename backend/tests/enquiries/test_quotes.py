@@ -121,7 +121,9 @@ def test_repeated_acceptance_with_the_same_key_returns_the_booking():
 @pytest.mark.parametrize("overrides", [{"depositPct": 0}, {"quantityT": 1001}])
 def test_invalid_counter_names_its_field(overrides):
     enquiry = create_enquiry()
-    assert enquiry.post_quote(enquiry.shipper, **overrides).json["fields"].keys() == overrides.keys()
+    assert (
+        enquiry.post_quote(enquiry.shipper, **overrides).json["fields"].keys() == overrides.keys()
+    )
 
 
 @pytest.mark.parametrize("days", [-1, 31])
