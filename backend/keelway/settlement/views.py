@@ -1,0 +1,95 @@
+"""Reads freight statements."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Row, or_, select
+from sqlalchemy.orm import aliased
+
+from keelway.bookings.actions import get_booking_role
+from keelway.bookings.models import Booking
+from keelway.core.database import db
+from keelway.core.errors import NotFoundError
+from keelway.core.pagination import PageQuery, fetch_page
+from keelway.organizations.access import Actor
+from keelway.organizations.models import Organization
+from keelway.settlement.actions import list_allowed_actions
+from keelway.settlement.models import FreightStatement, StatementEvent, StatementStatus
+from keelway.settlement.schemas import (
+    StatementAmounts,
+    StatementEventResponse,
+    StatementPage,
+    StatementResponse,
+    StatementSummary,
+)
+
+_Shipper, _Carrier = aliased(Organization), aliased(Organization)
+_SUMMARY_QUERY = (
+    select(
+        FreightStatement,
+        Booking.shipper_org_id,
+        Booking.reference,
+        Booking.rate,
+        Booking.currency,
+        Booking.quantity_t.label("booked_t"),
+        _Shipper.name.label("shipper_name"),
+        _Carrier.name.label("carrier_name"),
+    )
+    .join(Booking, Booking.id == FreightStatement.booking_id)
+    .join(_Shipper, _Shipper.id == Booking.shipper_org_id)
+    .join(_Carrier, _Carrier.id == Booking.carrier_org_id)
+)
+
+
+def get_statement_response(actor: Actor, booking_id: str) -> StatementResponse:
+    is_party = or_(Booking.shipper_org_id == actor.org_id, Booking.carrier_org_id == actor.org_id)
+    row = _fetch_row(booking_id, is_party)
+    role = get_booking_role(row, actor)
+    return StatementResponse(
+        **dict(_build_summary(row)),
+        role=role,
+        allowed_actions=list_allowed_actions(actor, row.FreightStatement, role),
+        history=list_statement_events(row.FreightStatement.id),
+    )
+
+
+def get_statement_summary(booking_id: str) -> StatementSummary:
+    """The caller checks access."""
+    return _build_summary(_fetch_row(booking_id))
+
+
+def list_statement_events(statement_id: str) -> list[StatementEventResponse]:
+    rows = db.session.execute(
+        select(StatementEvent.__table__)
+        .where(StatementEvent.statement_id == statement_id)
+        .order_by(StatementEvent.id)
+    )
+    return [StatementEventResponse.model_validate(row) for row in rows]
+
+
+def list_statements_awaiting(org_id: str, query: PageQuery) -> StatementPage:
+    """List the statements on which `org_id` must act next, oldest first."""
+    return _fetch_summaries(FreightStatement.awaited_org_id == org_id, query)
+
+
+def list_referred_disputes(query: PageQuery) -> StatementPage:
+    """List the statements that await the back office, oldest first."""
+    return _fetch_summaries(FreightStatement.status == StatementStatus.REFERRED, query)
+
+
+def _fetch_row(booking_id: str, *conditions: ColumnElement[bool]) -> Row[*tuple[Any, ...]]:
+    row = db.session.execute(_SUMMARY_QUERY.where(Booking.id == booking_id, *conditions)).first()
+    if row is None:
+        raise NotFoundError
+    return row
+
+
+def _fetch_summaries(condition: ColumnElement[bool], query: PageQuery) -> StatementPage:
+    rows, next_cursor = fetch_page(
+        _SUMMARY_QUERY.where(condition), query, FreightStatement.id, is_descending=False
+    )
+    return StatementPage(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
+
+
+def _build_summary(row: Row[*tuple[Any, ...]]) -> StatementSummary:
+    amounts = StatementAmounts.model_validate(row.FreightStatement)
+    return StatementSummary.model_validate(dict(amounts) | row._asdict())
