@@ -7,11 +7,11 @@ import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   Button,
-  Card,
   ConfirmSheet,
   EmptyState,
   ForbiddenScreen,
   IconButton,
+  ListGroup,
   ListRow,
   Notice,
   PagedList,
@@ -35,19 +35,21 @@ function LinkCard({ link }: { link: TrackingLink }): ReactNode {
   }
 
   return (
-    <Card padding="none" gap="none">
-      <ListRow
-        icon={Link}
-        title={label}
-        subtitle={t('expires', { time: format.dateTime(expiresAt) })}
-        trailing={
-          <IconButton
-            icon={Trash}
-            label={t('revokeLabel', { label })}
-            onPress={() => setIsRevoking(true)}
-          />
-        }
-      />
+    <>
+      <ListGroup>
+        <ListRow
+          icon={Link}
+          title={label}
+          subtitle={t('expires', { time: format.dateTime(expiresAt) })}
+          trailing={
+            <IconButton
+              icon={Trash}
+              label={t('revokeLabel', { label })}
+              onPress={() => setIsRevoking(true)}
+            />
+          }
+        />
+      </ListGroup>
       <ConfirmSheet
         destructive
         visible={isRevoking}
@@ -59,7 +61,7 @@ function LinkCard({ link }: { link: TrackingLink }): ReactNode {
         onClose={closeSheet}
         onConfirm={() => revokeLink.mutate(id, { onSuccess: closeSheet })}
       />
-    </Card>
+    </>
   );
 }
 

@@ -88,6 +88,16 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
     label: t('actions.reportPosition'),
     onPress: () => navigation.navigate('PositionForm', { voyageId: id }),
   };
+  const openTrackingLinks = (): void => navigation.navigate('TrackingLinks', { voyageId: id });
+  // Links outlive the voyage, so they stay revocable after it.
+  if (voyage.status === 'completed' && voyage.allowedActions.includes('operate')) {
+    actions.push({
+      label: t('links.title', { ns: 'tracking' }),
+      icon: Link,
+      isSecondary: true,
+      onPress: openTrackingLinks,
+    });
+  }
 
   function closeCancelSheet(): void {
     setIsCancelling(false);
@@ -106,7 +116,7 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
             variant="outline"
             icon={Link}
             label={t('actions.share', { ns: 'common' })}
-            onPress={() => navigation.navigate('TrackingLinks', { voyageId: id })}
+            onPress={openTrackingLinks}
           />
         )}
       </ActionBar>

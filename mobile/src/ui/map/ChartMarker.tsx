@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { projectPosition, unprojectPoint, type Viewport } from '../../core/map/viewport';
 import type { MapMarker } from '../../platform/map';
 import { GLYPH_SIZE, MarkerGlyph } from './MarkerGlyph';
-import { isLabelOnLeft, MarkerLabel } from './MarkerLabel';
+import { isLabelOnLeft, MarkerLabel, MAX_LABEL_HEIGHT } from './MarkerLabel';
 import { useDrag } from './useDrag';
 
 export function ChartMarker({
@@ -27,7 +27,7 @@ export function ChartMarker({
   return (
     <>
       {marker.label !== undefined && (
-        <View style={[styles.label, { top }, labelAnchor]}>
+        <View style={[styles.label, { top: y - MAX_LABEL_HEIGHT / 2 }, labelAnchor]}>
           <MarkerLabel marker={marker} />
         </View>
       )}
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   activeGlyph: { position: 'absolute', pointerEvents: 'box-only' },
   label: {
     position: 'absolute',
-    height: GLYPH_SIZE,
+    height: MAX_LABEL_HEIGHT,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { projectPosition, type Viewport } from '../../core/map/viewport';
 import type { MapMarker } from '../../platform/map';
@@ -9,10 +9,19 @@ import { useMapColors } from './mapColors';
 
 /** A vessel's label is on its left and a port's on its right, if that side has this width. */
 const LABEL_WIDTHS = { vessel: 140, port: 100 };
+const COURSE_CLEARANCE = 40;
+export const MAX_LABEL_HEIGHT = 120;
 
 export function isLabelOnLeft({ position, variant }: MapMarker, viewport: Viewport): boolean {
   const [x] = projectPosition(position, viewport);
   return variant === 'vessel' ? x > LABEL_WIDTHS.vessel : x > viewport.width - LABEL_WIDTHS.port;
+}
+
+/** Moves a label above or below the line of a vessel that heads east or west. */
+function getCourseClearance({ courseDeg }: MapMarker): ViewStyle {
+  const axisDeg = (courseDeg ?? 0) % 180;
+  if (axisDeg < 45 || axisDeg > 135) return {};
+  return axisDeg <= 100 ? { paddingBottom: COURSE_CLEARANCE } : { paddingTop: COURSE_CLEARANCE };
 }
 
 /** Its horizontal padding clears the glyph, so either edge can be anchored at the position. */
@@ -22,7 +31,7 @@ export function MarkerLabel({ marker }: { marker: MapMarker }): ReactNode {
   const isVessel = marker.variant === 'vessel';
   const vesselTint = marker.isHighlighted ? tones.warning.tint : colors.card;
   return (
-    <View style={isVessel ? styles.vesselFrame : styles.portFrame}>
+    <View style={isVessel ? [styles.vesselFrame, getCourseClearance(marker)] : styles.portFrame}>
       <View
         style={[
           isVessel ? styles.vessel : styles.port,

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../../test/fakeApi';
 import { createFakeLocation } from '../../../../test/fakeLocation';
@@ -41,7 +41,8 @@ async function pressSwitch() {
 
 async function turnReportingOn() {
   await pressSwitch();
-  fireEvent.press(await screen.findByRole('button', { name: 'Start reporting' }));
+  const button = await screen.findByRole('button', { name: 'Start reporting' });
+  await act(async () => fireEvent.press(button));
 }
 
 test('explains before it asks for the permission', async () => {
@@ -59,7 +60,7 @@ test('reports until location sharing is turned off', async () => {
   await screen.findByText('Sends the position every 15 minutes');
   expect(location.startUpdates).toHaveBeenCalled();
 
-  fireEvent.press(screen.getByText('Stop sharing'));
+  await act(async () => fireEvent.press(screen.getByText('Stop sharing')));
 
   await waitFor(() => expect(location.stopUpdates).toHaveBeenCalled());
 });
