@@ -26,6 +26,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -17,11 +17,11 @@ export function isLabelOnLeft({ position, variant }: MapMarker, viewport: Viewpo
   return variant === 'vessel' ? x > LABEL_WIDTHS.vessel : x > viewport.width - LABEL_WIDTHS.port;
 }
 
-/** Moves a label above or below the line of a vessel that heads east or west. */
-function getCourseClearance({ courseDeg }: MapMarker): ViewStyle {
+/** Moves the label of a vessel that heads east or west poleward, outside its great circle. */
+function getCourseClearance({ courseDeg, position: [lat] }: MapMarker): ViewStyle {
   const axisDeg = (courseDeg ?? 0) % 180;
   if (axisDeg < 45 || axisDeg > 135) return {};
-  return axisDeg <= 100 ? { paddingBottom: COURSE_CLEARANCE } : { paddingTop: COURSE_CLEARANCE };
+  return lat >= 0 ? { paddingBottom: COURSE_CLEARANCE } : { paddingTop: COURSE_CLEARANCE };
 }
 
 /** Its horizontal padding clears the glyph, so either edge can be anchored at the position. */
