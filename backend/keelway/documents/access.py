@@ -1,0 +1,78 @@
+"""Who may see, change and attach documents."""
+
+from sqlalchemy import ColumnElement, and_, select
+
+from keelway.bookings.access import get_visible_booking
+from keelway.cargo.models import CargoOrder
+from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.errors import ForbiddenError, NotFoundError
+from keelway.core.i18n import _
+from keelway.documents.models import Document, DocumentEntityType, DocumentReader
+from keelway.documents.schemas import DocumentAction
+from keelway.fleet.models import Vessel
+from keelway.organizations.access import Actor, check_permission
+from keelway.organizations.permissions import Permission
+from keelway.voyages.access import get_followed_voyage
+
+
+def build_visibility_condition(actor: Actor) -> ColumnElement[bool]:
+    """Return the condition that joins `Document` to the `DocumentReader` row of `actor`."""
+    condition = and_(
+        DocumentReader.document_id == Document.id, DocumentReader.org_id == actor.org_id
+    )
+    if actor.has_permission(Permission.ADMINISTER):
+        return condition
+    return and_(condition, Document.entity_type != DocumentEntityType.ORGANIZATION)
+
+
+def get_visible_document(actor: Actor, document_id: str) -> Document:
+    document = db.session.scalar(
+        select(Document).where(Document.id == document_id, build_visibility_condition(actor))
+    )
+    if document is None:
+        raise NotFoundError
+    return document
+
+
+def list_allowed_actions(actor: Actor, document: Document) -> list[DocumentAction]:
+    if document.org_id != actor.org_id or not actor.has_permission(Permission.OPERATE):
+        return []
+    if document.entity_type == DocumentEntityType.ORGANIZATION:
+        return ["edit", "delete"]
+    return ["edit", "delete", "share"]
+
+
+def get_document_for_action(actor: Actor, document_id: str, action: DocumentAction) -> Document:
+    document = get_visible_document(actor, document_id)
+    if document.org_id != actor.org_id:
+        raise ForbiddenError(
+            "not_document_owner", _("Only the organization that uploaded this can change it.")
+        )
+    if action not in list_allowed_actions(actor, document):
+        raise ForbiddenError("document_not_shareable", _("Company documents can’t be shared."))
+    return document
+
+
+def lock_document_for_action(actor: Actor, document_id: str, action: DocumentAction) -> Document:
+    return lock_entity(Document, get_document_for_action(actor, document_id, action).id)
+
+
+def check_attachable(actor: Actor, entity_type: DocumentEntityType, entity_id: str) -> None:
+    """Raise unless `actor` may attach a document to the entity."""
+    match entity_type:
+        case DocumentEntityType.BOOKING:
+            get_visible_booking(actor, entity_id)
+        case DocumentEntityType.VOYAGE:
+            get_followed_voyage(actor, entity_id)
+        case DocumentEntityType.VESSEL:
+            _check_owner(actor, get_entity(Vessel, entity_id).org_id)
+        case DocumentEntityType.CARGO_ORDER:
+            _check_owner(actor, get_entity(CargoOrder, entity_id).org_id)
+        case DocumentEntityType.ORGANIZATION:
+            check_permission(actor, Permission.ADMINISTER)
+            _check_owner(actor, entity_id)
+
+
+def _check_owner(actor: Actor, owner_org_id: str) -> None:
+    if owner_org_id != actor.org_id:
+        raise NotFoundError
