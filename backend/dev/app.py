@@ -5,6 +5,7 @@ from pathlib import Path
 
 from apiflask import APIFlask
 from flask_cors import CORS
+from sqlalchemy import make_url
 
 from dev import payment_routes, routes
 from dev.clock import clock
@@ -12,6 +13,7 @@ from dev.mailbox import mailbox
 from dev.payment_gateway import FakePaymentGateway
 from keelway.app import create_app as create_keelway_app
 from keelway.core.settings import Settings
+from keelway.integrations.file_storage import DiskFileStorage
 from keelway.integrations.registry import Integrations
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/keelway_dev"
@@ -24,11 +26,13 @@ def get_port() -> int:
 
 
 def load_settings() -> Settings:
+    database_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
     return Settings(
         secret_key="development-only-secret-key-0123456789",
-        database_url=os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL),
+        database_url=database_url,
         public_url=os.environ.get("PUBLIC_URL", f"http://localhost:{get_port()}"),
-        storage_directory=INSTANCE_DIRECTORY / "files",
+        # One directory per database: the clean-up job deletes the files that have no row.
+        storage_directory=INSTANCE_DIRECTORY / "files" / str(make_url(database_url).database),
         redis_url=None,
         bank_transfer_instructions=(
             "Keelway Client Funds\nExample Bank, London\n"
@@ -42,7 +46,12 @@ def load_settings() -> Settings:
 def create_app() -> APIFlask:
     settings = load_settings()
     gateway = FakePaymentGateway(INSTANCE_DIRECTORY / "payments", settings.public_url)
-    integrations = Integrations(clock=clock, mail_sender=mailbox, payment_gateway=gateway)
+    integrations = Integrations(
+        clock=clock,
+        file_storage=DiskFileStorage(settings.storage_directory),
+        mail_sender=mailbox,
+        payment_gateway=gateway,
+    )
     app = create_keelway_app(settings, integrations)
     app.register_blueprint(payment_routes.blueprint)
     app.register_blueprint(routes.blueprint)

@@ -28,7 +28,7 @@ class DocumentMime(StrEnum):
 
 
 class DocumentPreviewError(StrEnum):
-    PASSWORD_PROTECTED = "password_protected"  # noqa: S105
+    PASSWORD_PROTECTED = "password_protected"
     DAMAGED = "damaged"
 
 

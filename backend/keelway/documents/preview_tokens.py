@@ -43,6 +43,6 @@ def get_previewed_document(token: str) -> Document:
     return get_visible_document(actor, claims["doc"])
 
 
-def _derive_key() -> str:
+def _derive_key() -> jwt.Key:
     """Return a key of its own, so that a preview token is never valid as a session token."""
-    return calculate_digest(PREVIEW_PREFIX)
+    return jwt.Key.load(calculate_digest(PREVIEW_PREFIX), _ALGORITHM)

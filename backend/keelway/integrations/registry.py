@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from flask import current_app
 
 from keelway.integrations.clock import Clock
+from keelway.integrations.file_storage import FileStorage
 from keelway.integrations.mail import MailSender
 from keelway.integrations.payments import PaymentGateway
 from keelway.integrations.push import PushSender
@@ -13,6 +14,7 @@ class Integrations:
     """Adapters to the outside world. Only entry points choose them."""
 
     clock: Clock
+    file_storage: FileStorage
     mail_sender: MailSender
     payment_gateway: PaymentGateway | None = None
     push_sender: PushSender | None = None

@@ -4,6 +4,7 @@ from apiflask import APIFlask
 
 from keelway.app import SocketMode, create_app
 from keelway.integrations.clock import SystemClock
+from keelway.integrations.file_storage import DiskFileStorage
 from keelway.integrations.mail import SmtpMailSender
 from keelway.integrations.registry import Integrations
 from keelway.production.crash_reports import init_crash_reports
@@ -28,6 +29,7 @@ def _create_integrations(settings: ProductionSettings) -> Integrations:
     create_push_sender = settings.push_sender_factory
     return Integrations(
         clock=SystemClock(),
+        file_storage=DiskFileStorage(settings.storage_directory),
         mail_sender=SmtpMailSender(),
         payment_gateway=create_gateway() if create_gateway else None,
         push_sender=create_push_sender() if create_push_sender else None,

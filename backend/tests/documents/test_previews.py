@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from PIL import Image
@@ -35,7 +36,7 @@ def test_pages_render_concurrently():
     path = create_preview_path(build_pdf(page_count=6))
 
     responses = run_in_parallel(
-        *(lambda number=number: open_url(f"{path}/pages/{number}") for number in range(1, 7))
+        [partial(open_url, f"{path}/pages/{number}") for number in range(1, 7)]
     )
 
     assert len({decode_image(response).tobytes() for response in responses}) == 6

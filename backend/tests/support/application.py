@@ -18,6 +18,7 @@ from keelway.core.database import db
 from keelway.core.rate_limits import limiter
 from keelway.core.settings import Settings
 from keelway.core.transactions import run_in_transaction
+from keelway.integrations.file_storage import DiskFileStorage
 from keelway.integrations.registry import Integrations
 from tests.support.push import push_sender
 
@@ -46,7 +47,11 @@ def get_app():
     create_database(settings.database_url, is_replacing=True)
     gateway = FakePaymentGateway(Path(payments_directory.name), settings.public_url)
     integrations = Integrations(
-        clock=clock, mail_sender=mailbox, payment_gateway=gateway, push_sender=push_sender
+        clock=clock,
+        file_storage=DiskFileStorage(settings.storage_directory),
+        mail_sender=mailbox,
+        payment_gateway=gateway,
+        push_sender=push_sender,
     )
     app = create_app(settings, integrations)
     app.testing = True
