@@ -18,6 +18,7 @@ from keelway.integrations.registry import Integrations
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/keelway_dev"
 DEFAULT_PORT = 5100
+DEFAULT_PREVIEW_URL = "http://localhost:8082"
 INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
 
 
@@ -38,6 +39,8 @@ def load_settings() -> Settings:
             "Keelway Client Funds\nExample Bank, London\n"
             "IBAN GB33 BUKB 2020 1555 5555 55\nBIC EXAMGB2L"
         ),
+        passkey_domain="localhost",
+        passkey_web_origins=[os.environ.get("PREVIEW_URL", DEFAULT_PREVIEW_URL)],
         # Browser tests sign in many users from one address.
         sign_in_client_rate_limit="1000 per minute",
     )

@@ -13,6 +13,7 @@ export function buildNotification(
     title: 'Booking confirmed',
     body: 'Heron Bulk Lines confirmed 1,000 t.',
     read: false,
+    isSilent: false,
     at: new Date().toISOString(),
     ...overrides,
   };

@@ -10,6 +10,7 @@ from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
 from dev.demo.market import seed_saved_searches
+from dev.demo.members import seed_invitations
 from dev.demo.operations import complete_arrived_voyages, seed_port_calls
 from dev.demo.organizations import seed_organizations
 from dev.demo.tracking import seed_tracks
@@ -21,6 +22,7 @@ from keelway.core.outbox import OutboxMessage
 
 STEPS: list[Callable[[Demo], None]] = [
     seed_organizations,
+    seed_invitations,
     seed_wallets,
     seed_fleet,
     seed_voyages,

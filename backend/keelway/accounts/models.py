@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import BigInteger, ForeignKey, LargeBinary, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
@@ -39,4 +39,29 @@ class UserSession(Entity):
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
     device_name: Mapped[str | None] = mapped_column(NAME)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class Passkey(Entity):
+    __tablename__ = "passkeys"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
+    credential_id: Mapped[bytes] = mapped_column(LargeBinary)
+    # The SHA-256 of `credential_id`, which is too long for an index.
+    credential_digest: Mapped[str] = mapped_column(DIGEST, unique=True)
+    public_key: Mapped[bytes] = mapped_column(LargeBinary)
+    sign_count: Mapped[int] = mapped_column(BigInteger)
+    device_name: Mapped[str | None] = mapped_column(NAME)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    last_used_at: Mapped[datetime | None]
+
+
+class PasskeyChallenge(Base):
+    """An unanswered WebAuthn challenge. Answering deletes the row."""
+
+    __tablename__ = "passkey_challenges"
+
+    digest: Mapped[str] = mapped_column(DIGEST, primary_key=True)
+    # The user who is registering a passkey. None for a sign-in.
+    user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,9 +1,18 @@
 from apiflask import APIBlueprint
 
-from keelway.accounts import sessions, sign_in_codes, users
+from keelway.accounts import devices, passkeys, sessions, sign_in_codes, users
 from keelway.accounts.access import Identity, allow_anonymous, require_session
-from keelway.accounts.models import User
+from keelway.accounts.models import Passkey, User
+from keelway.accounts.passkey_schemas import (
+    PasskeyCreationOptions,
+    PasskeyPage,
+    PasskeyRequest,
+    PasskeyResponse,
+    PasskeySessionRequest,
+    PasskeySignInOptions,
+)
 from keelway.accounts.schemas import (
+    DevicePage,
     ProfilePatch,
     SessionRequest,
     SessionResponse,
@@ -12,6 +21,7 @@ from keelway.accounts.schemas import (
 )
 from keelway.core.digests import calculate_digest
 from keelway.core.i18n import get_request_language
+from keelway.core.pagination import PageQuery
 from keelway.core.rate_limits import limiter
 from keelway.core.settings import get_settings
 
@@ -40,6 +50,23 @@ def sign_in_with_code(body: SessionRequest) -> SessionResponse:
     return sessions.sign_in_with_code(body, get_request_language())
 
 
+@blueprint.post("/auth/passkey-options")
+@allow_anonymous
+@limit_by_client
+@blueprint.output(PasskeySignInOptions)
+def create_passkey_sign_in_options() -> PasskeySignInOptions:
+    return passkeys.create_sign_in_options()
+
+
+@blueprint.post("/auth/passkey-sessions")
+@allow_anonymous
+@limit_by_client
+@blueprint.input(PasskeySessionRequest, arg_name="body")
+@blueprint.output(SessionResponse, 201)
+def sign_in_with_passkey(body: PasskeySessionRequest) -> SessionResponse:
+    return passkeys.sign_in_with_passkey(body)
+
+
 @blueprint.delete("/auth/sessions/current")
 @require_session
 @blueprint.output({}, 204)
@@ -60,3 +87,49 @@ def get_profile(identity: Identity) -> User:
 @blueprint.output(UserResponse)
 def update_profile(identity: Identity, body: ProfilePatch) -> User:
     return users.update_profile(identity.user_id, body)
+
+
+@blueprint.get("/me/devices")
+@require_session
+@blueprint.input(PageQuery, "query", arg_name="query")
+@blueprint.output(DevicePage)
+def list_devices(identity: Identity, query: PageQuery) -> DevicePage:
+    return devices.list_devices(identity, query)
+
+
+@blueprint.delete("/me/devices/<device_id>")
+@require_session
+@blueprint.output({}, 204)
+def remove_device(identity: Identity, device_id: str) -> None:
+    devices.remove_device(identity.user_id, device_id)
+
+
+@blueprint.post("/me/passkey-options")
+@require_session
+@limit_by_client
+@blueprint.output(PasskeyCreationOptions)
+def create_passkey_registration_options(identity: Identity) -> PasskeyCreationOptions:
+    return passkeys.create_registration_options(identity.user_id)
+
+
+@blueprint.post("/me/passkeys")
+@require_session
+@blueprint.input(PasskeyRequest, arg_name="body")
+@blueprint.output(PasskeyResponse, 201)
+def register_passkey(identity: Identity, body: PasskeyRequest) -> Passkey:
+    return passkeys.register_passkey(identity.user_id, body)
+
+
+@blueprint.get("/me/passkeys")
+@require_session
+@blueprint.input(PageQuery, "query", arg_name="query")
+@blueprint.output(PasskeyPage)
+def list_passkeys(identity: Identity, query: PageQuery) -> PasskeyPage:
+    return passkeys.list_passkeys(identity.user_id, query)
+
+
+@blueprint.delete("/me/passkeys/<passkey_id>")
+@require_session
+@blueprint.output({}, 204)
+def remove_passkey(identity: Identity, passkey_id: str) -> None:
+    passkeys.remove_passkey(identity.user_id, passkey_id)

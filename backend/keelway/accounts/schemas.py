@@ -3,6 +3,7 @@ from datetime import datetime
 from pydantic import Field
 
 from keelway.core.i18n import Language
+from keelway.core.pagination import Page
 from keelway.core.schemas import Email, Name, RequestModel, ResponseModel
 
 
@@ -35,3 +36,14 @@ class UserResponse(ResponseModel):
 class SessionResponse(ResponseModel):
     token: str
     user: UserResponse
+
+
+class DeviceResponse(ResponseModel):
+    id: str
+    device_name: str | None
+    created_at: datetime
+    is_current: bool
+
+
+class DevicePage(Page[DeviceResponse]):
+    pass

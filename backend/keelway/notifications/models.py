@@ -1,12 +1,23 @@
 from datetime import datetime
+from enum import StrEnum
 
 from sqlalchemy import ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import ID
-from keelway.core.database import Entity
+from keelway.core.database import Base, Entity
 from keelway.core.status_events import EntityType
+
+
+class NotificationCategory(StrEnum):
+    BOOKING = "booking"
+    PAYMENT = "payment"
+    ENQUIRY = "enquiry"
+    VOYAGE = "voyage"
+    MARKET = "market"
+    DOCUMENT = "document"
+    ORGANIZATION = "organization"
 
 
 class Notification(Entity):
@@ -25,4 +36,17 @@ class Notification(Entity):
     title: Mapped[str] = mapped_column(Text)
     body: Mapped[str] = mapped_column(Text)
     read: Mapped[bool] = mapped_column(default=False)
+    # The user had push turned off for the category, so the app lists it without an alert.
+    is_silent: Mapped[bool] = mapped_column(default=False)
     at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class NotificationPreference(Base):
+    """A user's channels for one category. A category without a row uses the defaults."""
+
+    __tablename__ = "notification_preferences"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+    is_push_enabled: Mapped[bool]
+    is_email_enabled: Mapped[bool]

@@ -2,10 +2,12 @@ from apiflask import APIBlueprint
 
 from keelway.accounts.access import Identity, require_session
 from keelway.core.pagination import PageQuery
-from keelway.notifications import inbox
+from keelway.notifications import inbox, preferences
 from keelway.notifications.models import Notification
 from keelway.notifications.schemas import (
     NotificationPage,
+    NotificationPreferencePage,
+    NotificationPreferencePatch,
     NotificationResponse,
     UnreadCountsResponse,
 )
@@ -44,3 +46,21 @@ def mark_notification_read(actor: Actor, notification_id: str) -> Notification:
 @blueprint.output({}, 204)
 def mark_all_notifications_read(actor: Actor) -> None:
     inbox.mark_all_notifications_read(actor)
+
+
+@blueprint.get("/me/notification-preferences")
+@require_session
+@blueprint.output(NotificationPreferencePage)
+def list_preferences(identity: Identity) -> NotificationPreferencePage:
+    return NotificationPreferencePage(items=preferences.list_preferences(identity.user_id))
+
+
+@blueprint.patch("/me/notification-preferences")
+@require_session
+@blueprint.input(NotificationPreferencePatch, arg_name="body")
+@blueprint.output(NotificationPreferencePage)
+def update_preference(
+    identity: Identity, body: NotificationPreferencePatch
+) -> NotificationPreferencePage:
+    preferences.update_preference(identity.user_id, body)
+    return NotificationPreferencePage(items=preferences.list_preferences(identity.user_id))

@@ -1,9 +1,10 @@
 from datetime import datetime
 
 from keelway.core.pagination import Page
-from keelway.core.schemas import ResponseModel
+from keelway.core.schemas import RequestModel, ResponseModel
 from keelway.core.sockets import declare_socket_payload
 from keelway.core.status_events import EntityType
+from keelway.notifications.models import NotificationCategory
 
 
 @declare_socket_payload("notification")
@@ -17,6 +18,7 @@ class NotificationResponse(ResponseModel):
     title: str
     body: str
     read: bool
+    is_silent: bool
     at: datetime
 
 
@@ -26,3 +28,19 @@ class NotificationPage(Page[NotificationResponse]):
 
 class UnreadCountsResponse(ResponseModel):
     counts_by_org_id: dict[str, int]
+
+
+class NotificationPreferencePatch(RequestModel):
+    category: NotificationCategory
+    is_push_enabled: bool | None = None
+    is_email_enabled: bool | None = None
+
+
+class NotificationPreferenceResponse(ResponseModel):
+    category: NotificationCategory
+    is_push_enabled: bool
+    is_email_enabled: bool
+
+
+class NotificationPreferencePage(Page[NotificationPreferenceResponse]):
+    pass

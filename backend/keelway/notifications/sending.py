@@ -5,12 +5,14 @@ from urllib.parse import urlencode
 
 from keelway.accounts.models import User
 from keelway.core.database import insert_entity
-from keelway.core.i18n import Message
+from keelway.core.i18n import Message, _
+from keelway.core.mail import enqueue_mail
 from keelway.core.outbox import enqueue_message, register_outbox_handler
 from keelway.core.sockets import enqueue_socket_event, get_user_room
 from keelway.core.status_events import EntityType
 from keelway.integrations.registry import get_integrations
-from keelway.notifications.models import Notification
+from keelway.notifications.models import Notification, NotificationCategory
+from keelway.notifications.preferences import get_preference
 from keelway.notifications.schemas import NotificationResponse
 from keelway.organizations.memberships import list_users_with_permission
 from keelway.organizations.permissions import Permission
@@ -23,6 +25,10 @@ class NotificationContent:
     entity_id: str
     title: Message
     body: Message
+
+    @property
+    def category(self) -> NotificationCategory:
+        return NotificationCategory(self.kind.partition(".")[0])
 
 
 def notify_members(
@@ -38,6 +44,8 @@ def notify_members(
 
 
 def notify_user(user: User, org_id: str, content: NotificationContent) -> None:
+    """List the notification, and send it on the channels that `user` chose for its category."""
+    preference = get_preference(user.id, content.category)
     notification = insert_entity(
         Notification(
             user_id=user.id,
@@ -47,12 +55,19 @@ def notify_user(user: User, org_id: str, content: NotificationContent) -> None:
             entity_id=content.entity_id,
             title=content.title.render(user.language),
             body=content.body.render(user.language),
+            is_silent=not preference.is_push_enabled,
         )
     )
     enqueue_socket_event(
         [get_user_room(user.id)], "notification", NotificationResponse.model_validate(notification)
     )
-    if get_integrations().push_sender:
+    if preference.is_email_enabled:
+        text = _(
+            "{body}\n\nOpen Keelway for the details. You can turn these e-mails off in Settings.",
+            body=content.body,
+        )
+        enqueue_mail(user.email, user.language, content.title, text, user.id)
+    if preference.is_push_enabled and get_integrations().push_sender:
         push = {
             "user_id": user.id,
             "title": notification.title,

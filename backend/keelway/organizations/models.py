@@ -76,4 +76,4 @@ class Invitation(Entity):
     email: Mapped[str] = mapped_column(EMAIL, index=True)
     role: Mapped[Role]
     code_digest: Mapped[str] = mapped_column(DIGEST, unique=True)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

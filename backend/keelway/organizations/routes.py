@@ -2,16 +2,13 @@ from apiflask import APIBlueprint
 
 from keelway.accounts.access import Identity, require_session
 from keelway.core.pagination import PageQuery
-from keelway.organizations import invitations, memberships, service
+from keelway.organizations import memberships, service
 from keelway.organizations.access import Actor, require_permission
-from keelway.organizations.models import Membership, Organization
+from keelway.organizations.models import Organization
 from keelway.organizations.permissions import Permission
 from keelway.organizations.schemas import (
-    CreatedInvitationResponse,
-    InvitationAcceptanceRequest,
-    InvitationRequest,
     MembershipPage,
-    MembershipResponse,
+    OrganizationPatch,
     OrganizationRequest,
     OrganizationResponse,
 )
@@ -35,17 +32,9 @@ def list_user_memberships(identity: Identity, query: PageQuery) -> MembershipPag
     return memberships.list_user_memberships(identity.user_id, query)
 
 
-@blueprint.post("/invitations")
+@blueprint.patch("/organizations/current")
 @require_permission(Permission.ADMINISTER)
-@blueprint.input(InvitationRequest, arg_name="body")
-@blueprint.output(CreatedInvitationResponse, 201)
-def create_invitation(actor: Actor, body: InvitationRequest) -> CreatedInvitationResponse:
-    return invitations.create_invitation(actor, body)
-
-
-@blueprint.post("/invitations/accept")
-@require_session
-@blueprint.input(InvitationAcceptanceRequest, arg_name="body")
-@blueprint.output(MembershipResponse)
-def accept_invitation(identity: Identity, body: InvitationAcceptanceRequest) -> Membership:
-    return invitations.accept_invitation(identity.user_id, body.invite_code)
+@blueprint.input(OrganizationPatch, arg_name="body")
+@blueprint.output(OrganizationResponse)
+def update_organization(actor: Actor, body: OrganizationPatch) -> Organization:
+    return service.update_organization(actor.org_id, body)

@@ -1,10 +1,6 @@
-from datetime import datetime
-
-from pydantic import Field
-
 from keelway.core.money import Currency
 from keelway.core.pagination import Page
-from keelway.core.schemas import CountryCode, Email, Name, RequestModel, ResponseModel
+from keelway.core.schemas import CountryCode, Name, RequestModel, ResponseModel
 from keelway.organizations.models import MembershipStatus, OrganizationType, VerificationStatus
 from keelway.organizations.permissions import Permission, Role
 
@@ -13,6 +9,12 @@ class OrganizationRequest(RequestModel):
     name: Name
     type: OrganizationType
     country: CountryCode
+
+
+class OrganizationPatch(RequestModel):
+    name: Name | None = None
+    type: OrganizationType | None = None
+    country: CountryCode | None = None
 
 
 class OrganizationSummary(ResponseModel):
@@ -48,20 +50,3 @@ class MembershipResponse(ResponseModel):
 
 class MembershipPage(Page[MembershipResponse]):
     pass
-
-
-class InvitationRequest(RequestModel):
-    email: Email
-    role: Role
-
-
-class CreatedInvitationResponse(ResponseModel):
-    id: str
-    email: str
-    role: Role
-    expires_at: datetime
-    invite_code: str
-
-
-class InvitationAcceptanceRequest(RequestModel):
-    invite_code: str = Field(min_length=1, max_length=64)

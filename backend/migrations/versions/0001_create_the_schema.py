@@ -414,6 +414,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "email", name=op.f("uq_invitations_org_id_email")),
     )
     op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_index(op.f("ix_invitations_expires_at"), "invitations", ["expires_at"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -439,6 +440,32 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "org_id", name=op.f("uq_memberships_user_id_org_id")),
     )
     op.create_index(op.f("ix_memberships_org_id"), "memberships", ["org_id"], unique=False)
+    op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "booking",
+                "payment",
+                "enquiry",
+                "voyage",
+                "market",
+                "document",
+                "organization",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_email_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category"),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -467,6 +494,7 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("is_silent", sa.Boolean(), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id"),
@@ -483,6 +511,37 @@ def upgrade() -> None:
         ["user_id", "read", "org_id"],
         unique=False,
     )
+    op.create_table(
+        "passkey_challenges",
+        sa.Column("digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkey_challenges_user_id")
+        ),
+        sa.PrimaryKeyConstraint("digest"),
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_expires_at"), "passkey_challenges", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "passkeys",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "credential_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False
+        ),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("device_name", sa.String(length=120), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_used_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("credential_digest", name=op.f("uq_passkeys_credential_digest")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
         "saved_searches",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),

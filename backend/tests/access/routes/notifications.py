@@ -5,4 +5,6 @@ ROUTES = {
     "GET /notifications/unread-counts": USERS,
     "POST /notifications/<notification_id>/read": MEMBERS,
     "POST /notifications/read-all": MEMBERS,
+    "GET /me/notification-preferences": USERS,
+    "PATCH /me/notification-preferences": USERS,
 }

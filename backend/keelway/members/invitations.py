@@ -7,13 +7,14 @@ from keelway.accounts.users import find_user_by_email, get_user
 from keelway.core.clock import get_now
 from keelway.core.database import db, insert_entity, lock_entity
 from keelway.core.digests import calculate_digest
-from keelway.core.errors import FieldError
+from keelway.core.errors import FieldError, NotFoundError
 from keelway.core.i18n import _
-from keelway.core.mail import enqueue_mail
+from keelway.core.pagination import PageQuery, fetch_page
+from keelway.members import messages
+from keelway.members.schemas import CreatedInvitationResponse, InvitationPage, InvitationRequest
 from keelway.organizations.access import Actor
 from keelway.organizations.memberships import add_member, find_membership
 from keelway.organizations.models import Invitation, Membership, MembershipStatus, Organization
-from keelway.organizations.schemas import CreatedInvitationResponse, InvitationRequest
 
 INVITATION_LIFETIME = timedelta(days=7)
 # Omits 0, 1, I, L and O, which are easy to mistype.
@@ -40,17 +41,8 @@ def create_invitation(actor: Actor, body: InvitationRequest) -> CreatedInvitatio
             expires_at=get_now() + INVITATION_LIFETIME,
         )
     )
-    enqueue_mail(
-        body.email,
-        (invitee or get_user(actor.user_id)).language,
-        _("Join {organization} on Keelway", organization=organization.name),
-        _(
-            "{organization} invited you to Keelway. Sign in with this address, choose Join and "
-            "enter the code {code}. It works once, for 7 days.",
-            organization=organization.name,
-            code=code,
-        ),
-    )
+    language = (invitee or get_user(actor.user_id)).language
+    messages.send_invitation(invitation, organization, code, language)
     return CreatedInvitationResponse(
         id=invitation.id,
         email=invitation.email,
@@ -60,11 +52,30 @@ def create_invitation(actor: Actor, body: InvitationRequest) -> CreatedInvitatio
     )
 
 
+def list_invitations(actor: Actor, query: PageQuery) -> InvitationPage:
+    statement = select(Invitation.__table__).where(
+        Invitation.org_id == actor.org_id, Invitation.expires_at > get_now()
+    )
+    rows, next_cursor = fetch_page(statement, query, Invitation.id)
+    return InvitationPage(items=rows, next_cursor=next_cursor)
+
+
+def resend_invitation(actor: Actor, invitation_id: str) -> CreatedInvitationResponse:
+    """Replace the invitation with a new one, because only its code's digest is stored."""
+    invitation = _lock_invitation(actor, invitation_id)
+    return create_invitation(actor, InvitationRequest(email=invitation.email, role=invitation.role))
+
+
+def revoke_invitation(actor: Actor, invitation_id: str) -> None:
+    db.session.delete(_lock_invitation(actor, invitation_id))
+
+
 def accept_invitation(user_id: str, invite_code: str) -> Membership:
+    user = get_user(user_id)
     normalized_code = "".join(filter(str.isalnum, invite_code)).upper()
     invitation = db.session.scalar(
         select(Invitation)
-        .filter_by(code_digest=calculate_digest(normalized_code), email=get_user(user_id).email)
+        .filter_by(code_digest=calculate_digest(normalized_code), email=user.email)
         .where(Invitation.expires_at > get_now())
         .with_for_update()
     )
@@ -74,4 +85,14 @@ def accept_invitation(user_id: str, invite_code: str) -> Membership:
             _("This code is wrong, has expired or was sent to another e-mail address."),
         )
     db.session.delete(invitation)
-    return add_member(invitation.org_id, user_id, invitation.role)
+    membership = add_member(invitation.org_id, user_id, invitation.role)
+    messages.notify_joined(user, membership)
+    return membership
+
+
+def _lock_invitation(actor: Actor, invitation_id: str) -> Invitation:
+    lock_entity(Organization, actor.org_id)
+    invitation = lock_entity(Invitation, invitation_id)
+    if invitation.org_id != actor.org_id:
+        raise NotFoundError
+    return invitation
