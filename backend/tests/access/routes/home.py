@@ -1,0 +1,3 @@
+from tests.access.audiences import MEMBERS
+
+ROUTES = {"GET /home": MEMBERS}
