@@ -13,6 +13,7 @@ from dev.demo.market import seed_saved_searches
 from dev.demo.members import seed_invitations
 from dev.demo.operations import complete_arrived_voyages, seed_port_calls
 from dev.demo.organizations import seed_organizations
+from dev.demo.planning import seed_plans
 from dev.demo.tracking import seed_tracks
 from dev.demo.voyages import seed_voyages
 from dev.demo.wallet import seed_wallets
@@ -28,6 +29,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_voyages,
     seed_cargo_orders,
     seed_port_calls,
+    seed_plans,
     seed_tracks,
     complete_arrived_voyages,
     seed_bookings,

@@ -40,13 +40,19 @@ _OWN_ROLE = case((_IS_SHIPPER, BookingRole.SHIPPER.value), else_=BookingRole.CAR
 _IS_DEPOSIT_DUE = and_(Booking.status == BookingStatus.CONFIRMED, Booking.deposit_due_at > _NOW)
 
 _BOOKING_KIND = case(
-    (and_(Booking.status == BookingStatus.REQUESTED, ~_IS_SHIPPER), HomeActionKind.CONFIRM_BOOKING.value),
+    (
+        and_(Booking.status == BookingStatus.REQUESTED, ~_IS_SHIPPER),
+        HomeActionKind.CONFIRM_BOOKING.value,
+    ),
     (and_(_IS_DEPOSIT_DUE, _IS_SHIPPER), HomeActionKind.PAY_DEPOSIT.value),
     (Booking.cancellation_proposed_by != _OWN_ROLE, HomeActionKind.ANSWER_CANCELLATION.value),
 )
 _STATEMENT_KIND = case(
     (FreightStatement.status == StatementStatus.ISSUED, HomeActionKind.REVIEW_STATEMENT.value),
-    (FreightStatement.status == StatementStatus.ACCEPTED, HomeActionKind.PAY_STATEMENT_REFUND.value),
+    (
+        FreightStatement.status == StatementStatus.ACCEPTED,
+        HomeActionKind.PAY_STATEMENT_REFUND.value,
+    ),
     else_=HomeActionKind.ANSWER_DISPUTE.value,
 )
 

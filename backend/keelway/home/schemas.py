@@ -54,4 +54,4 @@ class HomeResponse(ResponseModel):
     has_cargo_order: bool
     has_teammate: bool = Field(description="Whether a second member has joined or is invited")
     voyages: list[HomeVoyage] = Field(description="Those in progress, or else the next one")
-    actions: list[HomeAction] = Field(description="Those the role may take, earliest deadline first")
+    actions: list[HomeAction] = Field(description="For this role, earliest deadline first")

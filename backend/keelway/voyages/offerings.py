@@ -20,6 +20,7 @@ from keelway.voyages.laytime_terms import LaytimeTerms
 from keelway.voyages.lifecycle import VOYAGE_TRANSITIONS, change_voyage_status
 from keelway.voyages.listing import sync_voyage_listing
 from keelway.voyages.models import DEFAULT_DEPOSIT_PCT, EDITABLE_STATUSES, Voyage, VoyageStatus
+from keelway.voyages.port_changes import run_port_change_handlers
 from keelway.voyages.schemas import VoyagePatch, VoyageRequest
 
 # Attribute names and their request fields.
@@ -85,6 +86,7 @@ def update_voyage(actor: Actor, voyage_id: str, patch: VoyagePatch) -> Voyage:
         check_laycan_not_passed(voyage)
     if changes.keys() & {"load_port", "discharge_port"}:
         _set_distance(voyage)
+        run_port_change_handlers(voyage)
     sync_voyage_listing(voyage)
     return voyage
 

@@ -74,7 +74,7 @@ def test_deposit_awaits_the_shipper_until_its_deadline(clock):
     assert action["dueAt"] == booking.get_booking()["depositDueAt"]
     assert list_action_kinds(booking.carrier) == []
 
-    clock.advance(timedelta(hours=72))
+    clock.set_now(clock.get_now() + timedelta(hours=72))
     assert list_action_kinds(booking.shipper) == []
 
 
