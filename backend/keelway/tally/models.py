@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.columns import ID, TONNES
+from keelway.core.database import Base
 from keelway.voyages.entries import RevisableEntry
 
 
@@ -16,7 +17,7 @@ class TallyDirection(StrEnum):
 
 class TallyEntry(RevisableEntry):
     __tablename__ = "tally_entries"
-    __table_args__ = (Index(None, "voyage_id", "at"),)
+    __table_args__ = (Index(None, "voyage_id", "at"), Index(None, "voyage_id", "received_at"))
 
     hold_id: Mapped[str] = mapped_column(ForeignKey("holds.id"))
     booking_id: Mapped[str] = mapped_column(ForeignKey("bookings.id"))
@@ -25,3 +26,17 @@ class TallyEntry(RevisableEntry):
     pieces: Mapped[int | None]
     at: Mapped[datetime]
     clerk_id: Mapped[str] = mapped_column(ID, index=True)
+
+
+class TallyAlertKind(StrEnum):
+    DISCREPANCY = "discrepancy"
+    CANCELLED_BOOKING = "cancelled_booking"
+
+
+class TallyAlert(Base):
+    """Records that a booking's parties were notified, so that they are notified once."""
+
+    __tablename__ = "tally_alerts"
+
+    booking_id: Mapped[str] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
+    kind: Mapped[TallyAlertKind] = mapped_column(primary_key=True)

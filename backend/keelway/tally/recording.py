@@ -16,7 +16,9 @@ def record_tally_entry(actor: Actor, voyage: Voyage, item: TallyEntryRequest) ->
     replaced = get_replaced_entry(TallyEntry, voyage.id, item)
     if item.tonnes is None and item.pieces is None:
         raise FieldError("tonnes", _("Enter tonnes or pieces."))
-    if all(hold.id != item.hold_id for hold in voyage.vessel.holds):
+    # The replaced entry's hold stays valid after a change of the voyage's vessel.
+    is_hold_unchanged = replaced is not None and replaced.hold_id == item.hold_id
+    if not is_hold_unchanged and all(hold.id != item.hold_id for hold in voyage.vessel.holds):
         raise FieldError("holdId", _("This vessel has no such hold."))
     booking = db.session.get(Booking, item.booking_id)
     if booking is None or booking.voyage_id != voyage.id or booking.confirmed_at is None:

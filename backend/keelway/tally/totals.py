@@ -1,21 +1,55 @@
 """Sums of the current tally entries: those that are neither replaced nor withdrawn."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 
 from sqlalchemy import and_, func, select
 
 from keelway.core.database import db
 from keelway.tally.models import TallyDirection, TallyEntry
+from keelway.tally.schemas import TallySubtotal, TallyTotals
 
 IS_CURRENT = and_(~TallyEntry.is_replaced, ~TallyEntry.is_void)
 
 
+def list_subtotals(voyage_id: str) -> list[TallySubtotal]:
+    """Return one sum for each combination of hold, booking and direction that has entries."""
+    keys = (TallyEntry.hold_id, TallyEntry.booking_id, TallyEntry.direction)
+    rows = db.session.execute(
+        select(
+            *keys,
+            func.sum(TallyEntry.tonnes).label("tonnes"),
+            func.coalesce(func.sum(TallyEntry.pieces), 0).label("pieces"),
+        )
+        .where(TallyEntry.voyage_id == voyage_id, IS_CURRENT)
+        .group_by(*keys)
+    )
+    return [TallySubtotal.model_validate(row) for row in rows]
+
+
+def sum_subtotals(subtotals: Sequence[TallySubtotal]) -> TallyTotals:
+    totals = TallyTotals()
+    for subtotal in subtotals:
+        if subtotal.direction == TallyDirection.LOAD:
+            totals.loaded_t += subtotal.tonnes
+            totals.loaded_pieces += subtotal.pieces
+        else:
+            totals.discharged_t += subtotal.tonnes
+            totals.discharged_pieces += subtotal.pieces
+    return totals
+
+
+def sum_by_booking(subtotals: Sequence[TallySubtotal]) -> dict[str, TallyTotals]:
+    return {
+        booking_id: sum_subtotals([item for item in subtotals if item.booking_id == booking_id])
+        for booking_id in sorted({item.booking_id for item in subtotals})
+    }
+
+
 def get_loaded_tonnes(voyage_id: str) -> dict[str, Decimal]:
     """Map booking ids to their load tally. A booking with no tonnes tallied is absent."""
-    rows = db.session.execute(
-        select(TallyEntry.booking_id, func.sum(TallyEntry.tonnes))
-        .filter_by(voyage_id=voyage_id, direction=TallyDirection.LOAD)
-        .where(IS_CURRENT)
-        .group_by(TallyEntry.booking_id)
-    )
-    return {booking_id: tonnes for booking_id, tonnes in rows if tonnes > 0}
+    return {
+        booking_id: totals.loaded_t
+        for booking_id, totals in sum_by_booking(list_subtotals(voyage_id)).items()
+        if totals.loaded_t > 0
+    }

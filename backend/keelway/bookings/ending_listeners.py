@@ -1,0 +1,20 @@
+"""Lets features whose records refer to a booking react to its rejection or cancellation."""
+
+from collections.abc import Callable
+
+from keelway.bookings.models import Booking
+
+EndingListener = Callable[[Booking], None]
+
+_listeners: list[EndingListener] = []
+
+
+def register_ending_listener(listener: EndingListener) -> EndingListener:
+    """Call `listener` with each ended booking, while the booking and its voyage are locked."""
+    _listeners.append(listener)
+    return listener
+
+
+def run_ending_listeners(booking: Booking) -> None:
+    for listener in _listeners:
+        listener(booking)
