@@ -6,6 +6,7 @@ from sqlalchemy import delete
 
 from dev.demo.bookings import seed_bookings
 from dev.demo.cargo import seed_cargo_orders
+from dev.demo.cargo_work import seed_cargo_work
 from dev.demo.context import Demo
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
@@ -30,6 +31,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_cargo_orders,
     seed_port_calls,
     seed_plans,
+    seed_cargo_work,
     seed_tracks,
     complete_arrived_voyages,
     seed_bookings,

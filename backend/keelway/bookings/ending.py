@@ -2,6 +2,7 @@
 
 from keelway.bookings.access import LockedBooking
 from keelway.bookings.derived_state import sync_cargo_order_status, sync_voyage_following
+from keelway.bookings.ending_listeners import run_ending_listeners
 from keelway.bookings.messages import notify_ended
 from keelway.bookings.models import LIVE_STATUSES, BookingEndReason, BookingStatus
 from keelway.bookings.transitions import change_booking_status
@@ -39,6 +40,7 @@ def end_booking(
     if voyage.is_created_for_booking and voyage.status in UPCOMING_STATUSES:
         change_voyage_status(voyage, VoyageStatus.CANCELLED, actor_id)
     notify_ended(booking, reason, acting_org_id)
+    run_ending_listeners(booking)
 
 
 def end_booking_as_party(

@@ -14,6 +14,7 @@ from keelway.organizations.access import Actor
 from keelway.sof.models import SofEntry
 from keelway.sof.recording import record_sof_entry
 from keelway.sof.schemas import SofEntryRequest
+from keelway.tally.alerts import send_tally_alerts
 from keelway.tally.models import TallyEntry
 from keelway.tally.recording import record_tally_entry
 from keelway.tally.schemas import TallyEntryRequest
@@ -60,6 +61,7 @@ def apply_entries(
         result.status == EntryStatus.CREATED and not isinstance(item, PositionEntryRequest)
         for item, result in zip(items, results, strict=True)
     ):
+        send_tally_alerts(voyage)
         announce_voyage_change(voyage)
     return results
 

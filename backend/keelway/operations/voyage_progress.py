@@ -5,6 +5,7 @@ from datetime import datetime
 from keelway.bookings.voyage_progress import apply_voyage_completion, apply_voyage_sailing
 from keelway.organizations.access import Actor
 from keelway.settlement.issuing import issue_statements
+from keelway.tally.alerts import send_tally_alerts
 from keelway.voyages.access import lock_own_voyage
 from keelway.voyages.lifecycle import mark_voyage_completed, mark_voyage_sailed
 from keelway.voyages.models import Voyage
@@ -27,3 +28,4 @@ def complete_voyage(actor: Actor, voyage_id: str) -> None:
     voyage = lock_own_voyage(actor, voyage_id)
     mark_voyage_completed(voyage, actor.user_id)
     issue_statements(voyage.id, apply_voyage_completion(voyage, actor.user_id), actor.user_id)
+    send_tally_alerts(voyage)
