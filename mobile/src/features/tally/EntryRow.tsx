@@ -1,0 +1,48 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n/useFormat';
+import { ListRow, StatusPill } from '../../ui';
+import { QueuedEntryRow } from '../offline';
+import { getPortTimeZone, type Voyage } from './selection';
+import type { Tally } from './totals';
+import type { TallyRow } from './useRunningTally';
+import { useTallyLabels } from './useTallyLabels';
+
+const DIRECTION_ICONS = { load: ArrowDownToLine, discharge: ArrowUpFromLine };
+
+interface EntryRowProps {
+  voyage: Voyage;
+  tally: Tally;
+  row: TallyRow;
+  /** Omit it for a read-only row. */
+  onEdit?: () => void;
+}
+
+export function EntryRow({ voyage, tally, row, onEdit }: EntryRowProps): ReactNode {
+  const { t } = useTranslation('tally');
+  const format = useFormat();
+  const { describeItem, getOptionLabel } = useTallyLabels(tally);
+  const description = describeItem(row);
+  const isCancelled = tally.bookings.find(({ id }) => id === row.bookingId)?.status === 'cancelled';
+  const details = [
+    format.time(row.at, getPortTimeZone(voyage, row.direction)),
+    row.holdNumber ? t('hold', { number: row.holdNumber }) : getOptionLabel('holdId', row.holdId),
+    getOptionLabel('bookingId', row.bookingId),
+    row.replacesId && !row.isVoid && t('corrected'),
+  ];
+  return (
+    <QueuedEntryRow entry={row.queued} onEdit={onEdit}>
+      <ListRow
+        icon={DIRECTION_ICONS[row.direction]}
+        title={row.isVoid ? t('withdraw.queueLabel', { description }) : description}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={isCancelled && <StatusPill label={t('bookingCancelled')} tone="error" />}
+        chevron={Boolean(onEdit) && !row.queued && !isCancelled}
+        onPress={row.isVoid ? undefined : onEdit}
+      />
+    </QueuedEntryRow>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../i18n/useFormat';
+import { Notice } from '../../ui';
+import { findDiscrepancy, sumSubtotals, type Selection, type Tally } from './totals';
+import { useTallyLabels } from './useTallyLabels';
+
+/** One notice for each flagged booking, and one for the voyage if it has several bookings. */
+export function DiscrepancyNotices({ tally }: { tally: Tally }): ReactNode {
+  const { t } = useTranslation('tally');
+  const format = useFormat();
+  const { options, formatAmount } = useTallyLabels(tally);
+  if (!tally.hasDischargeEnded) return null;
+
+  const voyageScope = { value: undefined, label: t('discrepancy.voyage') };
+  const scopes = [...options.bookingId, ...(tally.bookings.length > 1 ? [voyageScope] : [])];
+  return scopes.map(({ value: bookingId, label: name }) => {
+    const totals = sumSubtotals(tally.subtotals, { bookingId });
+    const discrepancy = findDiscrepancy(totals, tally.tolerancePct);
+    if (!discrepancy) return null;
+    const { unit, difference, differencePct } = discrepancy;
+    const amount = formatAmount({ [unit]: Math.abs(difference) });
+    const message =
+      differencePct === null
+        ? t('discrepancy.noLoadTally')
+        : t('discrepancy.message', {
+            // Rounded up, so that a flagged difference never reads as equal to the tolerance.
+            share: format.percent(Math.ceil(+(Math.abs(differencePct) * 100).toFixed(6)) / 100),
+            tolerance: format.percent(tally.tolerancePct),
+          });
+    return (
+      <Notice
+        key={bookingId ?? 'voyage'}
+        tone="error"
+        lead={t(difference < 0 ? 'discrepancy.short' : 'discrepancy.over', { name, amount })}
+        message={message}
+      />
+    );
+  });
+}
+
+interface BookingWarningProps {
+  tally: Tally;
+  selection: Selection;
+}
+
+/** Warns before loading a booking that is unpaid or cancelled. */
+export function BookingWarning({ tally, selection }: BookingWarningProps): ReactNode {
+  const { t } = useTranslation('tally');
+  const booking = tally.bookings.find(({ id }) => id === selection.bookingId);
+  if (selection.direction !== 'load') return null;
+  if (booking?.status !== 'confirmed' && booking?.status !== 'cancelled') return null;
+  return (
+    <Notice
+      tone="warning"
+      lead={t(`warnings.${booking.status}.lead`, { reference: booking.reference })}
+      message={t(`warnings.${booking.status}.message`)}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import Big from 'big.js';
+
+import type { Schema } from '../../core/api/types';
+
+export type Tally = Schema<'TallyResponse'>;
+export type Direction = Schema<'TallyDirection'>;
+export type Subtotal = Schema<'TallySubtotal'>;
+export type Amount = Pick<Subtotal, 'tonnes' | 'pieces'>;
+export type Totals = Record<Direction, Amount>;
+
+/** What an entry is counted under. */
+export type Selection = Pick<Subtotal, 'holdId' | 'bookingId' | 'direction'>;
+
+/** An entry from the server or from the queue. */
+export interface TallyItem extends Selection {
+  id: string;
+  tonnes?: number | null;
+  pieces?: number | null;
+  at: string;
+  replacesId?: string | null;
+  isVoid?: boolean;
+}
+
+export interface Discrepancy {
+  unit: keyof Amount;
+  /** Discharged minus loaded. */
+  difference: number;
+  /** Null if nothing was loaded. */
+  differencePct: number | null;
+}
+
+export const DIRECTIONS = ['load', 'discharge'] as const satisfies Direction[];
+
+function convertToSubtotal(item: TallyItem, sign: 1 | -1): Subtotal {
+  const { holdId, bookingId, direction, tonnes, pieces, isVoid } = item;
+  const factor = isVoid ? 0 : sign;
+  return {
+    holdId,
+    bookingId,
+    direction,
+    tonnes: factor * (tonnes ?? 0),
+    pieces: factor * (pieces ?? 0),
+  };
+}
+
+/**
+ * Returns the signed changes that `items` make to the server's subtotals. A revision of an entry
+ * that is absent from `knownItems` changes nothing, because its previous amount is unknown.
+ */
+export function computeAdjustments(
+  items: readonly TallyItem[],
+  knownItems: readonly TallyItem[],
+): Subtotal[] {
+  const itemsById = new Map(knownItems.map((item) => [item.id, item]));
+  return items.flatMap((item) => {
+    if (!item.replacesId) return [convertToSubtotal(item, 1)];
+    const replaced = itemsById.get(item.replacesId);
+    return replaced ? [convertToSubtotal(replaced, -1), convertToSubtotal(item, 1)] : [];
+  });
+}
+
+/** Sums the subtotals that match `filter`, in decimal arithmetic. */
+export function sumSubtotals(
+  subtotals: readonly Subtotal[],
+  { holdId, bookingId }: Partial<Pick<Selection, 'holdId' | 'bookingId'>> = {},
+): Totals {
+  const matches = subtotals.filter(
+    (item) => (!holdId || item.holdId === holdId) && (!bookingId || item.bookingId === bookingId),
+  );
+  function sumDirection(direction: Direction): Amount {
+    const items = matches.filter((item) => item.direction === direction);
+    return {
+      tonnes: items.reduce((sum, { tonnes }) => sum.plus(tonnes), Big(0)).toNumber(),
+      pieces: items.reduce((sum, { pieces }) => sum + pieces, 0),
+    };
+  }
+  return { load: sumDirection('load'), discharge: sumDirection('discharge') };
+}
+
+/** Applies the server's rule on the device, so that the flag agrees with the running totals. */
+export function findDiscrepancy(
+  { load, discharge }: Totals,
+  tolerancePct: number,
+): Discrepancy | undefined {
+  const unit = load.tonnes || discharge.tonnes ? 'tonnes' : 'pieces';
+  const difference = Big(discharge[unit]).minus(load[unit]);
+  if (difference.abs().times(100).lte(Big(load[unit]).times(tolerancePct))) return undefined;
+  return {
+    unit,
+    difference: difference.toNumber(),
+    differencePct: load[unit] ? difference.times(100).div(load[unit]).toNumber() : null,
+  };
+}
