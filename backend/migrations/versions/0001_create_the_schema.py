@@ -1478,6 +1478,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("booking_id"),
     )
     op.create_table(
+        "stowage_lines",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("voyage_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("hold_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("booking_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("tonnes", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_stowage_lines_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["hold_id"], ["holds.id"], name=op.f("fk_stowage_lines_hold_id")),
+        sa.ForeignKeyConstraint(
+            ["voyage_id"], ["voyages.id"], name=op.f("fk_stowage_lines_voyage_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "voyage_id",
+            "hold_id",
+            "booking_id",
+            name=op.f("uq_stowage_lines_voyage_id_hold_id_booking_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_stowage_lines_booking_id"), "stowage_lines", ["booking_id"], unique=False
+    )
+    op.create_index(op.f("ix_stowage_lines_hold_id"), "stowage_lines", ["hold_id"], unique=False)
+    op.create_table(
+        "tally_alerts",
+        sa.Column("booking_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "discrepancy",
+                "cancelled_booking",
+                name="tallyalertkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_tally_alerts_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "kind"),
+    )
+    op.create_table(
         "tally_entries",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("hold_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -1512,6 +1557,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_tally_entries_voyage_id_at"), "tally_entries", ["voyage_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tally_entries_voyage_id_received_at"),
+        "tally_entries",
+        ["voyage_id", "received_at"],
+        unique=False,
     )
     op.create_table(
         "enquiry_parties",

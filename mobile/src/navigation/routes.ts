@@ -51,7 +51,7 @@ export type RootStackParamList = {
   PositionForm: { voyageId: string; failedEntryId?: string };
   TrackingLinks: { voyageId: string };
   SofSignOff: { voyageId: string; portCall: 'load' | 'discharge' };
-  StowageForm: { voyageId: string };
+  StowageForm: { voyageId: string; start?: 'suggestion' };
   UnsentEntries: undefined;
 
   SavedSearches: undefined;

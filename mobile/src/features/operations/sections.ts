@@ -1,5 +1,7 @@
 import type { VoyageSection } from '../../navigation/routes';
 import { sofSection } from '../sof/SofSection';
+import { stowageSection } from '../stowage/StowageSection';
+import { tallySection } from '../tally/TallySection';
 import type { OperationsSection } from './section';
 
 export const SECTION_ORDER: readonly VoyageSection[] = [
@@ -12,4 +14,6 @@ export const SECTION_ORDER: readonly VoyageSection[] = [
 
 export const SECTIONS: Partial<Record<VoyageSection, OperationsSection>> = {
   sof: sofSection,
+  stowage: stowageSection,
+  tally: tallySection,
 };
