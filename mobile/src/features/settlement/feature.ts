@@ -1,0 +1,7 @@
+import type { FeatureModule } from '../../navigation/featureModule';
+import { AmendmentScreen } from './AmendmentScreen';
+import { StatementScreen } from './StatementScreen';
+
+export const settlementFeature: FeatureModule = {
+  screens: { FreightStatement: StatementScreen, FreightStatementForm: AmendmentScreen },
+};

@@ -1,0 +1,1 @@
+export { StatementButton, StatementCard } from './StatementCard';
