@@ -11,6 +11,7 @@ import { operationsFeature } from '../features/operations/feature';
 import { organizationsFeature } from '../features/organizations/feature';
 import { profilesFeature } from '../features/profiles/feature';
 import { realtimeFeature } from '../features/realtime/feature';
+import { settlementFeature } from '../features/settlement/feature';
 import { trackingFeature } from '../features/tracking/feature';
 import { voyagesFeature } from '../features/voyages/feature';
 import { walletFeature } from '../features/wallet/feature';
@@ -31,6 +32,7 @@ export const features: FeatureModule[] = [
   organizationsFeature,
   profilesFeature,
   realtimeFeature,
+  settlementFeature,
   trackingFeature,
   voyagesFeature,
   walletFeature,

@@ -60,6 +60,7 @@ export const screenPaths: Record<Exclude<keyof RootStackParamList, 'Tabs'>, stri
   Booking: 'bookings/:bookingId',
   Laytime: 'bookings/:bookingId/laytime',
   FreightStatement: 'bookings/:bookingId/freight-statement',
+  FreightStatementForm: 'bookings/:bookingId/freight-statement/amend',
 
   Wallet: 'wallet',
   TopUp: 'wallet/top-up',

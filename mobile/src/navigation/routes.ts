@@ -64,6 +64,7 @@ export type RootStackParamList = {
   Booking: { bookingId: string };
   Laytime: { bookingId: string };
   FreightStatement: { bookingId: string };
+  FreightStatementForm: { bookingId: string };
 
   Wallet: undefined;
   TopUp: { currency?: string; amount?: string; bookingId?: string } | undefined;

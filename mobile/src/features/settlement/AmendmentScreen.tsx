@@ -6,6 +6,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { Schema } from '../../core/api/types';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -43,9 +44,9 @@ import {
 
 type FormValues = Record<'loadedT' | 'demurrageAmount' | 'despatchAmount' | 'remark', string>;
 
-interface FormPartProps<Output> {
+interface FormPartProps {
   statement: Statement;
-  control: Control<FormValues, unknown, Output>;
+  control: Control<FormValues, unknown, Omit<Schema<'StatementAmendmentRequest'>, 'revision'>>;
 }
 
 export function AmendmentScreen({ route }: ScreenProps<'FreightStatementForm'>): ReactNode {
@@ -168,18 +169,13 @@ function AmendmentForm({ statement }: { statement: Statement }): ReactNode {
   );
 }
 
-interface RecountButtonProps<Output> extends FormPartProps<Output> {
+interface RecountButtonProps extends FormPartProps {
   countedT: number;
   onPress: (loadedT: number) => void;
 }
 
 /** Appears when the typed tonnes differ from `countedT`, since they can change the time allowed. */
-function RecountButton<Output>({
-  statement,
-  control,
-  countedT,
-  onPress,
-}: RecountButtonProps<Output>): ReactNode {
+function RecountButton({ statement, control, countedT, onPress }: RecountButtonProps): ReactNode {
   const { t } = useTranslation('settlement');
   const format = useFormat();
   const loadedT = useParsedValue(control, 'loadedT', useFieldSchemas().tonnes());
@@ -195,7 +191,7 @@ function RecountButton<Output>({
   );
 }
 
-function TotalPreview<Output>({ statement, control }: FormPartProps<Output>): ReactNode {
+function TotalPreview({ statement, control }: FormPartProps): ReactNode {
   const { t } = useTranslation('settlement');
   const format = useFormat();
   const fields = useFieldSchemas();

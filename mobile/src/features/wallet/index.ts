@@ -1,2 +1,3 @@
 export { useWallets, type Wallet } from './queries';
+export { useFunds, type Funds } from './useFunds';
 export { getWallet } from './wallets';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryScreen, Screen, ScreenHeader } from '../../../ui';
 import { useApiCache } from '../../session';
+import { StatementButton, StatementCard } from '../../settlement';
 import { BookingStatusPill } from '../BookingStatusPill';
 import { ShipmentTracker } from '../../tracking';
 import { useBooking } from '../queries';
@@ -20,7 +21,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const cache = useApiCache();
 
   function refreshScreen(): Promise<unknown> {
-    cache.invalidate(['/api/v1/wallets']);
+    cache.invalidate(['/api/v1/wallets', '/api/v1/bookings/{booking_id}/freight-statement']);
     return query.refetch();
   }
 
@@ -35,14 +36,24 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
               trailing={<BookingStatusPill status={booking.status} />}
             />
           }
-          footer={booking.allowedActions.length > 0 && <BookingActionBar booking={booking} />}
+          footer={
+            booking.status === 'completed' ? (
+              <StatementButton bookingId={booking.id} />
+            ) : (
+              booking.allowedActions.length > 0 && <BookingActionBar booking={booking} />
+            )
+          }
           onRefresh={refreshScreen}
         >
           <BookingSteps status={booking.status} />
           <BookingNotice booking={booking} />
           {booking.status === 'active' && <ShipmentTracker voyageId={booking.voyageId} />}
           <ShipmentCard booking={booking} />
-          <PaymentCard booking={booking} />
+          {booking.status === 'completed' ? (
+            <StatementCard bookingId={booking.id} />
+          ) : (
+            <PaymentCard booking={booking} />
+          )}
           <BookingLinks booking={booking} />
         </Screen>
       )}
