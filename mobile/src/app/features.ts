@@ -3,6 +3,7 @@ import { bookingsFeature } from '../features/bookings/feature';
 import { cargoFeature } from '../features/cargo/feature';
 import { fleetFeature } from '../features/fleet/feature';
 import { homeFeature } from '../features/home/feature';
+import { laytimeFeature } from '../features/laytime/feature';
 import { marketFeature } from '../features/market/feature';
 import { matchesFeature } from '../features/matches/feature';
 import { notificationsFeature } from '../features/notifications/feature';
@@ -24,6 +25,7 @@ export const features: FeatureModule[] = [
   cargoFeature,
   fleetFeature,
   homeFeature,
+  laytimeFeature,
   marketFeature,
   matchesFeature,
   notificationsFeature,

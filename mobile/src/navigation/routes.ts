@@ -62,7 +62,7 @@ export type RootStackParamList = {
 
   BookingRequest: { voyageId?: string; vesselId?: string; cargoOrderId?: string; quoteId?: string };
   Booking: { bookingId: string };
-  Laytime: { bookingId: string };
+  Laytime: { bookingId: string; portCall?: 'load' | 'discharge' };
   FreightStatement: { bookingId: string };
   FreightStatementForm: { bookingId: string };
 

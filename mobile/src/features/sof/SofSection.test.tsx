@@ -14,6 +14,7 @@ const ARRIVED = buildSofEntry('arrived', '06:10');
 
 async function renderSection(sof = buildSof([ARRIVED]), canOperate = true) {
   fakeApi.on('get', '/api/v1/voyages/voyage-1/sof', sof);
+  fakeApi.on('get', '/api/v1/voyages/voyage-1/laytime', { bookings: [] });
   const voyage = buildVoyage({ allowedActions: canOperate ? ['operate'] : [] });
   const { adapters } = await renderElement(<sofSection.Content voyage={voyage} header={null} />);
   await screen.findByText('Santos');

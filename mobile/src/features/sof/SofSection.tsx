@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { EmptyState, getVisibleData, QueryView, Screen, SegmentedControl } from '../../ui';
+import { useVoyageLaytime, VoyageLaytimeCards } from '../laytime';
 import type { OperationsSection, SectionProps } from '../operations/section';
 import { EventSheet } from './EventSheet';
 import { useSof } from './queries';
@@ -85,6 +86,7 @@ function StatementScreen({
       <QueryView query={query}>
         {() => (
           <>
+            <VoyageLaytimeCards voyageId={voyage.id} portCall={portCall} />
             {signOff && <SignOffCard signOff={signOff} timeZone={port.timeZone} />}
             {canOperate && <OrderWarning statement={statement} />}
             {rows.length === 0 && (
@@ -111,6 +113,7 @@ function StatementScreen({
 
 function SofPrefetch({ voyage }: Pick<SectionProps, 'voyage'>): null {
   useSof(voyage.id);
+  useVoyageLaytime(voyage.id);
   return null;
 }
 

@@ -34,6 +34,7 @@ test('saves a draft from typed values', async () => {
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Voyage'));
   expect(fakeApi.getRequests('post', LIST_URL)[0]?.body).toEqual({
     vesselId: 'vessel-1',
+    laytimeTerms: null,
     loadPort: 'BRSSZ',
     loadTerminal: null,
     dischargePort: 'NLRTM',

@@ -15,6 +15,7 @@ import {
   TonnesField,
 } from '../../ui/form';
 import { ItineraryFields, publishDraft } from '../itinerary';
+import { LaytimeTermsField } from '../laytime';
 import { usePermission } from '../session';
 import { useSaveVoyage, useVoyage, useVoyageCommand, type Voyage } from './queries';
 import { useVoyageForm, type VoyageFormOptions } from './useVoyageForm';
@@ -34,7 +35,7 @@ function VoyageForm({ title, ...options }: VoyageFormOptions & { title: string }
   const isRouteFixed = editedVoyage?.isRouteFixed;
 
   function saveVoyage(values: Schema<'VoyageRequest'>): Promise<Voyage> {
-    return save.mutateAsync({ laytimeTerms: source?.laytimeTerms, ...values });
+    return save.mutateAsync(values);
   }
 
   async function saveAndPublish(values: Schema<'VoyageRequest'>): Promise<Voyage> {
@@ -69,6 +70,7 @@ function VoyageForm({ title, ...options }: VoyageFormOptions & { title: string }
         />
         <CurrencyField control={control} name="currency" label={t('currency')} />
       </FieldRow>
+      <LaytimeTermsField control={control} name="laytimeTerms" currency={currency} />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { QueryScreen, Screen, ScreenHeader } from '../../ui';
 import { BookingsSection } from '../bookings';
 import { ItineraryCard, useRefreshScreen } from '../itinerary';
+import { LaytimeTermsCard } from '../laytime';
 import { MatchesCard } from '../matches';
 import { SectionChips } from '../operations';
 import { OrganizationRow } from '../profiles';
@@ -29,6 +30,9 @@ function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
       {canReport && <ReportingCard voyage={voyage} />}
       {isTracked && <ItineraryCard itinerary={voyage} />}
       {(isOwn || isOnMarket) && <VoyageTermsCard voyage={voyage} />}
+      {(isOwn || isOnMarket) && (
+        <LaytimeTermsCard terms={voyage.laytimeTerms} currency={voyage.currency} />
+      )}
       {!isOwn && <OrganizationRow organization={voyage.organization} />}
       <VoyageVesselCard voyage={voyage} />
       {isOwn && isOnMarket && <MatchesCard subject={{ voyageId: id }} />}

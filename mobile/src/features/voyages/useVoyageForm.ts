@@ -4,6 +4,7 @@ import { CURRENCIES, DEFAULT_DEPOSIT_PCT } from '../../core/money';
 import { useFormat } from '../../i18n/useFormat';
 import { useFieldSchemas, useZodForm } from '../../ui/form';
 import { createItineraryShape, getItineraryDefaults } from '../itinerary';
+import { laytimeTermsSchema } from '../laytime';
 import { useOrganization } from '../session';
 import type { Voyage } from './queries';
 
@@ -28,6 +29,7 @@ export function useVoyageForm({ source, isEditing, vesselId = '' }: VoyageFormOp
     ratePerT: fields.money(),
     currency: fields.choice(CURRENCIES),
     depositPct: fields.number({ min: 0, max: MAX_DEPOSIT_PCT, maxDecimals: 2 }),
+    laytimeTerms: laytimeTermsSchema,
   });
   return useZodForm(schema, {
     vesselId: source?.vesselId ?? vesselId,
@@ -36,5 +38,6 @@ export function useVoyageForm({ source, isEditing, vesselId = '' }: VoyageFormOp
     ratePerT: format.moneyInput(source?.ratePerT),
     currency: source?.currency ?? defaultCurrency,
     depositPct: format.numberInput(source?.depositPct ?? DEFAULT_DEPOSIT_PCT),
+    laytimeTerms: source?.laytimeTerms ?? null,
   });
 }

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import Ship from 'lucide-react-native/icons/ship';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../ui';
 import type { Booking } from '../queries';
 import { BookingTimelineRow } from './BookingTimelineRow';
+
+const LIVE_STATUSES: Booking['status'][] = ['confirmed', 'deposit_paid', 'active', 'completed'];
 
 export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
@@ -20,6 +23,14 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
         subtitle={booking.vesselName}
         onPress={() => navigation.navigate('Voyage', { voyageId })}
       />
+      {booking.laytimeTerms && LIVE_STATUSES.includes(booking.status) && (
+        <ListRow
+          icon={Timer}
+          title={t('links.laytime')}
+          subtitle={t('links.laytimeHint')}
+          onPress={() => navigation.navigate('Laytime', { bookingId: booking.id })}
+        />
+      )}
       {booking.role === 'shipper' && (
         <ListRow
           icon={Package}

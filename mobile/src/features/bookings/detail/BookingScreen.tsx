@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryScreen, Screen, ScreenHeader } from '../../../ui';
+import { LaytimeTermsCard } from '../../laytime';
 import { useApiCache } from '../../session';
 import { StatementButton, StatementCard } from '../../settlement';
 import { BookingStatusPill } from '../BookingStatusPill';
@@ -55,6 +56,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
             <PaymentCard booking={booking} />
           )}
           <BookingLinks booking={booking} />
+          <LaytimeTermsCard terms={booking.laytimeTerms} currency={booking.currency} />
         </Screen>
       )}
     </QueryScreen>

@@ -28,14 +28,6 @@ export function PaymentCard({ booking }: { booking: Booking }): ReactNode {
         label={t('payment.freight', { rate: format.rate(booking.rate, currency) })}
         value={format.money(booking.freightAmount, currency)}
       />
-      {booking.laytimeTerms && (
-        <KeyValueRow
-          label={t('payment.demurrage')}
-          value={t('payment.perDay', {
-            amount: format.money(booking.laytimeTerms.demurragePerDay, currency),
-          })}
-        />
-      )}
       {funds && (
         <KeyValueRow
           label={t('payment.walletBalance')}

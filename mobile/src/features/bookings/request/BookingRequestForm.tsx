@@ -17,6 +17,7 @@ import {
   useFieldSchemas,
   useParsedValue,
 } from '../../../ui/form';
+import { LaytimeTermsCard } from '../../laytime';
 import { useIsOnline } from '../../session';
 import { ConnectionRequiredNotice } from '../ConnectionRequiredNotice';
 import type { Booking } from '../queries';
@@ -115,6 +116,7 @@ export function BookingRequestForm({
         />
       )}
       <PriceCard quantityT={quantityT ?? 0} terms={terms} />
+      <LaytimeTermsCard terms={settings.terms?.laytimeTerms} currency={terms.currency} />
       <Notice icon={ShieldCheck} message={t(terms.depositPct ? 'nothingCharged' : 'noDeposit')} />
     </FormScreen>
   );

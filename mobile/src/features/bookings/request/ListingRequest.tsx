@@ -59,6 +59,7 @@ export function ListingRequest({
             rate: voyage.ratePerT,
             currency: voyage.currency,
             depositPct: voyage.depositPct,
+            laytimeTerms: voyage.laytimeTerms,
           }
         }
         onCreateOrder={openOrderForm}

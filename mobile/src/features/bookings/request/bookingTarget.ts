@@ -6,12 +6,13 @@ export type CargoOrder = Schema<'CargoOrderListItem'>;
 export interface BookingTarget {
   vessel: Schema<'VesselSummary'>;
   carrier: Schema<'OrganizationSummary'>;
-  voyage?: Schema<'VoyageListItem'>;
+  voyage?: Schema<'VoyageResponse'>;
   /** Where and when the vessel is open, if there is no voyage. */
   availability?: readonly Schema<'AvailabilityResponse'>[];
 }
 
-export type BookingTerms = Pick<Schema<'BookingResponse'>, 'rate' | 'currency' | 'depositPct'>;
+export type BookingTerms = Pick<Schema<'BookingResponse'>, 'rate' | 'currency' | 'depositPct'> &
+  Partial<Pick<Schema<'BookingResponse'>, 'laytimeTerms'>>;
 
 export function getFreeTonnes({ vessel, voyage }: BookingTarget): number {
   return voyage?.freeT ?? vessel.dwt;
