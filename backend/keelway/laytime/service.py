@@ -70,7 +70,7 @@ def get_tonnes_by_booking_id(voyage_id: str) -> dict[str, Decimal]:
         .outerjoin(LaytimeState)
         .where(Booking.voyage_id == voyage_id, Booking.status.in_(LIVE_STATUSES))
     )
-    return dict(db.session.execute(statement).tuples().all())
+    return dict(db.session.execute(statement).all())
 
 
 def set_loaded_tonnes(booking_id: str, loaded_t: Decimal) -> None:
