@@ -28,7 +28,10 @@ test('goes from a cargo to a confirmed booking at the countered rate', async ({ 
 
   const carrierPage = await openApp(carrier, '/');
   await getButton(carrierPage, 'Enquiries, 1 unread message').click();
-  await carrierPage.getByText(/^Can you take 1,000.t Soybeans/).filter({ visible: true }).click();
+  await carrierPage
+    .getByText(/^Can you take 1,000.t Soybeans/)
+    .filter({ visible: true })
+    .click();
   await getButton(carrierPage, 'Send a quote').click();
   await submitRate(carrierPage, '19.50');
 
@@ -42,7 +45,9 @@ test('goes from a cargo to a confirmed booking at the countered rate', async ({ 
   await expect(carrierPage.getByText(/The shipper has 7[12] hours left/)).toBeVisible();
 
   await expect(getButton(shipperPage, 'View booking')).toBeVisible();
-  expect((await shipper.api.get('/api/v1/bookings')).items).toMatchObject([{ voyageId: voyage.id, rate: '18.75', status: 'confirmed' }]);
+  expect((await shipper.api.get('/api/v1/bookings')).items).toMatchObject([
+    { voyageId: voyage.id, rate: '18.75', status: 'confirmed' },
+  ]);
 });
 
 test('the shipper accepts a quote and requests the booking on its terms', async ({ openApp }) => {
@@ -71,7 +76,9 @@ test('a replaced quote cannot be accepted', async ({ openApp }) => {
 test('an expired quote cannot be accepted', async ({ openApp }) => {
   const { shipper, carrier, enquiryId } = await createEnquiry();
   const path = { quote_id: (await sendQuote(carrier, enquiryId, '19.00', 3000)).id };
-  await expect.poll(async () => (await shipper.api.get('/api/v1/quotes/{quote_id}', { path })).status).toBe('expired');
+  await expect
+    .poll(async () => (await shipper.api.get('/api/v1/quotes/{quote_id}', { path })).status)
+    .toBe('expired');
 
   const page = await openApp(shipper, `/enquiries/${enquiryId}`);
 
@@ -87,7 +94,9 @@ test('a shipper cannot set their own rate on a published voyage', async ({ openA
 
   await expect(getButton(page, 'Revise quote')).toBeVisible();
   await expect(getButton(page, 'Accept and book')).toBeHidden();
-  await expect(shipper.api.post('/api/v1/quotes/{quote_id}/accept', { path: { quote_id: quote.id } })).rejects.toMatchObject({ code: 'wrong_party' });
+  await expect(
+    shipper.api.post('/api/v1/quotes/{quote_id}/accept', { path: { quote_id: quote.id } }),
+  ).rejects.toMatchObject({ code: 'wrong_party' });
 });
 
 test('a message arrives live', async ({ openApp }) => {
@@ -105,8 +114,14 @@ test('a message arrives live', async ({ openApp }) => {
 
 test('an owner offers a vessel on a cargo', async ({ openApp }) => {
   const { shipper, carrier, order, voyage } = await createTrade();
-  await shipper.api.patch('/api/v1/cargo-orders/{cargo_order_id}', { path: { cargo_order_id: order.id }, body: { visibility: 'market' } });
-  const page = await openApp(carrier, `/enquiries/form?cargoOrderId=${order.id}&voyageId=${voyage.id}`);
+  await shipper.api.patch('/api/v1/cargo-orders/{cargo_order_id}', {
+    path: { cargo_order_id: order.id },
+    body: { visibility: 'market' },
+  });
+  const page = await openApp(
+    carrier,
+    `/enquiries/form?cargoOrderId=${order.id}&voyageId=${voyage.id}`,
+  );
 
   await getButton(page, 'Send offer').click();
 
@@ -121,7 +136,10 @@ test('a shipper enquires about a vessel and adds the cargo later', async ({ open
   await getButton(page, 'Enquire').click();
   await getButton(page, 'Send enquiry').click();
   await getButton(page, 'Add your cargo').click();
-  await page.getByRole('dialog').getByRole('button', { name: /Soybeans/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Soybeans/ })
+    .click();
 
   await expect(getButton(page, 'Propose a rate')).toBeVisible();
 });

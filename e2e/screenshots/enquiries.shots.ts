@@ -29,7 +29,10 @@ test('enquiry thread and counter', async ({ openApp, capture }) => {
 test('enquiry form', async ({ openApp, capture }) => {
   const shipper = await signIn('ana@granaria.example');
   const { voyageId, cargoOrderId } = await findQuotedEnquiry(shipper);
-  const page = await openApp(shipper, `/enquiries/form?voyageId=${voyageId}&cargoOrderId=${cargoOrderId}`);
+  const page = await openApp(
+    shipper,
+    `/enquiries/form?voyageId=${voyageId}&cargoOrderId=${cargoOrderId}`,
+  );
   await expect(page.getByRole('button', { name: 'Send enquiry' })).toBeVisible();
   await capture(page, 'enquiry-form');
 });

@@ -13,7 +13,12 @@ export async function createEnquiry(): Promise<Trade & { enquiryId: string }> {
   return { ...trade, enquiryId: id };
 }
 
-export function sendQuote(sender: Member, enquiryId: string, rate: string, validityMs = 24 * HOUR_MS): Promise<Schema<'QuoteResponse'>> {
+export function sendQuote(
+  sender: Member,
+  enquiryId: string,
+  rate: string,
+  validityMs = 24 * HOUR_MS,
+): Promise<Schema<'QuoteResponse'>> {
   const expiresAt = new Date(Date.now() + validityMs).toISOString();
   return sender.api.post('/api/v1/enquiries/{enquiry_id}/quotes', {
     path: { enquiry_id: enquiryId },

@@ -1,6 +1,7 @@
 import { accountsFeature } from '../features/accounts/feature';
 import { bookingsFeature } from '../features/bookings/feature';
 import { cargoFeature } from '../features/cargo/feature';
+import { enquiriesFeature } from '../features/enquiries/feature';
 import { fleetFeature } from '../features/fleet/feature';
 import { homeFeature } from '../features/home/feature';
 import { laytimeFeature } from '../features/laytime/feature';
@@ -23,6 +24,7 @@ export const features: FeatureModule[] = [
   accountsFeature,
   bookingsFeature,
   cargoFeature,
+  enquiriesFeature,
   fleetFeature,
   homeFeature,
   laytimeFeature,

@@ -54,6 +54,7 @@ export const screenPaths: Record<Exclude<keyof RootStackParamList, 'Tabs'>, stri
   Matches: 'matches',
   Enquiries: 'enquiries',
   Enquiry: 'enquiries/:enquiryId',
+  QuoteForm: 'enquiries/:enquiryId/quote',
   EnquiryForm: 'enquiries/form',
 
   BookingRequest: 'bookings/request',

@@ -58,6 +58,7 @@ export type RootStackParamList = {
   Matches: { cargoOrderId: string } | { voyageId: string } | { vesselId: string };
   Enquiries: undefined;
   Enquiry: { enquiryId: string };
+  QuoteForm: { enquiryId: string };
   EnquiryForm: { voyageId?: string; vesselId?: string; cargoOrderId?: string };
 
   BookingRequest: { voyageId?: string; vesselId?: string; cargoOrderId?: string; quoteId?: string };

@@ -9,3 +9,5 @@ export {
   type BookingSummary,
 } from './queries';
 export { BookingRequestForm } from './request/BookingRequestForm';
+export { sortOrdersByFit, type BookingTarget } from './request/bookingTarget';
+export { useOpenCargoOrders } from './request/useOpenCargoOrders';

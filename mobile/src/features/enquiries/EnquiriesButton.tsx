@@ -12,6 +12,11 @@ export function EnquiriesButton(): ReactNode {
   const { inbox, sent } = useUnreadCounts();
   const count = inbox + sent;
   return (
-    <IconButton icon={MessageSquare} label={count > 0 ? t('titleWithUnread', { count }) : t('title')} badge={count > 0} onPress={() => navigation.navigate('Enquiries')} />
+    <IconButton
+      icon={MessageSquare}
+      label={count > 0 ? t('titleWithUnread', { count }) : t('title')}
+      badge={count > 0}
+      onPress={() => navigation.navigate('Enquiries')}
+    />
   );
 }

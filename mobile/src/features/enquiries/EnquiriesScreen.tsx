@@ -20,7 +20,10 @@ export function EnquiriesScreen({ navigation }: ScreenProps<'Enquiries'>): React
     const label = t(`boxes.${value}`);
     return { value, label: unreadCounts[value] > 0 ? `${label} · ${unreadCounts[value]}` : label };
   });
-  const marketAction = { label: t('empty.browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }) };
+  const marketAction = {
+    label: t('empty.browse'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
+  };
   return (
     <Screen scroll={false} header={<ScreenHeader title={t('title')} />}>
       <PagedList
@@ -28,7 +31,14 @@ export function EnquiriesScreen({ navigation }: ScreenProps<'Enquiries'>): React
         header={<SegmentedControl options={options} value={box} onChange={setBox} />}
         keyExtractor={(enquiry) => enquiry.id}
         renderItem={(enquiry) => <EnquiryRow enquiry={enquiry} />}
-        empty={<EmptyState icon={MessageSquare} title={t(`empty.${box}.title`)} message={t(`empty.${box}.message`)} action={canTrade ? marketAction : undefined} />}
+        empty={
+          <EmptyState
+            icon={MessageSquare}
+            title={t(`empty.${box}.title`)}
+            message={t(`empty.${box}.message`)}
+            action={canTrade ? marketAction : undefined}
+          />
+        }
       />
     </Screen>
   );

@@ -13,19 +13,29 @@ export function EnquiryRow({ enquiry }: { enquiry: EnquirySummary }): ReactNode 
   const format = useFormat();
   const navigation = useNavigation();
   const { counterparty, lastMessageKind, rate, currency, unreadCount } = enquiry;
-  const preview = lastMessageKind === 'text' ? enquiry.lastMessageText : t(`events.${lastMessageKind}`);
+  const preview =
+    lastMessageKind === 'text' ? enquiry.lastMessageText : t(`events.${lastMessageKind}`);
   return (
     <Card onPress={() => navigation.navigate('Enquiry', { enquiryId: enquiry.id })}>
       <Row gap="md">
         <Avatar name={counterparty.name} variant="muted" />
         <Stack gap="none" fill>
-          <VerifiedName variant="cardTitle" name={counterparty.name} verified={counterparty.isVerified} />
+          <VerifiedName
+            variant="cardTitle"
+            name={counterparty.name}
+            verified={counterparty.isVerified}
+          />
           <Text variant="caption">{describeSubject(enquiry, format)}</Text>
         </Stack>
       </Row>
       <Row>
         <Stack fill>
-          <Text variant="bodySmall" numberOfLines={2} tone={unreadCount > 0 ? undefined : 'secondary'} weight={unreadCount > 0 ? 'semibold' : 'regular'}>
+          <Text
+            variant="bodySmall"
+            numberOfLines={2}
+            tone={unreadCount > 0 ? undefined : 'secondary'}
+            weight={unreadCount > 0 ? 'semibold' : 'regular'}
+          >
             {enquiry.isLastMessageOwn ? t('ownPreview', { preview }) : preview}
           </Text>
         </Stack>
@@ -34,10 +44,18 @@ export function EnquiryRow({ enquiry }: { enquiry: EnquirySummary }): ReactNode 
       <Divider />
       <Row justify="space-between" wrap>
         <Row>
-          {enquiry.isAwaitingAnswer ? <StatusPill tone="info" label={t('awaitingAnswer')} /> : <EnquiryStatusPill enquiry={enquiry} />}
+          {enquiry.isAwaitingAnswer ? (
+            <StatusPill tone="info" label={t('awaitingAnswer')} />
+          ) : (
+            <EnquiryStatusPill enquiry={enquiry} />
+          )}
           <Text variant="footnote">{format.age(enquiry.lastMessageAt)}</Text>
         </Row>
-        {rate && currency ? <Text variant="cardTitle" tabular>{format.rate(rate, currency)}</Text> : null}
+        {rate && currency ? (
+          <Text variant="cardTitle" tabular>
+            {format.rate(rate, currency)}
+          </Text>
+        ) : null}
       </Row>
     </Card>
   );

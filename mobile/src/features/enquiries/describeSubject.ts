@@ -6,5 +6,7 @@ export function describeSubject(
   { vesselName, commodity, quantityT }: Pick<Enquiry, 'vesselName' | 'commodity' | 'quantityT'>,
   format: ReturnType<typeof useFormat>,
 ): string {
-  return quantityT === null ? vesselName : `${vesselName} · ${commodity} ${format.tonnes(quantityT)}`;
+  return quantityT === null
+    ? vesselName
+    : `${vesselName} · ${commodity} ${format.tonnes(quantityT)}`;
 }

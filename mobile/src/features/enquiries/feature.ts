@@ -7,7 +7,12 @@ import { QuoteFormScreen } from './quote/QuoteFormScreen';
 import { EnquiryScreen } from './thread/EnquiryScreen';
 
 export const enquiriesFeature: FeatureModule = {
-  screens: { Enquiries: EnquiriesScreen, Enquiry: EnquiryScreen, EnquiryForm: EnquiryFormScreen, QuoteForm: QuoteFormScreen },
+  screens: {
+    Enquiries: EnquiriesScreen,
+    Enquiry: EnquiryScreen,
+    EnquiryForm: EnquiryFormScreen,
+    QuoteForm: QuoteFormScreen,
+  },
   HeaderButton: EnquiriesButton,
   Service: EnquiryService,
 };

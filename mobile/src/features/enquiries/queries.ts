@@ -1,6 +1,14 @@
 import type { Schema } from '../../core/api/types';
 import { useCacheBooking, type Booking } from '../bookings';
-import { useApiCache, useApiMutation, useApiQuery, usePagedQuery, type ApiMutation, type ApiQuery, type PagedQuery } from '../session';
+import {
+  useApiCache,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+} from '../session';
 
 export type Enquiry = Schema<'EnquiryResponse'>;
 export type EnquirySummary = Schema<'EnquirySummary'>;
@@ -27,7 +35,10 @@ export function useUnreadCounts(): Schema<'EnquiryUnreadResponse'> {
 }
 
 export function useEnquiry(enquiryId: string): ApiQuery<typeof ENQUIRY_URL> {
-  return useApiQuery(ENQUIRY_URL, { path: { enquiry_id: enquiryId }, refetchInterval: QUOTE_STATUS_INTERVAL_MS });
+  return useApiQuery(ENQUIRY_URL, {
+    path: { enquiry_id: enquiryId },
+    refetchInterval: QUOTE_STATUS_INTERVAL_MS,
+  });
 }
 
 /** Lists the messages newest first. */
@@ -54,7 +65,8 @@ export function useStartEnquiry(): ApiMutation<Enquiry, Schema<'EnquiryRequest'>
 /** The mutation takes the text. The caller shows its `error`. */
 export function useSendMessage(enquiryId: string): ApiMutation<EnquiryMessage, string> {
   return useApiMutation(
-    (api, text, idempotencyKey) => api.post(MESSAGES_URL, { path: { enquiry_id: enquiryId }, body: { text }, idempotencyKey }),
+    (api, text, idempotencyKey) =>
+      api.post(MESSAGES_URL, { path: { enquiry_id: enquiryId }, body: { text }, idempotencyKey }),
     { invalidates: [ENQUIRIES_URL], errorToast: false },
   );
 }
@@ -71,7 +83,11 @@ export function useMarkRead(enquiryId: string): ApiMutation<Schema<'EnquiryUnrea
 export function useAddCargoOrder(enquiryId: string): ApiMutation<Enquiry, string> {
   return useApiMutation(
     (api, cargoOrderId, idempotencyKey) =>
-      api.post(`${ENQUIRY_URL}/cargo-order`, { path: { enquiry_id: enquiryId }, body: { cargoOrderId }, idempotencyKey }),
+      api.post(`${ENQUIRY_URL}/cargo-order`, {
+        path: { enquiry_id: enquiryId },
+        body: { cargoOrderId },
+        idempotencyKey,
+      }),
     { onSuccess: useCacheEnquiry() },
   );
 }
@@ -79,14 +95,16 @@ export function useAddCargoOrder(enquiryId: string): ApiMutation<Enquiry, string
 /** The caller shows the mutation's `error`. */
 export function useEndEnquiry(enquiryId: string): ApiMutation<Enquiry, EndAction> {
   return useApiMutation(
-    (api, action, idempotencyKey) => api.post(`${ENQUIRY_URL}/${action}`, { path: { enquiry_id: enquiryId }, idempotencyKey }),
+    (api, action, idempotencyKey) =>
+      api.post(`${ENQUIRY_URL}/${action}`, { path: { enquiry_id: enquiryId }, idempotencyKey }),
     { onSuccess: useCacheEnquiry(), errorToast: false },
   );
 }
 
 export function useSendQuote(enquiryId: string): ApiMutation<Quote, Schema<'QuoteRequest'>> {
   return useApiMutation(
-    (api, body, idempotencyKey) => api.post(`${ENQUIRY_URL}/quotes`, { path: { enquiry_id: enquiryId }, body, idempotencyKey }),
+    (api, body, idempotencyKey) =>
+      api.post(`${ENQUIRY_URL}/quotes`, { path: { enquiry_id: enquiryId }, body, idempotencyKey }),
     { invalidates: [ENQUIRIES_URL] },
   );
 }
@@ -94,7 +112,8 @@ export function useSendQuote(enquiryId: string): ApiMutation<Quote, Schema<'Quot
 /** The mutation takes the quote's id. The caller shows its `error`. */
 export function useAcceptQuote(): ApiMutation<Booking, string> {
   return useApiMutation(
-    (api, quoteId, idempotencyKey) => api.post(`${QUOTE_URL}/accept`, { path: { quote_id: quoteId }, idempotencyKey }),
+    (api, quoteId, idempotencyKey) =>
+      api.post(`${QUOTE_URL}/accept`, { path: { quote_id: quoteId }, idempotencyKey }),
     { onSuccess: useCacheBooking(), errorToast: false },
   );
 }

@@ -19,7 +19,13 @@ function EnquireLoader({ cargoOrderId, ...listing }: LoaderProps): ReactNode {
     <ListingLoader {...listing}>
       {(target) => (
         <QueryScreen query={ordersQuery} title={listing.title}>
-          {(orders) => <EnquireForm target={target} orders={sortOrdersByFit(target, orders)} cargoOrderId={cargoOrderId} />}
+          {(orders) => (
+            <EnquireForm
+              target={target}
+              orders={sortOrdersByFit(target, orders)}
+              cargoOrderId={cargoOrderId}
+            />
+          )}
         </QueryScreen>
       )}
     </ListingLoader>
@@ -27,16 +33,27 @@ function EnquireLoader({ cargoOrderId, ...listing }: LoaderProps): ReactNode {
 }
 
 /** The owner of the cargo order enquires. Anyone else offers a vessel. */
-function CargoOrderLoader({ cargoOrderId, ...listing }: LoaderProps & { cargoOrderId: string }): ReactNode {
+function CargoOrderLoader({
+  cargoOrderId,
+  ...listing
+}: LoaderProps & { cargoOrderId: string }): ReactNode {
   const organization = useOrganization();
   return (
     <QueryScreen query={useCargoOrder(cargoOrderId)} title={listing.title}>
       {(order) => {
-        if (order.orgId === organization.id) return <EnquireLoader {...listing} cargoOrderId={cargoOrderId} />;
-        if (!listing.voyageId) return <OfferForm order={order} initialVesselId={listing.vesselId} />;
+        if (order.orgId === organization.id)
+          return <EnquireLoader {...listing} cargoOrderId={cargoOrderId} />;
+        if (!listing.voyageId)
+          return <OfferForm order={order} initialVesselId={listing.vesselId} />;
         return (
           <ListingLoader {...listing}>
-            {({ vessel }) => <OfferForm order={order} initialVesselId={vessel.id} initialVoyageId={listing.voyageId} />}
+            {({ vessel }) => (
+              <OfferForm
+                order={order}
+                initialVesselId={vessel.id}
+                initialVoyageId={listing.voyageId}
+              />
+            )}
           </ListingLoader>
         );
       }}
@@ -51,7 +68,11 @@ export function EnquiryFormScreen({ route }: ScreenProps<'EnquiryForm'>): ReactN
   const { cargoOrderId, ...listing } = { ...route.params, title };
   return (
     <TradeGuard title={title}>
-      {cargoOrderId ? <CargoOrderLoader {...listing} cargoOrderId={cargoOrderId} /> : <EnquireLoader {...listing} />}
+      {cargoOrderId ? (
+        <CargoOrderLoader {...listing} cargoOrderId={cargoOrderId} />
+      ) : (
+        <EnquireLoader {...listing} />
+      )}
     </TradeGuard>
   );
 }

@@ -13,7 +13,12 @@ interface ListingLoaderProps {
 }
 
 /** Loads the voyage `voyageId`, or else the vessel `vesselId`. */
-export function ListingLoader({ title, voyageId, vesselId, children }: ListingLoaderProps): ReactNode {
+export function ListingLoader({
+  title,
+  voyageId,
+  vesselId,
+  children,
+}: ListingLoaderProps): ReactNode {
   const voyageQuery = useVoyage(voyageId ?? '');
   const vesselQuery = useVessel(voyageId ? '' : (vesselId ?? ''));
   if (voyageId) {

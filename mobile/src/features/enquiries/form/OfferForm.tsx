@@ -20,23 +20,41 @@ interface OfferFormProps {
   initialVoyageId?: string;
 }
 
-export function OfferForm({ order, initialVesselId = '', initialVoyageId = '' }: OfferFormProps): ReactNode {
+export function OfferForm({
+  order,
+  initialVesselId = '',
+  initialVoyageId = '',
+}: OfferFormProps): ReactNode {
   const { t } = useTranslation('enquiries', { keyPrefix: 'form' });
   const format = useFormat();
   const fields = useFieldSchemas();
   const startEnquiry = useStartEnquiry();
   const openThread = useOpenThread();
-  const form = useZodForm(z.object({ vesselId: fields.selection(), voyageId: fields.optional(fields.selection()), text: fields.text() }), {
-    vesselId: initialVesselId,
-    voyageId: initialVoyageId,
-    text: t('offerText', buildMessageValues(order, format)),
-  });
+  const form = useZodForm(
+    z.object({
+      vesselId: fields.selection(),
+      voyageId: fields.optional(fields.selection()),
+      text: fields.text(),
+    }),
+    {
+      vesselId: initialVesselId,
+      voyageId: initialVoyageId,
+      text: t('offerText', buildMessageValues(order, format)),
+    },
+  );
   const { control } = form;
   const vesselId = useWatch({ control, name: 'vesselId' });
-  const voyagesQuery = usePagedQuery('/api/v1/voyages', { query: { group: 'upcoming', vesselId, limit: 100 }, enabled: vesselId !== '' });
+  const voyagesQuery = usePagedQuery('/api/v1/voyages', {
+    query: { group: 'upcoming', vesselId, limit: 100 },
+    enabled: vesselId !== '',
+  });
   const voyageOptions = getPagedItems(voyagesQuery)
     .filter((voyage) => voyage.isOnMarket)
-    .map((voyage) => ({ value: voyage.id, label: describeItinerary(voyage, format), description: format.rate(voyage.ratePerT, voyage.currency) }));
+    .map((voyage) => ({
+      value: voyage.id,
+      label: describeItinerary(voyage, format),
+      description: format.rate(voyage.ratePerT, voyage.currency),
+    }));
 
   return (
     <FormScreen
@@ -47,16 +65,38 @@ export function OfferForm({ order, initialVesselId = '', initialVoyageId = '' }:
       onSubmit={({ voyageId, text }) => {
         // `voyageId` keeps its value when the user switches to another vessel.
         const hasVoyage = voyageOptions.some(({ value }) => value === voyageId);
-        return startEnquiry.mutateAsync({ ...(hasVoyage ? { voyageId } : { vesselId }), cargoOrderId: order.id, text });
+        return startEnquiry.mutateAsync({
+          ...(hasVoyage ? { voyageId } : { vesselId }),
+          cargoOrderId: order.id,
+          text,
+        });
       }}
       onSuccess={openThread}
     >
       <Card gap="md">
-        <CardHeader title={describeOrder(order, format).label} subtitle={<VerifiedName name={order.organization.name} verified={order.organization.isVerified} />} />
-        <PortRoute from={order.loadPortDetails} to={order.dischargePortDetails} distanceNm={order.distanceNm} />
+        <CardHeader
+          title={describeOrder(order, format).label}
+          subtitle={
+            <VerifiedName name={order.organization.name} verified={order.organization.isVerified} />
+          }
+        />
+        <PortRoute
+          from={order.loadPortDetails}
+          to={order.dischargePortDetails}
+          distanceNm={order.distanceNm}
+        />
       </Card>
       <VesselField control={control} name="vesselId" label={t('vessel')} />
-      {voyageOptions.length > 0 && <SelectField control={control} name="voyageId" label={t('voyage')} placeholder={t('noVoyage')} options={voyageOptions} isClearable />}
+      {voyageOptions.length > 0 && (
+        <SelectField
+          control={control}
+          name="voyageId"
+          label={t('voyage')}
+          placeholder={t('noVoyage')}
+          options={voyageOptions}
+          isClearable
+        />
+      )}
       <TextField control={control} name="text" label={t('message')} multiline />
     </FormScreen>
   );

@@ -7,7 +7,15 @@ import { useCargoOrder } from '../../cargo';
 import { ListingLoader } from '../form/ListingLoader';
 import { useAcceptQuote, useEnquiry, useQuote, type Enquiry, type Quote } from '../queries';
 
-function QuotedRequestForm({ quote, enquiry, title }: { quote: Quote; enquiry: Enquiry; title: string }): ReactNode {
+function QuotedRequestForm({
+  quote,
+  enquiry,
+  title,
+}: {
+  quote: Quote;
+  enquiry: Enquiry;
+  title: string;
+}): ReactNode {
   const acceptQuote = useAcceptQuote();
   const orderQuery = useCargoOrder(enquiry.cargoOrderId ?? '');
   if (enquiry.role !== 'shipper' || !enquiry.cargoOrderId) {
@@ -22,7 +30,14 @@ function QuotedRequestForm({ quote, enquiry, title }: { quote: Quote; enquiry: E
       {(target) => (
         <QueryScreen query={orderQuery} title={title}>
           {(order) => (
-            <BookingRequestForm target={target} orders={[order]} initialOrder={order} terms={quote} fixedQuantityT={quote.quantityT} onSubmit={() => acceptQuote.mutateAsync(quote.id)} />
+            <BookingRequestForm
+              target={target}
+              orders={[order]}
+              initialOrder={order}
+              terms={quote}
+              fixedQuantityT={quote.quantityT}
+              onSubmit={() => acceptQuote.mutateAsync(quote.id)}
+            />
           )}
         </QueryScreen>
       )}

@@ -22,7 +22,12 @@ function RateDifference({ quote, role }: { quote: Quote; role: Enquiry['role'] }
   const isLower = difference.lt(0);
   const amount = format.money(difference.abs().toFixed(2), quote.currency);
   return (
-    <Text variant="bodySmall" weight="semibold" tone={isLower === (role === 'shipper') ? 'success' : 'secondary'} aria-label={t(isLower ? 'quote.lower' : 'quote.higher', { amount })}>
+    <Text
+      variant="bodySmall"
+      weight="semibold"
+      tone={isLower === (role === 'shipper') ? 'success' : 'secondary'}
+      aria-label={t(isLower ? 'quote.lower' : 'quote.higher', { amount })}
+    >
       {`${isLower ? '↓' : '↑'} ${amount}`}
     </Text>
   );
@@ -34,7 +39,12 @@ function ValidityPill({ expiresAt }: { expiresAt: string }): ReactNode {
   const [today] = useState(() => convertToCalendarDate(Date.now()));
   const time = format.time(expiresAt);
   const isToday = convertToCalendarDate(Date.parse(expiresAt)) === today;
-  return <StatusPill tone="warning" label={t('quote.validUntil', { time: isToday ? time : `${format.day(expiresAt)}, ${time}` })} />;
+  return (
+    <StatusPill
+      tone="warning"
+      label={t('quote.validUntil', { time: isToday ? time : `${format.day(expiresAt)}, ${time}` })}
+    />
+  );
 }
 
 /** A quote that is neither valid nor accepted collapses to its status and its rate. */
@@ -49,7 +59,9 @@ export function QuoteCard({ quote, enquiry, isOwn, children }: QuoteCardProps): 
       <Card variant="muted" padding="md">
         <Row justify="space-between" wrap>
           <Text variant="label">{`${title} · ${t(`statuses.${status}`)}`}</Text>
-          <Text variant="bodyStrong" tone="secondary" strikethrough>{format.rate(quote.rate, currency)}</Text>
+          <Text variant="bodyStrong" tone="secondary" strikethrough>
+            {format.rate(quote.rate, currency)}
+          </Text>
         </Row>
       </Card>
     );
@@ -58,23 +70,39 @@ export function QuoteCard({ quote, enquiry, isOwn, children }: QuoteCardProps): 
     <Card variant={status === 'valid' ? 'emphasized' : 'outlined'}>
       <Row justify="space-between" wrap>
         <Text variant="label">{title}</Text>
-        {status === 'valid' ? <ValidityPill expiresAt={quote.expiresAt} /> : <StatusPill tone="success" label={t('statuses.accepted')} />}
+        {status === 'valid' ? (
+          <ValidityPill expiresAt={quote.expiresAt} />
+        ) : (
+          <StatusPill tone="success" label={t('statuses.accepted')} />
+        )}
       </Row>
       <Row align="baseline" gap="xs" wrap>
         <Text variant="pageTitle">{format.money(quote.rate, currency)}</Text>
-        <Text variant="bodySmall" tone="secondary">{t('perTonne')}</Text>
+        <Text variant="bodySmall" tone="secondary">
+          {t('perTonne')}
+        </Text>
         <RateDifference quote={quote} role={enquiry.role} />
       </Row>
       <KeyValueRow label={t('quantity')} value={format.tonnes(quote.quantityT)} />
       {itinerary && (
         <>
-          <KeyValueRow label={t('route')} value={`${itinerary.loadPortDetails.name} – ${itinerary.dischargePortDetails.name}`} />
-          <KeyValueRow label={t('laycan')} value={format.dateRange(itinerary.laycanStart, itinerary.laycanEnd)} />
+          <KeyValueRow
+            label={t('route')}
+            value={`${itinerary.loadPortDetails.name} – ${itinerary.dischargePortDetails.name}`}
+          />
+          <KeyValueRow
+            label={t('laycan')}
+            value={format.dateRange(itinerary.laycanStart, itinerary.laycanEnd)}
+          />
         </>
       )}
       <KeyValueRow label={t('deposit')} value={format.percent(quote.depositPct)} />
       <KeyValueRow label={t('freight')} value={format.money(quote.freightAmount, currency)} />
-      {quote.terms && <Text variant="bodySmall" selectable>{quote.terms}</Text>}
+      {quote.terms && (
+        <Text variant="bodySmall" selectable>
+          {quote.terms}
+        </Text>
+      )}
       {children}
     </Card>
   );

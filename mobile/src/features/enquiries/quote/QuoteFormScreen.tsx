@@ -7,7 +7,18 @@ import { computeFreight, type Currency } from '../../../core/money';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Card, KeyValueRow, QueryScreen } from '../../../ui';
-import { ChoiceChipsField, CurrencyField, FieldRow, FormScreen, MoneyField, NumberField, TextField, TonnesField, useFieldSchemas, useParsedValue } from '../../../ui/form';
+import {
+  ChoiceChipsField,
+  CurrencyField,
+  FieldRow,
+  FormScreen,
+  MoneyField,
+  NumberField,
+  TextField,
+  TonnesField,
+  useFieldSchemas,
+  useParsedValue,
+} from '../../../ui/form';
 import { describeSubject } from '../describeSubject';
 import { useEnquiry, useSendQuote, type Enquiry } from '../queries';
 import { TradeGuard } from '../TradeGuard';
@@ -33,21 +44,57 @@ function QuoteForm({ enquiry }: { enquiry: Enquiry }): ReactNode {
       subtitle={describeSubject(enquiry, format)}
       submitLabel={t('submit')}
       onSubmit={({ depositPct, ...values }) =>
-        sendQuote.mutateAsync({ ...values, depositPct: isCarrier ? depositPct : null, laytimeTerms: enquiry.quoteDefaults.laytimeTerms })
+        sendQuote.mutateAsync({
+          ...values,
+          depositPct: isCarrier ? depositPct : null,
+          laytimeTerms: enquiry.quoteDefaults.laytimeTerms,
+        })
       }
       onSuccess={() => navigation.navigate('Enquiry', { enquiryId: enquiry.id }, { pop: true })}
     >
-      <MoneyField control={control} name="rate" label={t('rate')} hint={latestQuote ? t('lastRate', { rate: format.rate(latestQuote.rate, latestQuote.currency) }) : undefined} currency={currency} isRate />
+      <MoneyField
+        control={control}
+        name="rate"
+        label={t('rate')}
+        hint={
+          latestQuote
+            ? t('lastRate', { rate: format.rate(latestQuote.rate, latestQuote.currency) })
+            : undefined
+        }
+        currency={currency}
+        isRate
+      />
       <FieldRow>
         <TonnesField control={control} name="quantityT" label={t('quantity')} />
-        <NumberField control={control} name="depositPct" label={t('deposit')} hint={isCarrier ? undefined : t('depositHint')} unit="%" disabled={!isCarrier} />
+        <NumberField
+          control={control}
+          name="depositPct"
+          label={t('deposit')}
+          hint={isCarrier ? undefined : t('depositHint')}
+          unit="%"
+          disabled={!isCarrier}
+        />
       </FieldRow>
       <Card variant="muted" padding="md">
-        <KeyValueRow label={t('freight')} value={format.money(computeFreight(quantityT ?? 0, rate ?? '0'), currency)} />
+        <KeyValueRow
+          label={t('freight')}
+          value={format.money(computeFreight(quantityT ?? 0, rate ?? '0'), currency)}
+        />
       </Card>
-      <ChoiceChipsField control={control} name="expiresAt" label={t('validFor')} options={expiryOptions} />
+      <ChoiceChipsField
+        control={control}
+        name="expiresAt"
+        label={t('validFor')}
+        options={expiryOptions}
+      />
       <CurrencyField control={control} name="currency" label={t('currency')} />
-      <TextField control={control} name="terms" label={t('terms')} hint={t('termsHint')} multiline />
+      <TextField
+        control={control}
+        name="terms"
+        label={t('terms')}
+        hint={t('termsHint')}
+        multiline
+      />
     </FormScreen>
   );
 }

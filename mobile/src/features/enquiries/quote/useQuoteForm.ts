@@ -20,7 +20,8 @@ export function useQuoteForm({ quoteDefaults: defaults }: Enquiry) {
   const { defaultCurrency } = useOrganization();
   // A fixed start time keeps the request body, and so its idempotency key, the same on a retry.
   const [startTime] = useState(Date.now);
-  const computeExpiry = (hours: number): string => new Date(startTime + hours * HOUR_MS).toISOString();
+  const computeExpiry = (hours: number): string =>
+    new Date(startTime + hours * HOUR_MS).toISOString();
 
   const schema = z.object({
     rate: fields.money(),

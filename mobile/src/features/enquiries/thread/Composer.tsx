@@ -4,7 +4,15 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { ErrorNotice, fonts, IconButton, MIN_TOUCH_TARGET, Row, spacing, useTheme } from '../../../ui';
+import {
+  ErrorNotice,
+  fonts,
+  IconButton,
+  MIN_TOUCH_TARGET,
+  Row,
+  spacing,
+  useTheme,
+} from '../../../ui';
 import { DiscardGuard } from '../../../ui/form';
 import { useSendMessage } from '../queries';
 
@@ -40,7 +48,11 @@ export function Composer({ enquiryId }: { enquiryId: string }): ReactNode {
           placeholderTextColor={colors.secondaryText}
           maxLength={MAX_TEXT_LENGTH}
           maxFontSizeMultiplier={2}
-          style={[styles.input, text === '' && styles.emptyInput, { color: colors.text, borderColor: colors.inputBorder }]}
+          style={[
+            styles.input,
+            text === '' && styles.emptyInput,
+            { color: colors.text, borderColor: colors.inputBorder },
+          ]}
         />
         <IconButton
           variant="inverse"

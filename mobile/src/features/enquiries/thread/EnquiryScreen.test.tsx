@@ -9,7 +9,9 @@ const URL = '/api/v1/enquiries/enquiry-1';
 
 async function renderThread(enquiry = buildEnquiry()) {
   const replacedQuote = buildQuote({ id: 'quote-0', status: 'replaced', rate: '31.00' });
-  const quoteMessages = [buildQuote(), replacedQuote].map((quote) => buildMessage({ id: quote.id, kind: 'quote', quote }));
+  const quoteMessages = [buildQuote(), replacedQuote].map((quote) =>
+    buildMessage({ id: quote.id, kind: 'quote', quote }),
+  );
   fakeApi.on('get', URL, enquiry);
   fakeApi.on('get', `${URL}/messages`, createPage([...quoteMessages, buildMessage()]));
   fakeApi.on('post', `${URL}/read`, { inbox: 0, sent: 0 });
@@ -36,11 +38,19 @@ test('opens the booking request for the accepted quote', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Accept and book' }));
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'BookingRequest', params: { quoteId: 'quote-1' } });
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'BookingRequest',
+    params: { quoteId: 'quote-1' },
+  });
 });
 
 test('offers a new proposal in place of an expired quote', async () => {
-  await renderThread(buildEnquiry({ latestQuote: buildQuote({ status: 'expired' }), allowedActions: ['message', 'quote', 'close'] }));
+  await renderThread(
+    buildEnquiry({
+      latestQuote: buildQuote({ status: 'expired' }),
+      allowedActions: ['message', 'quote', 'close'],
+    }),
+  );
 
   expect(screen.getByText('Quote · Expired')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Propose a rate' })).toBeOnTheScreen();

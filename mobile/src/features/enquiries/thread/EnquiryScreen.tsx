@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../core/api/types';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Button, ButtonRow, IconButton, QueryScreen, Screen, ScreenHeader, Text } from '../../../ui';
+import {
+  Button,
+  ButtonRow,
+  IconButton,
+  QueryScreen,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../ui';
 import { describeSubject } from '../describeSubject';
 import { EnquiryStatusPill } from '../EnquiryStatusPill';
 import { useEnquiry, type EndAction, type Enquiry, type Quote } from '../queries';
@@ -23,7 +31,8 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const [sheetName, setSheetName] = useState<SheetName>();
   const [quoteToAccept, setQuoteToAccept] = useState<Quote>();
   const { latestQuote, bookingId, status } = enquiry;
-  const isAllowed = (action: Schema<'EnquiryAction'>): boolean => enquiry.allowedActions.includes(action);
+  const isAllowed = (action: Schema<'EnquiryAction'>): boolean =>
+    enquiry.allowedActions.includes(action);
   const getSheetProps = (name: SheetName) => ({
     enquiry,
     visible: sheetName === name,
@@ -32,36 +41,73 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const openQuoteForm = (): void => navigation.navigate('QuoteForm', { enquiryId: enquiry.id });
 
   function startAcceptance(quote: Quote): void {
-    if (enquiry.role === 'shipper') return navigation.navigate('BookingRequest', { quoteId: quote.id });
+    if (enquiry.role === 'shipper')
+      return navigation.navigate('BookingRequest', { quoteId: quote.id });
     setQuoteToAccept(quote);
     setSheetName('accept');
   }
 
-  const declineButton = isAllowed('decline') && <Button fill variant="muted" label={t('thread.decline')} onPress={() => setSheetName('decline')} />;
+  const declineButton = isAllowed('decline') && (
+    <Button
+      fill
+      variant="muted"
+      label={t('thread.decline')}
+      onPress={() => setSheetName('decline')}
+    />
+  );
   const quoteActions = latestQuote && isAllowed('close') && (
     <>
-      {isAllowed('accept') && <Button label={t('thread.accept')} onPress={() => startAcceptance(latestQuote)} />}
+      {isAllowed('accept') && (
+        <Button label={t('thread.accept')} onPress={() => startAcceptance(latestQuote)} />
+      )}
       <ButtonRow>
-        {isAllowed('quote') && <Button fill variant="outline" label={t(isAllowed('accept') ? 'thread.counter' : 'thread.revise')} onPress={openQuoteForm} />}
+        {isAllowed('quote') && (
+          <Button
+            fill
+            variant="outline"
+            label={t(isAllowed('accept') ? 'thread.counter' : 'thread.revise')}
+            onPress={openQuoteForm}
+          />
+        )}
         {declineButton}
       </ButtonRow>
     </>
   );
   const footer = (
     <>
-      {bookingId && <Button label={t('thread.viewBooking')} onPress={() => navigation.navigate('Booking', { bookingId })} />}
-      {isAllowed('add_cargo') && <Button variant="outline" label={t('addCargo.title')} onPress={() => setSheetName('add_cargo')} />}
+      {bookingId && (
+        <Button
+          label={t('thread.viewBooking')}
+          onPress={() => navigation.navigate('Booking', { bookingId })}
+        />
+      )}
+      {isAllowed('add_cargo') && (
+        <Button
+          variant="outline"
+          label={t('addCargo.title')}
+          onPress={() => setSheetName('add_cargo')}
+        />
+      )}
       {isAllowed('quote') && latestQuote?.status !== 'valid' && (
         <ButtonRow>
           {declineButton}
-          <Button fill variant={enquiry.role === 'carrier' ? 'primary' : 'outline'} label={t(`quote.start.${enquiry.role}`)} onPress={openQuoteForm} />
+          <Button
+            fill
+            variant={enquiry.role === 'carrier' ? 'primary' : 'outline'}
+            label={t(`quote.start.${enquiry.role}`)}
+            onPress={openQuoteForm}
+          />
         </ButtonRow>
       )}
       {isAllowed('message') ? (
         <Composer enquiryId={enquiry.id} />
       ) : (
         <Text variant="caption" align="center">
-          {t(status === 'open' || status === 'quoted' || bookingId ? 'thread.readOnly' : 'thread.ended')}
+          {t(
+            status === 'open' || status === 'quoted' || bookingId
+              ? 'thread.readOnly'
+              : 'thread.ended',
+          )}
         </Text>
       )}
     </>
@@ -78,7 +124,12 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
           trailing={
             <>
               <EnquiryStatusPill enquiry={enquiry} />
-              <IconButton variant="plain" icon={Ellipsis} label={t('actions.more', { ns: 'common' })} onPress={() => setSheetName('menu')} />
+              <IconButton
+                variant="plain"
+                icon={Ellipsis}
+                label={t('actions.more', { ns: 'common' })}
+                onPress={() => setSheetName('menu')}
+              />
             </>
           }
         />
@@ -88,7 +139,9 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
       <MenuSheet {...getSheetProps('menu')} onEnd={setSheetName} />
       <EndSheet {...getSheetProps('decline')} action="decline" />
       <EndSheet {...getSheetProps('close')} action="close" />
-      {quoteToAccept && <AcceptSheet key={quoteToAccept.id} {...getSheetProps('accept')} quote={quoteToAccept} />}
+      {quoteToAccept && (
+        <AcceptSheet key={quoteToAccept.id} {...getSheetProps('accept')} quote={quoteToAccept} />
+      )}
       {isAllowed('add_cargo') && <AddCargoSheet {...getSheetProps('add_cargo')} />}
     </Screen>
   );

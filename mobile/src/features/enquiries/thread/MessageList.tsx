@@ -26,17 +26,29 @@ function DaySeparator({ message }: { message: EnquiryMessage }): ReactNode {
   const format = useFormat();
   const [today] = useState(() => convertToCalendarDate(Date.now()));
   const date = getDate(message);
-  return <Text variant="footnote" align="center">{date === today ? t('thread.today') : format.date(date, { showWeekday: true })}</Text>;
+  return (
+    <Text variant="footnote" align="center">
+      {date === today ? t('thread.today') : format.date(date, { showWeekday: true })}
+    </Text>
+  );
 }
 
-function MessageContent({ enquiry, quoteActions, message }: MessageListProps & { message: EnquiryMessage }): ReactNode {
+function MessageContent({
+  enquiry,
+  quoteActions,
+  message,
+}: MessageListProps & { message: EnquiryMessage }): ReactNode {
   const { t } = useTranslation('enquiries');
   const format = useFormat();
   const isOwn = useOrganization().id === message.orgId;
   if (message.kind === 'text') return <MessageBubble message={message} isOwn={isOwn} />;
   if (!message.quote) {
     const parts = [t(`events.${message.kind}`), message.authorName, format.time(message.sentAt)];
-    return <Text variant="caption" align="center">{parts.filter(Boolean).join(' · ')}</Text>;
+    return (
+      <Text variant="caption" align="center">
+        {parts.filter(Boolean).join(' · ')}
+      </Text>
+    );
   }
   // `allowedActions` describes `latestQuote`, so that copy decides what the card shows.
   const latestQuote = enquiry.latestQuote?.id === message.quote.id ? enquiry.latestQuote : null;
@@ -70,14 +82,21 @@ export function MessageList(props: MessageListProps): ReactNode {
     const olderMessage = messages[index + 1];
     return (
       <Stack gap="sm">
-        {(!olderMessage || getDate(olderMessage) !== getDate(item)) && <DaySeparator message={item} />}
+        {(!olderMessage || getDate(olderMessage) !== getDate(item)) && (
+          <DaySeparator message={item} />
+        )}
         <MessageContent {...props} message={item} />
       </Stack>
     );
   }
 
   const earlierButton = (
-    <Button variant="link" label={t('thread.earlier')} loading={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+    <Button
+      variant="link"
+      label={t('thread.earlier')}
+      loading={query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
   );
   return (
     <View style={[styles.fill, !query.data && styles.fallback]}>
@@ -102,7 +121,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   fallback: { padding: spacing.lg },
   // In the inverted list, `flex-end` puts a short thread at the top of the screen.
-  content: { flexGrow: 1, justifyContent: 'flex-end', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   quote: { width: '88%' },
   ownQuote: { alignSelf: 'flex-end' },
 });

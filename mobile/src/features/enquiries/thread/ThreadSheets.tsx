@@ -3,10 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../i18n/useFormat';
-import { ActionSheet, ConfirmSheet, QueryView, ListGroup, ListRow, Button, Sheet, Text } from '../../../ui';
+import {
+  ActionSheet,
+  ConfirmSheet,
+  QueryView,
+  ListGroup,
+  ListRow,
+  Button,
+  Sheet,
+  Text,
+} from '../../../ui';
 import { useOpenCargoOrders } from '../../bookings';
 import { describeOrder } from '../form/describeOrder';
-import { useAcceptQuote, useAddCargoOrder, useEndEnquiry, type EndAction, type Enquiry, type Quote } from '../queries';
+import {
+  useAcceptQuote,
+  useAddCargoOrder,
+  useEndEnquiry,
+  type EndAction,
+  type Enquiry,
+  type Quote,
+} from '../queries';
 
 interface ThreadSheetProps {
   enquiry: Enquiry;
@@ -14,23 +30,41 @@ interface ThreadSheetProps {
   onClose: () => void;
 }
 
-export function MenuSheet({ enquiry, onEnd, ...sheet }: ThreadSheetProps & { onEnd: (action: EndAction) => void }): ReactNode {
+export function MenuSheet({
+  enquiry,
+  onEnd,
+  ...sheet
+}: ThreadSheetProps & { onEnd: (action: EndAction) => void }): ReactNode {
   const { t } = useTranslation('enquiries');
   const { navigate } = useNavigation();
   const { vesselId, voyageId, cargoOrderId, counterparty, allowedActions } = enquiry;
   const links = [
     { label: t('menu.vessel'), onPress: () => navigate('Vessel', { vesselId }) },
     voyageId ? { label: t('menu.voyage'), onPress: () => navigate('Voyage', { voyageId }) } : null,
-    cargoOrderId ? { label: t('menu.cargo'), onPress: () => navigate('CargoOrder', { cargoOrderId }) } : null,
-    { label: t('menu.profile'), onPress: () => navigate('OrganizationProfile', { organizationId: counterparty.id }) },
+    cargoOrderId
+      ? { label: t('menu.cargo'), onPress: () => navigate('CargoOrder', { cargoOrderId }) }
+      : null,
+    {
+      label: t('menu.profile'),
+      onPress: () => navigate('OrganizationProfile', { organizationId: counterparty.id }),
+    },
   ].filter((link) => link !== null);
   const endActions = (['decline', 'close'] as const)
     .filter((action) => allowedActions.includes(action))
-    .map((action) => ({ label: t(`${action}.confirm`), destructive: true, onPress: () => onEnd(action) }));
+    .map((action) => ({
+      label: t(`${action}.confirm`),
+      destructive: true,
+      onPress: () => onEnd(action),
+    }));
   return <ActionSheet {...sheet} title={counterparty.name} actions={[...links, ...endActions]} />;
 }
 
-export function EndSheet({ enquiry, action, visible, onClose }: ThreadSheetProps & { action: EndAction }): ReactNode {
+export function EndSheet({
+  enquiry,
+  action,
+  visible,
+  onClose,
+}: ThreadSheetProps & { action: EndAction }): ReactNode {
   const { t } = useTranslation('enquiries');
   const endEnquiry = useEndEnquiry(enquiry.id);
   return (
@@ -49,7 +83,12 @@ export function EndSheet({ enquiry, action, visible, onClose }: ThreadSheetProps
 }
 
 /** The carrier's acceptance. `quote` is the one that the user saw, even if another replaces it. */
-export function AcceptSheet({ enquiry, quote, visible, onClose }: ThreadSheetProps & { quote: Quote }): ReactNode {
+export function AcceptSheet({
+  enquiry,
+  quote,
+  visible,
+  onClose,
+}: ThreadSheetProps & { quote: Quote }): ReactNode {
   const { t } = useTranslation('enquiries');
   const format = useFormat();
   const navigation = useNavigation();
@@ -65,8 +104,14 @@ export function AcceptSheet({ enquiry, quote, visible, onClose }: ThreadSheetPro
       visible={visible}
       onClose={onClose}
       title={t('accept.title', { rate: format.rate(quote.rate, quote.currency) })}
-      message={t('accept.message', { name: enquiry.counterparty.name, quantity: format.tonnes(quote.quantityT) })}
-      amount={{ label: t('quote.freight'), value: format.money(quote.freightAmount, quote.currency) }}
+      message={t('accept.message', {
+        name: enquiry.counterparty.name,
+        quantity: format.tonnes(quote.quantityT),
+      })}
+      amount={{
+        label: t('quote.freight'),
+        value: format.money(quote.freightAmount, quote.currency),
+      }}
       confirmLabel={t('accept.confirm')}
       loading={acceptQuote.isPending}
       error={acceptQuote.error}
@@ -105,7 +150,13 @@ export function AddCargoSheet({ enquiry, visible, onClose }: ThreadSheetProps): 
               {orders.map((order) => {
                 const { label, description } = describeOrder(order, format);
                 return (
-                  <ListRow key={order.id} title={label} subtitle={description} disabled={addCargoOrder.isPending} onPress={() => addCargoOrder.mutate(order.id, { onSuccess: onClose })} />
+                  <ListRow
+                    key={order.id}
+                    title={label}
+                    subtitle={description}
+                    disabled={addCargoOrder.isPending}
+                    onPress={() => addCargoOrder.mutate(order.id, { onSuccess: onClose })}
+                  />
                 );
               })}
             </ListGroup>
