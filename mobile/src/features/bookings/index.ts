@@ -10,4 +10,6 @@ export {
 } from './queries';
 export { BookingRequestForm } from './request/BookingRequestForm';
 export { sortOrdersByFit, type BookingTarget } from './request/bookingTarget';
+export { ListingLoader } from './request/ListingLoader';
 export { useOpenCargoOrders } from './request/useOpenCargoOrders';
+export { TradeGuard } from './TradeGuard';

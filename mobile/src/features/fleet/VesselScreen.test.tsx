@@ -7,7 +7,11 @@ import { renderScreen } from '../../../test/renderScreen';
 import { VesselScreen } from './VesselScreen';
 
 const URL = '/api/v1/vessels/vessel-1';
-const MARKET_VESSEL = buildVessel({ orgId: 'org-2', listed: true, allowedActions: ['book'] });
+const MARKET_VESSEL = buildVessel({
+  orgId: 'org-2',
+  listed: true,
+  allowedActions: ['enquire', 'book'],
+});
 
 function renderVessel(vessel: object = buildVessel(), listings: object[] = []) {
   fakeApi.on('get', URL, vessel);

@@ -9,6 +9,7 @@ import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   Button,
+  ButtonRow,
   Card,
   IconButton,
   KeyValueRow,
@@ -34,7 +35,7 @@ interface VesselDetailProps {
 }
 
 function VesselDetail({ vessel, onRefresh }: VesselDetailProps): ReactNode {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation(['fleet', 'enquiries', 'common']);
   const format = useFormat();
   const navigation = useNavigation();
   const isOwn = useOrganization().id === vessel.orgId;
@@ -56,11 +57,22 @@ function VesselDetail({ vessel, onRefresh }: VesselDetailProps): ReactNode {
       onPress={() => navigation.navigate('VoyageForm', { vesselId })}
     />
   );
-  const bookButton = isAllowed('book') && (
-    <Button
-      label={t('detail.book')}
-      onPress={() => navigation.navigate('BookingRequest', { vesselId })}
-    />
+  const marketButtons = isAllowed('enquire') && (
+    <ButtonRow>
+      <Button
+        fill
+        variant="outline"
+        label={t('enquire', { ns: 'enquiries' })}
+        onPress={() => navigation.navigate('EnquiryForm', { vesselId })}
+      />
+      {isAllowed('book') && (
+        <Button
+          fill
+          label={t('detail.book')}
+          onPress={() => navigation.navigate('BookingRequest', { vesselId })}
+        />
+      )}
+    </ButtonRow>
   );
 
   return (
@@ -73,7 +85,7 @@ function VesselDetail({ vessel, onRefresh }: VesselDetailProps): ReactNode {
           trailing={editButton}
         />
       }
-      footer={planButton || bookButton || undefined}
+      footer={planButton || marketButtons || undefined}
     >
       {vessel.isArchived && (
         <Notice

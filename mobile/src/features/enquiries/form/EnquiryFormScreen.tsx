@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { RootStackParamList, ScreenProps } from '../../../navigation/routes';
 import { QueryScreen } from '../../../ui';
-import { sortOrdersByFit, useOpenCargoOrders } from '../../bookings';
+import { ListingLoader, sortOrdersByFit, TradeGuard, useOpenCargoOrders } from '../../bookings';
 import { useCargoOrder } from '../../cargo';
 import { useOrganization } from '../../session';
-import { TradeGuard } from '../TradeGuard';
 import { EnquireForm } from './EnquireForm';
-import { ListingLoader } from './ListingLoader';
 import { OfferForm } from './OfferForm';
 
 type LoaderProps = RootStackParamList['EnquiryForm'] & { title: string };

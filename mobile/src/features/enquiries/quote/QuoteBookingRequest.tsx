@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, QueryScreen, Screen, ScreenHeader } from '../../../ui';
-import { BookingRequestForm } from '../../bookings';
+import { BookingRequestForm, ListingLoader } from '../../bookings';
 import { useCargoOrder } from '../../cargo';
-import { ListingLoader } from '../form/ListingLoader';
 import { useAcceptQuote, useEnquiry, useQuote, type Enquiry, type Quote } from '../queries';
 
 function QuotedRequestForm({

@@ -19,9 +19,9 @@ import {
   useFieldSchemas,
   useParsedValue,
 } from '../../../ui/form';
+import { TradeGuard } from '../../bookings';
 import { describeSubject } from '../describeSubject';
 import { useEnquiry, useSendQuote, type Enquiry } from '../queries';
-import { TradeGuard } from '../TradeGuard';
 import { useQuoteForm } from './useQuoteForm';
 
 function QuoteForm({ enquiry }: { enquiry: Enquiry }): ReactNode {

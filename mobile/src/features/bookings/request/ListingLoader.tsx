@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ErrorState, QueryScreen, Screen, ScreenHeader } from '../../../ui';
-import type { BookingTarget } from '../../bookings';
 import { useVessel } from '../../fleet';
 import { useVoyage } from '../../voyages';
+import type { BookingTarget } from './bookingTarget';
 
 interface ListingLoaderProps {
   title: string;
@@ -31,7 +31,9 @@ export function ListingLoader({
   if (vesselId) {
     return (
       <QueryScreen query={vesselQuery} title={title}>
-        {(vessel) => children({ vessel, carrier: vessel.organization })}
+        {(vessel) =>
+          children({ vessel, carrier: vessel.organization, availability: vessel.availability })
+        }
       </QueryScreen>
     );
   }
