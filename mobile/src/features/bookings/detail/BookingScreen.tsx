@@ -8,6 +8,7 @@ import { useApiCache } from '../../session';
 import { StatementButton, StatementCard } from '../../settlement';
 import { BookingStatusPill } from '../BookingStatusPill';
 import { ShipmentTracker } from '../../tracking';
+import { OtherTermsCard } from '../OtherTermsCard';
 import { useBooking } from '../queries';
 import { BookingActionBar } from './BookingActionBar';
 import { BookingLinks } from './BookingLinks';
@@ -57,6 +58,7 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
           )}
           <BookingLinks booking={booking} />
           <LaytimeTermsCard terms={booking.laytimeTerms} currency={booking.currency} />
+          <OtherTermsCard text={booking.otherTerms} />
         </Screen>
       )}
     </QueryScreen>

@@ -20,6 +20,7 @@ import {
 import { LaytimeTermsCard } from '../../laytime';
 import { useIsOnline } from '../../session';
 import { ConnectionRequiredNotice } from '../ConnectionRequiredNotice';
+import { OtherTermsCard } from '../OtherTermsCard';
 import type { Booking } from '../queries';
 import { DifferenceNotice } from './DifferenceNotice';
 import { PriceCard } from './PriceCard';
@@ -117,6 +118,7 @@ export function BookingRequestForm({
       )}
       <PriceCard quantityT={quantityT ?? 0} terms={terms} />
       <LaytimeTermsCard terms={settings.terms?.laytimeTerms} currency={terms.currency} />
+      <OtherTermsCard text={settings.terms?.otherTerms} />
       <Notice icon={ShieldCheck} message={t(terms.depositPct ? 'nothingCharged' : 'noDeposit')} />
     </FormScreen>
   );

@@ -12,7 +12,7 @@ export interface BookingTarget {
 }
 
 export type BookingTerms = Pick<Schema<'BookingResponse'>, 'rate' | 'currency' | 'depositPct'> &
-  Partial<Pick<Schema<'BookingResponse'>, 'laytimeTerms'>>;
+  Partial<Pick<Schema<'BookingResponse'>, 'laytimeTerms' | 'otherTerms'>>;
 
 export function getFreeTonnes({ vessel, voyage }: BookingTarget): number {
   return voyage?.freeT ?? vessel.dwt;

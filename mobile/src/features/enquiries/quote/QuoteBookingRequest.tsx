@@ -33,7 +33,7 @@ function QuotedRequestForm({
               target={target}
               orders={[order]}
               initialOrder={order}
-              terms={quote}
+              terms={{ ...quote, otherTerms: quote.terms }}
               fixedQuantityT={quote.quantityT}
               onSubmit={() => acceptQuote.mutateAsync(quote.id)}
             />

@@ -6,6 +6,7 @@ import { convertToCalendarDate } from '../../../core/timeZone';
 import { useFormat } from '../../../i18n/useFormat';
 import { Card, KeyValueRow, Row, StatusPill, Text } from '../../../ui';
 import type { Enquiry, Quote } from '../queries';
+import { LaytimeSummary } from './LaytimeSummary';
 
 interface QuoteCardProps {
   quote: Quote;
@@ -96,6 +97,7 @@ export function QuoteCard({ quote, enquiry, isOwn, children }: QuoteCardProps): 
           />
         </>
       )}
+      {quote.laytimeTerms && <LaytimeSummary terms={quote.laytimeTerms} currency={currency} />}
       <KeyValueRow label={t('deposit')} value={format.percent(quote.depositPct)} />
       <KeyValueRow label={t('freight')} value={format.money(quote.freightAmount, currency)} />
       {quote.terms && (

@@ -20,6 +20,7 @@ import {
   useParsedValue,
 } from '../../../ui/form';
 import { TradeGuard } from '../../bookings';
+import { LaytimeTermsField } from '../../laytime';
 import { describeSubject } from '../describeSubject';
 import { useEnquiry, useSendQuote, type Enquiry } from '../queries';
 import { useQuoteForm } from './useQuoteForm';
@@ -47,7 +48,6 @@ function QuoteForm({ enquiry }: { enquiry: Enquiry }): ReactNode {
         sendQuote.mutateAsync({
           ...values,
           depositPct: isCarrier ? depositPct : null,
-          laytimeTerms: enquiry.quoteDefaults.laytimeTerms,
         })
       }
       onSuccess={() => navigation.navigate('Enquiry', { enquiryId: enquiry.id }, { pop: true })}
@@ -88,6 +88,7 @@ function QuoteForm({ enquiry }: { enquiry: Enquiry }): ReactNode {
         options={expiryOptions}
       />
       <CurrencyField control={control} name="currency" label={t('currency')} />
+      <LaytimeTermsField control={control} name="laytimeTerms" currency={currency} />
       <TextField
         control={control}
         name="terms"

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { CURRENCIES } from '../../../core/money';
 import { useFormat } from '../../../i18n/useFormat';
 import { useFieldSchemas, useZodForm } from '../../../ui/form';
+import { laytimeTermsSchema } from '../../laytime';
 import { useOrganization } from '../../session';
 import type { Enquiry } from '../queries';
 
@@ -29,6 +30,7 @@ export function useQuoteForm({ quoteDefaults: defaults }: Enquiry) {
     quantityT: fields.tonnes(),
     depositPct: fields.number({ min: 0, max: MAX_DEPOSIT_PCT, maxDecimals: 2 }),
     terms: fields.optional(fields.text()),
+    laytimeTerms: laytimeTermsSchema,
     expiresAt: fields.instant(),
   });
   const form = useZodForm(schema, {
@@ -37,6 +39,7 @@ export function useQuoteForm({ quoteDefaults: defaults }: Enquiry) {
     quantityT: format.numberInput(defaults.quantityT),
     depositPct: format.numberInput(defaults.depositPct),
     terms: defaults.terms ?? '',
+    laytimeTerms: defaults.laytimeTerms,
     expiresAt: computeExpiry(DEFAULT_VALIDITY_HOURS),
   });
   const expiryOptions = VALIDITY_HOURS.map((hours) => ({

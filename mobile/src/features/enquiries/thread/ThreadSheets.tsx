@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../../ui';
 import { useOpenCargoOrders } from '../../bookings';
+import { LaytimeTermsCard } from '../../laytime';
 import { describeOrder } from '../form/describeOrder';
 import {
   useAcceptQuote,
@@ -116,7 +117,9 @@ export function AcceptSheet({
       loading={acceptQuote.isPending}
       error={acceptQuote.error}
       onConfirm={() => acceptQuote.mutate(quote.id, { onSuccess: openBooking })}
-    />
+    >
+      <LaytimeTermsCard terms={quote.laytimeTerms} currency={quote.currency} />
+    </ConfirmSheet>
   );
 }
 
