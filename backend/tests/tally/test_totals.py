@@ -99,7 +99,7 @@ def test_large_voyage_opens_with_small_responses_and_correct_totals(voyage):
     for offset in range(0, len(items), 500):
         record_entries(voyage.carrier, voyage.id, *items[offset : offset + 500])
 
-    for path in ("", "/tally", "/tally-entries", "/stowage", "/sof", "/positions"):
+    for path in ("", "/tally", "/tally-entries", "/stowage", "/sof", "/tracking"):
         response = voyage.carrier.get(f"/voyages/{voyage.id}{path}")
         assert response.status_code == 200, path
         assert len(response.data) < 50_000, path
