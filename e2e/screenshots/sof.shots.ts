@@ -1,19 +1,11 @@
-import { signIn, type Actor } from '../support/actors';
+import { signIn } from '../support/actors';
+import { getDemoVoyageUrl } from '../support/demoVoyages';
 import { expect, test } from '../support/fixtures';
 import { drawSignature } from '../support/sof';
 
-async function getSofUrl(actor: Actor, loadPort: string, dischargePort: string) {
-  const { items } = await actor.api.get('/api/v1/voyages', { query: { limit: 100 } });
-  const voyage = items.find(
-    (item) => item.loadPort === loadPort && item.dischargePort === dischargePort,
-  );
-  if (!voyage) throw new Error(`The demo has no voyage from ${loadPort} to ${dischargePort}`);
-  return `/voyages/${voyage.id}/sof`;
-}
-
 test('sof in port', async ({ openApp, capture }) => {
   const operator = await signIn('ravi@selat.example');
-  const page = await openApp(operator, await getSofUrl(operator, 'IDBPN', 'VNSGN'));
+  const page = await openApp(operator, `${await getDemoVoyageUrl(operator, 'IDBPN', 'VNSGN')}/sof`);
   await page.getByRole('button', { name: 'Sign off' }).click();
   await drawSignature(page);
   await capture(page, 'sof-sign-off');
@@ -37,7 +29,7 @@ test('sof in port', async ({ openApp, capture }) => {
 
 test('sof after sign-off', async ({ openApp, capture }) => {
   const operator = await signIn('ravi@selat.example');
-  const page = await openApp(operator, await getSofUrl(operator, 'BRSSZ', 'NLRTM'));
+  const page = await openApp(operator, `${await getDemoVoyageUrl(operator, 'BRSSZ', 'NLRTM')}/sof`);
   await expect(page.getByText('No events at Rotterdam yet')).toBeVisible();
   await capture(page, 'sof-empty');
 

@@ -21,7 +21,8 @@ class Allocation:
 def suggest_allocations(capacities: TonnesById, quantities: TonnesById) -> list[Allocation]:
     """Map `quantities` by booking id onto `capacities` by hold id. Any excess stays unallocated."""
     holds = sorted(capacities.items(), key=lambda hold: -hold[1])
-    unmixed = _search_unmixed(holds, quantities, set())
+    largest_first = dict(sorted(quantities.items(), key=lambda item: -item[1]))
+    unmixed = _search_unmixed(holds, largest_first, set())
     return _allocate_mixed(capacities, quantities) if unmixed is None else unmixed
 
 
@@ -39,7 +40,7 @@ def _search_unmixed(
         return None
 
     hold_id, capacity_t = holds[0]
-    for booking_id, quantity_t in sorted(remaining.items(), key=lambda item: -item[1]):
+    for booking_id, quantity_t in remaining.items():
         if len(failed_states) >= MAX_FAILED_STATE_COUNT:
             return None
         tonnes = min(capacity_t, quantity_t)

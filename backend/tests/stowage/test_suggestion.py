@@ -42,6 +42,12 @@ def test_finds_an_unmixed_plan_that_a_greedy_fill_misses():
     assert is_unmixed(suggest_valid_plan([5, 3, 3], [6, 5]))
 
 
+def test_keeps_a_booking_in_adjacent_holds_of_equal_capacity():
+    allocations = suggest_valid_plan([8, 8, 8, 8], [20, 6])
+
+    assert [item.booking_id for item in allocations] == ["0", "0", "0", "1"]
+
+
 def test_mixes_if_there_are_more_bookings_than_holds():
     assert len(suggest_valid_plan([10], [4, 5])) == 2
 

@@ -54,6 +54,17 @@ test('refuses bookings that together exceed a hold', async () => {
   expect(fakeApi.getRequests('put', STOWAGE_URL)).toEqual([]);
 });
 
+test('clears the limit error of every field once the hold fits', async () => {
+  await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Corn in hold 1'), '101');
+  fireEvent.press(screen.getByText('Save stowage'));
+  await screen.findAllByText('Hold 1 takes at most 800 t.');
+
+  fireEvent.changeText(screen.getByLabelText('Corn in hold 1'), '100');
+
+  await waitFor(() => expect(screen.queryAllByText('Hold 1 takes at most 800 t.')).toHaveLength(0));
+});
+
 test('saves only the fields with tonnes', async () => {
   await renderForm();
   fireEvent.changeText(screen.getByLabelText('Soybeans in hold 1'), '0');

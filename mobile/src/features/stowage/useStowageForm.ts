@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -63,6 +64,17 @@ export function useStowageForm({ holds, bookings, lines: savedLines }: Stowage):
   }
 
   const form = useZodForm(schema, buildValues(savedLines));
+  // A hold's limit spans several fields, so an edit of one can clear the errors of the others.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => {
+          if (form.getFieldState('tonnes').invalid) void form.trigger();
+        },
+      }),
+    [form],
+  );
   return {
     form,
     parseLines: (grid) => convertToLines(grid, (text) => tonnesSchema.safeParse(text).data),
