@@ -15,6 +15,7 @@ interface QueuedEntryRowProps {
   onEdit?: () => void;
   /** Offers Discard for a pending entry too. */
   canDiscardPending?: boolean;
+  badgeAlignment?: 'flex-start' | 'center';
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function QueuedEntryRow({
   entry,
   onEdit,
   canDiscardPending = false,
+  badgeAlignment = 'flex-start',
   children,
 }: QueuedEntryRowProps): ReactNode {
   const { t } = useTranslation(['offline', 'common']);
@@ -35,7 +37,7 @@ export function QueuedEntryRow({
 
   return (
     <Stack gap="sm">
-      <Row align="flex-start">
+      <Row align={badgeAlignment}>
         <Stack gap="none" fill>
           {children}
         </Stack>

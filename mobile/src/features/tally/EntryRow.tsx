@@ -34,7 +34,7 @@ export function EntryRow({ voyage, tally, row, onEdit }: EntryRowProps): ReactNo
     row.replacesId && !row.isVoid && t('corrected'),
   ];
   return (
-    <QueuedEntryRow entry={row.queued} onEdit={onEdit}>
+    <QueuedEntryRow entry={row.queued} onEdit={onEdit} badgeAlignment="center">
       <ListRow
         icon={DIRECTION_ICONS[row.direction]}
         title={row.isVoid ? t('withdraw.queueLabel', { description }) : description}
