@@ -15,6 +15,7 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '../../ui';
+import { useVoyageRoom } from '../realtime';
 import { AmountCard } from './AmountCard';
 import { PortCallDetails } from './PortCallDetails';
 import { useBookingLaytime } from './queries';
@@ -36,6 +37,7 @@ function LaytimeStatement({ laytime, initialPortCall }: LaytimeStatementProps): 
     initialPortCall ?? (hasReachedDischarge ? 'discharge' : 'load'),
   );
   const call = portCalls.find(({ portCall }) => portCall === selectedPortCall);
+  useVoyageRoom(call ? voyageId : null);
 
   if (!call) {
     const reason = terms ? 'notLive' : 'noTerms';
