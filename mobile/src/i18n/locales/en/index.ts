@@ -23,6 +23,7 @@ import sof from './sof.json';
 import stowage from './stowage.json';
 import tally from './tally.json';
 import tracking from './tracking.json';
+import verification from './verification.json';
 import voyages from './voyages.json';
 import wallet from './wallet.json';
 
@@ -52,6 +53,7 @@ export const en = {
   stowage,
   tally,
   tracking,
+  verification,
   voyages,
   wallet,
 };
