@@ -18,7 +18,7 @@ test('goes from a cargo to a confirmed booking at the countered rate', async ({ 
   const shipperPage = await openApp(shipper, `/matches?cargoOrderId=${order.id}`);
   await shipperPage
     .locator('div')
-    .filter({ hasText: '$20.37/t' })
+    .filter({ hasText: '$20.37' })
     .filter({ has: getButton(shipperPage, 'Enquire') })
     .last()
     .getByRole('button', { name: 'Enquire', exact: true })

@@ -17,7 +17,7 @@ from keelway.enquiries.models import (
 from keelway.enquiries.notifications import notify_counterparty
 from keelway.enquiries.schemas import EnquiryMessageResponse
 from keelway.enquiries.transitions import change_enquiry_status
-from keelway.enquiries.unread import increment_unread_counts
+from keelway.enquiries.unread import clear_unread_count, increment_unread_counts
 from keelway.enquiries.views import build_message_response
 from keelway.organizations.access import Actor
 
@@ -62,6 +62,7 @@ def append_message(
     db.session.execute(
         update(EnquiryParty).filter_by(enquiry_id=enquiry.id).values(last_message_id=message.id)
     )
+    clear_unread_count(actor, enquiry.id)
     increment_unread_counts(enquiry.id, enquiry.get_counterparty_id(actor.org_id))
     notify_counterparty(enquiry, message)
 

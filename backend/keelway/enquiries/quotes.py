@@ -19,6 +19,7 @@ from keelway.enquiries.quote_status import QuoteStatus, build_shipment_snapshot,
 from keelway.enquiries.schemas import QuoteRequest
 from keelway.enquiries.transitions import change_enquiry_status
 from keelway.enquiries.views import build_quote_defaults
+from keelway.fleet.access import add_vessel_party
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.voyages.models import Voyage
@@ -45,6 +46,11 @@ def send_quote(actor: Actor, enquiry_id: str, body: QuoteRequest) -> Quote:
     deposit_pct = build_quote_defaults(enquiry).deposit_pct
     if body.deposit_pct not in (None, deposit_pct) and actor.org_id != enquiry.carrier_org_id:
         raise FieldError("depositPct", _("Only the carrier sets the deposit."))
+
+    if enquiry.voyage and enquiry.voyage.vessel_id != enquiry.vessel_id:
+        # The carrier substituted the voyage's vessel, and this quote is for the new one.
+        enquiry.vessel = enquiry.voyage.vessel
+        add_vessel_party(enquiry.voyage.vessel_id, enquiry.shipper_org_id)
 
     previous = enquiry.latest_quote
     quote = enquiry.latest_quote = insert_entity(

@@ -30,7 +30,10 @@ def increment_unread_counts(enquiry_id: str, org_id: str) -> None:
 
 
 def mark_enquiry_read(actor: Actor, enquiry_id: str) -> None:
-    lock_visible_enquiry(actor, enquiry_id)
+    clear_unread_count(actor, lock_visible_enquiry(actor, enquiry_id).id)
+
+
+def clear_unread_count(actor: Actor, enquiry_id: str) -> None:
     db.session.execute(
         delete(EnquiryUnreadCount).filter_by(
             user_id=actor.user_id, org_id=actor.org_id, enquiry_id=enquiry_id

@@ -33,6 +33,12 @@ def test_unread_counts_are_per_user():
     assert get_json(colleague.get("/enquiries", box="sent"))["items"][0]["unreadCount"] == 2
 
 
+def test_reply_clears_the_unread_count_of_its_author():
+    enquiry = create_enquiry()
+    enquiry.post_message(enquiry.carrier)
+    assert get_unread_counts(enquiry.carrier) == {"inbox": 0, "sent": 0}
+
+
 def test_message_event_reaches_the_parties_only():
     enquiry = create_enquiry()
     party, outsider = connect_socket(enquiry.shipper), connect_socket(create_admin("Meridian"))

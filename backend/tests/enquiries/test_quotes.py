@@ -6,6 +6,7 @@ import pytest
 from keelway.enquiries.lists import list_quotes_awaiting_answer
 from tests.cargo.factories import create_open_cargo_order
 from tests.enquiries.factories import create_enquiry, format_instant_in, post_acceptance
+from tests.fleet.factories import create_vessel
 from tests.support.application import call_service
 from tests.support.client import get_error, get_json
 from tests.support.concurrency import run_in_parallel
@@ -94,6 +95,14 @@ def test_added_cargo_outdates_only_a_quote_without_itinerary(listing, status):
     assert get_error(post_acceptance(enquiry.shipper, quote)) == (409, "cargo_required")
     add_cargo_order(enquiry)
     assert get_json(enquiry.shipper.get(f"/quotes/{quote['id']}"))["status"] == status
+
+
+def test_quote_after_a_vessel_substitution_names_the_new_vessel():
+    enquiry = create_enquiry()
+    patch = {"vesselId": create_vessel(enquiry.carrier, name="Coral Heron")["id"]}
+    get_json(enquiry.carrier.patch(f"/voyages/{enquiry.body['voyageId']}", patch))
+    enquiry.create_quote(enquiry.carrier)
+    assert get_json(enquiry.shipper.get(enquiry.path))["vesselName"] == "Coral Heron"
 
 
 def test_parallel_acceptances_create_one_booking():

@@ -11,8 +11,10 @@ import {
   ButtonRow,
   IconButton,
   QueryScreen,
+  Row,
   Screen,
   ScreenHeader,
+  Stack,
   Text,
 } from '../../../ui';
 import { describeSubject } from '../describeSubject';
@@ -99,17 +101,26 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
           />
         </ButtonRow>
       )}
-      {isAllowed('message') ? (
-        <Composer enquiryId={enquiry.id} />
-      ) : (
-        <Text variant="caption" align="center">
-          {t(
-            status === 'open' || status === 'quoted' || bookingId
-              ? 'thread.readOnly'
-              : 'thread.ended',
+      <Row align="flex-end">
+        <IconButton
+          icon={Ellipsis}
+          label={t('actions.more', { ns: 'common' })}
+          onPress={() => setSheetName('menu')}
+        />
+        <Stack fill gap="sm">
+          {isAllowed('message') ? (
+            <Composer enquiryId={enquiry.id} />
+          ) : (
+            <Text variant="caption" align="center">
+              {t(
+                status === 'open' || status === 'quoted' || bookingId
+                  ? 'thread.readOnly'
+                  : 'thread.ended',
+              )}
+            </Text>
           )}
-        </Text>
-      )}
+        </Stack>
+      </Row>
     </>
   );
 
@@ -121,17 +132,7 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
         <ScreenHeader
           title={enquiry.counterparty.name}
           subtitle={describeSubject(enquiry, format)}
-          trailing={
-            <>
-              <EnquiryStatusPill enquiry={enquiry} />
-              <IconButton
-                variant="plain"
-                icon={Ellipsis}
-                label={t('actions.more', { ns: 'common' })}
-                onPress={() => setSheetName('menu')}
-              />
-            </>
-          }
+          trailing={<EnquiryStatusPill enquiry={enquiry} />}
         />
       }
     >
