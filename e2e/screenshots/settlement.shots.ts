@@ -1,0 +1,51 @@
+import type { Schema } from '../../mobile/src/core/api/types';
+import { signIn, type Actor } from '../support/actors';
+import { expect, test } from '../support/fixtures';
+
+async function findBookingUrl({ api }: Actor, status: Schema<'StatementStatus'>): Promise<string> {
+  const { items } = await api.get('/api/v1/bookings', { query: { group: 'past', limit: 100 } });
+  for (const { id } of items.filter((booking) => booking.status === 'completed')) {
+    const statement = await api.get('/api/v1/bookings/{booking_id}/freight-statement', {
+      path: { booking_id: id },
+    });
+    if (statement.status === status) return `/bookings/${id}`;
+  }
+  throw new Error(`The demo data has no freight statement with status ${status}`);
+}
+
+test('freight statement to pay', async ({ openApp, capture }) => {
+  const shipper = await signIn('ana@granaria.example');
+  const page = await openApp(shipper, await findBookingUrl(shipper, 'issued'));
+  await expect(page.getByText('Shipper pays')).toBeVisible();
+  await capture(page, 'booking-delivered');
+
+  await page.getByRole('button', { name: 'Review and pay' }).click();
+  await expect(page.getByText(/Goes to the carrier by/)).toBeVisible();
+  await capture(page, 'freight-statement');
+
+  await page.getByText(/^Issued for/).scrollIntoViewIfNeeded();
+  await capture(page, 'freight-statement-history');
+
+  await page.getByRole('button', { name: /^Pay \$/ }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'freight-statement-pay');
+});
+
+test('paid freight statement', async ({ openApp, capture }) => {
+  const carrier = await signIn('farid@selat.example');
+  const page = await openApp(carrier, `${await findBookingUrl(carrier, 'paid')}/freight-statement`);
+  await expect(page.getByText('Shipper paid')).toBeVisible();
+  await capture(page, 'freight-statement-paid');
+});
+
+test('referred freight statement', async ({ openApp, capture }) => {
+  const carrier = await signIn('nikos@heron.example');
+  const bookingUrl = await findBookingUrl(carrier, 'referred');
+  const page = await openApp(carrier, `${bookingUrl}/freight-statement`);
+  await expect(page.getByText('Stays held during the dispute')).toBeVisible();
+  await capture(page, 'freight-statement-referred');
+
+  await page.getByRole('button', { name: 'Amend' }).click();
+  await expect(page.getByText('New total')).toBeVisible();
+  await capture(page, 'freight-statement-amend');
+});
