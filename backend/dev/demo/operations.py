@@ -49,6 +49,7 @@ class VoyageScript:
 SCRIPTS = {
     "completed": VoyageScript(port_calls.DELAYED_LOADING, port_calls.ROUTINE_DISCHARGE),
     "completed_selat": VoyageScript(port_calls.ROUTINE_LOADING, port_calls.ROUTINE_DISCHARGE),
+    "completed_referred": VoyageScript(port_calls.DELAYED_LOADING, port_calls.ROUTINE_DISCHARGE),
     "underway_heron": VoyageScript(port_calls.DELAYED_LOADING),
     "underway": VoyageScript(port_calls.ROUTINE_LOADING),
     "loading": VoyageScript(port_calls.UNFINISHED_LOADING),

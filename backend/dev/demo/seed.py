@@ -16,6 +16,7 @@ from dev.demo.members import seed_invitations
 from dev.demo.operations import complete_arrived_voyages, seed_port_calls
 from dev.demo.organizations import seed_organizations
 from dev.demo.planning import seed_plans
+from dev.demo.settlement import seed_settlements
 from dev.demo.tracking import seed_tracks
 from dev.demo.voyages import seed_voyages
 from dev.demo.wallet import seed_wallets
@@ -35,6 +36,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_cargo_work,
     seed_tracks,
     complete_arrived_voyages,
+    seed_settlements,
     seed_bookings,
     seed_enquiries,
     seed_saved_searches,

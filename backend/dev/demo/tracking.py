@@ -20,6 +20,7 @@ REPORT_AGES = {
     "underway_heron": timedelta(hours=7),
     "completed": timedelta(),
     "completed_selat": timedelta(),
+    "completed_referred": timedelta(),
 }
 
 

@@ -78,6 +78,7 @@ _PAST_TRADES = {
     "loading": Trade("Selat Pearl", "IDBPN", "VNSGN", 54_000, "9.80", "granaria", "Palm kernel expeller", 32_000, -2),
     "completed": Trade("Baltic Heron", "ARBUE", "ESVLC", 35_000, "34.00", "granaria", "Yellow corn", 30_000, -62),
     "completed_selat": Trade("Selat Dawn", "ARBUE", "BRSSZ", 36_000, "17.50", "granaria", "Milling wheat", 25_000, -29),
+    "completed_referred": Trade("Nordic Heron", "BRPNG", "MACAS", 36_500, "29.25", "granaria", "Raw sugar", 28_000, -44),
 }
 # fmt: on
 
