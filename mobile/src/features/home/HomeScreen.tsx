@@ -1,20 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PageTitle, Screen } from '../../ui';
+import { useFormat } from '../../i18n/useFormat';
+import {
+  ListGroup,
+  ListRow,
+  PageTitle,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  Stack,
+  StatGrid,
+} from '../../ui';
 import { useUser } from '../session';
+import { ActionsSection } from './ActionsSection';
+import { FirstSteps } from './FirstSteps';
+import { HERO_HEIGHT, HomeHero } from './HomeHero';
+import { useHome, type Home } from './queries';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 12) return 'morning';
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
+function HomeContent({ home }: { home: Home }): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const stats = [
+    {
+      label: t('counts.openBookings', { count: home.openBookingCount }),
+      value: format.number(home.openBookingCount),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Bookings' }),
+    },
+    {
+      label: t('counts.activeVoyages', { count: home.activeVoyageCount }),
+      value: format.number(home.activeVoyageCount),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Voyages' }),
+    },
+    {
+      label: t('counts.unread'),
+      value: format.number(home.unreadCount),
+      onPress: () => navigation.navigate('Notifications'),
+    },
+  ];
+  return (
+    <Stack gap="lg">
+      <HomeHero voyages={home.voyages} />
+      <Stack>
+        <StatGrid variant="count" stats={stats} />
+        <ListGroup>
+          <ListRow
+            icon={Wallet}
+            tone="brand"
+            overline={t('balance')}
+            title={format.money(home.balance, home.currency)}
+            onPress={() => navigation.navigate('Wallet')}
+          />
+        </ListGroup>
+      </Stack>
+      <FirstSteps home={home} />
+      <ActionsSection actions={home.actions} />
+    </Stack>
+  );
+}
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const [name] = useUser().displayName.split(' ');
+  const query = useHome();
+  const skeleton = (
+    <Stack gap="lg">
+      <Skeleton height={HERO_HEIGHT} />
+      <SkeletonList variant="row" count={4} />
+    </Stack>
+  );
   return (
-    <Screen>
+    <Screen gap="md" onRefresh={query.refetch}>
       <PageTitle title={t(`greeting.${getDayPeriod(new Date().getHours())}`, { name })} />
+      <QueryView query={query} skeleton={skeleton}>
+        {(home) => <HomeContent home={home} />}
+      </QueryView>
     </Screen>
   );
 }

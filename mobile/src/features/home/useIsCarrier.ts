@@ -1,0 +1,6 @@
+import { useOrganization } from '../session';
+
+export function useIsCarrier(): boolean {
+  const { type } = useOrganization();
+  return type === 'owner' || type === 'operator';
+}

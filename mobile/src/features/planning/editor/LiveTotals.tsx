@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../i18n/useFormat';
+import { Row, Stack, Text } from '../../../ui';
+import { useFormatEstimatedTonnes } from '../FuelFigures';
+import { useLiveEstimates, type PlanControl } from './usePlanForm';
+
+const NO_VALUE = '–';
+
+export function LiveTotals({ control }: { control: PlanControl }): ReactNode {
+  const { t } = useTranslation('planning');
+  const format = useFormat();
+  const formatTonnes = useFormatEstimatedTonnes();
+  const { distanceNm, durationH, fuel } = useLiveEstimates(control);
+  const isShort = (fuel?.bunkerLeftT ?? 0) < 0;
+  const totals = [
+    { label: t('distance'), value: format.distance(distanceNm) },
+    { label: t('duration'), value: durationH === null ? NO_VALUE : format.duration(durationH) },
+    {
+      label: t(isShort ? 'fuel.totalShort' : 'fuel.total'),
+      value: fuel ? formatTonnes(fuel.fuelT) : NO_VALUE,
+      tone: isShort ? ('warning' as const) : undefined,
+    },
+  ];
+  return (
+    <Row>
+      {totals.map(({ label, value, tone }) => (
+        <Stack key={label} gap="none" fill>
+          <Text variant="label" tone={tone}>
+            {label}
+          </Text>
+          <Text variant="cardTitle" tone={tone} tabular>
+            {value}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}

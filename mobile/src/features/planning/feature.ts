@@ -1,0 +1,4 @@
+import type { FeatureModule } from '../../navigation/featureModule';
+import { PlanFormScreen } from './editor/PlanFormScreen';
+
+export const planningFeature: FeatureModule = { screens: { PlanForm: PlanFormScreen } };
