@@ -13,6 +13,7 @@ import type { PlatformAdapters } from '../src/platform/adapters';
 import { UiProvider } from '../src/ui';
 import { createFakeAdapters } from './fakeAdapters';
 import { createPage, fakeApi } from './fakeApi';
+import { buildHome } from './homeFactories';
 import { buildMembership, buildSession } from './sessionFactories';
 
 const Stack = createNativeStackNavigator();
@@ -35,6 +36,7 @@ export async function createProviderProps({
   const adapters = createFakeAdapters(overrides);
   await saveSession(adapters, session);
   if (session) {
+    fakeApi.setDefault('get', '/api/v1/home', buildHome());
     fakeApi.setDefault('get', '/api/v1/me', session.account.user);
     fakeApi.setDefault('get', '/api/v1/me/memberships', createPage(session.account.memberships));
   }

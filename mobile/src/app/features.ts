@@ -11,6 +11,7 @@ import { notificationsFeature } from '../features/notifications/feature';
 import { offlineFeature } from '../features/offline/feature';
 import { operationsFeature } from '../features/operations/feature';
 import { organizationsFeature } from '../features/organizations/feature';
+import { planningFeature } from '../features/planning/feature';
 import { profilesFeature } from '../features/profiles/feature';
 import { realtimeFeature } from '../features/realtime/feature';
 import { settlementFeature } from '../features/settlement/feature';
@@ -34,6 +35,7 @@ export const features: FeatureModule[] = [
   offlineFeature,
   operationsFeature,
   organizationsFeature,
+  planningFeature,
   profilesFeature,
   realtimeFeature,
   settlementFeature,

@@ -48,6 +48,7 @@ export const screenPaths: Record<Exclude<keyof RootStackParamList, 'Tabs'>, stri
   TrackingLinks: 'voyages/:voyageId/tracking-links',
   SofSignOff: 'voyages/:voyageId/sof/:portCall/sign-off',
   StowageForm: 'voyages/:voyageId/stowage/form',
+  PlanForm: 'voyages/:voyageId/plan/form',
   UnsentEntries: 'unsent-entries',
 
   SavedSearches: 'saved-searches',

@@ -52,6 +52,7 @@ export type RootStackParamList = {
   TrackingLinks: { voyageId: string };
   SofSignOff: { voyageId: string; portCall: 'load' | 'discharge' };
   StowageForm: { voyageId: string; start?: 'suggestion' };
+  PlanForm: { voyageId: string };
   UnsentEntries: undefined;
 
   SavedSearches: undefined;

@@ -1,4 +1,5 @@
 import type { VoyageSection } from '../../navigation/routes';
+import { planSection } from '../planning/PlanSection';
 import { sofSection } from '../sof/SofSection';
 import { stowageSection } from '../stowage/StowageSection';
 import { tallySection } from '../tally/TallySection';
@@ -16,4 +17,5 @@ export const SECTIONS: Partial<Record<VoyageSection, OperationsSection>> = {
   sof: sofSection,
   stowage: stowageSection,
   tally: tallySection,
+  plan: planSection,
 };

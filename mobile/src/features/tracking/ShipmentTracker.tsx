@@ -13,13 +13,28 @@ import { useAgeLabel } from './useMapContent';
 
 const MIN_HEIGHT = 168;
 
-function ShipmentHero({ voyage }: { voyage: TrackedVoyage }): ReactNode {
+interface ShipmentHeroProps {
+  voyage: TrackedVoyage;
+  /** Replaces the distance to go. */
+  subtitle?: string;
+  /** Shown until the tracking has loaded. */
+  initialEtaAt?: string | null;
+}
+
+export function ShipmentHero({ voyage, subtitle, initialEtaAt }: ShipmentHeroProps): ReactNode {
   const { t } = useTranslation('tracking');
   const format = useFormat();
   const navigation = useNavigation();
   const live = useLiveTracking(voyage.id);
   const ageLabel = useAgeLabel(live);
-  const { etaAt, remainingNm } = live.query.data ?? {};
+  const { etaAt = initialEtaAt, remainingNm } = live.query.data ?? {};
+  const speedKn = live.isStale || live.isPending ? null : live.position?.speedKn;
+  const status =
+    typeof speedKn === 'number' ? `${t('atSea')} · ${format.speed(speedKn)}` : ageLabel;
+  const caption =
+    subtitle ??
+    (typeof remainingNm === 'number' &&
+      t('distanceToGo', { distance: format.distance(remainingNm) }));
   const { name: port, timeZone } = voyage.dischargePortDetails;
   return (
     <Card
@@ -30,14 +45,10 @@ function ShipmentHero({ voyage }: { voyage: TrackedVoyage }): ReactNode {
       <TrackingBackdrop voyage={voyage} live={live} />
       <Stack gap="xs">
         <Text variant="label" tone={live.isStale ? 'warning' : undefined}>
-          {ageLabel ?? t('atSea')}
+          {status ?? t('atSea')}
         </Text>
         <Text variant="section">{voyage.vessel.name}</Text>
-        {typeof remainingNm === 'number' && (
-          <Text variant="caption">
-            {t('distanceToGo', { distance: format.distance(remainingNm) })}
-          </Text>
-        )}
+        {caption && <Text variant="caption">{caption}</Text>}
       </Stack>
       <Stack gap="xs">
         <Text variant="label">{t('eta', { port })}</Text>

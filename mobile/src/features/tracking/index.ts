@@ -1,5 +1,5 @@
 export { ReportingCard } from './reporting/ReportingCard';
-export { ShipmentTracker } from './ShipmentTracker';
+export { ShipmentHero, ShipmentTracker } from './ShipmentTracker';
 export { TrackingBackdrop } from './TrackingBackdrop';
 export { TrackingCard } from './TrackingCard';
 export { useLiveTracking } from './useLiveTracking';
