@@ -1,6 +1,7 @@
 """Assembles the back office: its cookie, CSRF protection, authentication and error pages."""
 
-from flask import Blueprint, Response, g, redirect, request, session, url_for
+from apiflask import APIBlueprint
+from flask import Response, g, redirect, request, session, url_for
 from flask.blueprints import BlueprintSetupState
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import CSRFError, CSRFProtect
@@ -23,7 +24,7 @@ from keelway.core.i18n import SOURCE_LANGUAGE
 URL_PREFIX = "/back-office"
 ERROR_TITLES = {403: "Not allowed", 404: "Not found", 409: "Nothing was changed"}
 
-blueprint = Blueprint("back_office", __name__, url_prefix=URL_PREFIX)
+blueprint = APIBlueprint("back_office", __name__, url_prefix=URL_PREFIX, enable_openapi=False)
 csrf = CSRFProtect()
 
 for module in (sign_in, overview, verification, transfers, deposits, organizations):

@@ -253,6 +253,60 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "back_office_decisions",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "verification_approved",
+                "verification_rejected",
+                "verification_revoked",
+                "withdrawal_paid",
+                "withdrawal_rejected",
+                "top_up_confirmed",
+                "top_up_rejected",
+                "deposit_decided",
+                "admin_appointed",
+                name="decisionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("reference", sa.String(length=128), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=17, scale=2), nullable=True),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "USD",
+                "EUR",
+                "GBP",
+                "SGD",
+                "CNY",
+                "IDR",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("appointee_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointee_id"], ["users.id"], name=op.f("fk_back_office_decisions_appointee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_back_office_decisions_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_back_office_decisions_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "cargo_orders",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("org_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -543,6 +597,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
+        "reviewers",
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reviewers_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
         "saved_searches",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
@@ -763,6 +823,19 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["vessel_id"], ["vessels.id"], name=op.f("fk_holds_vessel_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("vessel_id", "number", name=op.f("uq_holds_vessel_id_number")),
+    )
+    op.create_table(
+        "reviewer_sessions",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["reviewers.user_id"],
+            name=op.f("fk_reviewer_sessions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "share_links",

@@ -1,4 +1,5 @@
-from flask import Blueprint, Response, flash, redirect, url_for
+from apiflask import APIBlueprint
+from flask import Response, flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
 from keelway.back_office import decisions
@@ -13,7 +14,7 @@ from keelway.core.i18n import _
 from keelway.settlement import views
 from keelway.settlement.models import StatementStatus
 
-blueprint = Blueprint("deposits", __name__, url_prefix="/deposits")
+blueprint = APIBlueprint("deposits", __name__, url_prefix="/deposits", enable_openapi=False)
 
 
 @blueprint.get("")

@@ -1,4 +1,5 @@
-from flask import Blueprint, Response, flash, redirect, url_for
+from apiflask import APIBlueprint
+from flask import Response, flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
 from keelway.accounts.models import User
@@ -12,7 +13,9 @@ from keelway.core.errors import FieldError
 from keelway.core.html_pages import render_page
 from keelway.organizations.models import Organization
 
-blueprint = Blueprint("organizations", __name__, url_prefix="/organizations")
+blueprint = APIBlueprint(
+    "organizations", __name__, url_prefix="/organizations", enable_openapi=False
+)
 
 
 @blueprint.get("")

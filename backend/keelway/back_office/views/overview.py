@@ -1,4 +1,5 @@
-from flask import Blueprint, Response
+from apiflask import APIBlueprint
+from flask import Response
 from sqlalchemy import select
 
 from keelway.back_office import queues
@@ -9,7 +10,7 @@ from keelway.core.html_pages import render_page
 from keelway.core.pagination import fetch_page
 from keelway.wallet.models import TransactionType
 
-blueprint = Blueprint("overview", __name__)
+blueprint = APIBlueprint("overview", __name__, enable_openapi=False)
 
 
 @blueprint.get("/")

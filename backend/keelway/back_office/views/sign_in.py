@@ -1,4 +1,5 @@
-from flask import Blueprint, redirect, session, url_for
+from apiflask import APIBlueprint
+from flask import redirect, session, url_for
 from flask.typing import ResponseReturnValue
 
 from keelway.accounts.routes import ADDRESS_RATE_LIMIT
@@ -18,7 +19,7 @@ EMAIL_KEY = "email"
 # The API's endpoint. Both send the same codes, so both count against one limit per address.
 ADDRESS_RATE_LIMIT_SCOPE = "accounts.send_sign_in_code"
 
-blueprint = Blueprint("sign_in", __name__)
+blueprint = APIBlueprint("sign_in", __name__, enable_openapi=False)
 limit_by_client = limiter.limit(lambda: get_settings().sign_in_client_rate_limit, methods=["POST"])
 
 

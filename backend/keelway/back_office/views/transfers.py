@@ -1,6 +1,7 @@
 """Withdrawals and bank-transfer top-ups."""
 
-from flask import Blueprint, Response, flash, redirect, url_for
+from apiflask import APIBlueprint
+from flask import Response, flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
 from keelway.back_office import decisions, queues
@@ -15,7 +16,9 @@ from keelway.wallet.models import PaymentMethod, Transaction, TransactionType
 
 TRANSACTION_TYPES = {"withdrawals": TransactionType.WITHDRAWAL, "top-ups": TransactionType.TOPUP}
 
-blueprint = Blueprint("transfers", __name__, url_prefix='/<any(withdrawals, "top-ups"):section>')
+blueprint = APIBlueprint(
+    "transfers", __name__, url_prefix='/<any(withdrawals, "top-ups"):section>', enable_openapi=False
+)
 
 
 @blueprint.get("")

@@ -1,4 +1,5 @@
-from flask import Blueprint, Response, flash, redirect, request, url_for
+from apiflask import APIBlueprint
+from flask import Response, flash, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 
 from keelway.back_office import decisions, queues
@@ -14,7 +15,7 @@ from keelway.documents.views import list_company_documents
 from keelway.verification.models import VerificationSubmission
 from keelway.verification.submissions import list_submissions
 
-blueprint = Blueprint("verification", __name__, url_prefix="/verification")
+blueprint = APIBlueprint("verification", __name__, url_prefix="/verification", enable_openapi=False)
 
 
 @blueprint.get("")
