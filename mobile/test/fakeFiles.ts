@@ -13,6 +13,9 @@ export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile
 export function createFakeFiles(pickedFile: PickedFile | null = null): jest.Mocked<Files> {
   return {
     pickDocument: jest.fn().mockResolvedValue(pickedFile),
+    pickPhoto: jest.fn(async (name) => pickedFile && { ...pickedFile, name }),
+    takePhoto: jest.fn(async (name) => pickedFile && { ...pickedFile, name }),
+    clearCache: jest.fn().mockResolvedValue(undefined),
     download: jest.fn(async (_source, description) => ({
       ...description,
       uri: `file:///cache/${description.name}`,

@@ -1,6 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Files } from '../../../mobile/src/platform/files';
+import type { Files, PickedFile } from '../../../mobile/src/platform/files';
+
+const objectUrls: string[] = [];
+
+async function pickPhoto(name: string): Promise<PickedFile | null> {
+  const file = await browserFiles.pickDocument(['image/*']);
+  return file && { ...file, name };
+}
 
 export const browserFiles: Files = {
   async pickDocument(mimeTypes) {
@@ -10,13 +17,22 @@ export const browserFiles: Files = {
     return { uri, name, mimeType: file.type, sizeBytes: file.size, upload: file };
   },
 
+  pickPhoto,
+  takePhoto: pickPhoto,
+
   async download({ uri, headers }, description) {
     const response = await fetch(uri, { headers });
     if (!response.ok) throw new Error(`${uri} returned status ${response.status}`);
-    return { ...description, uri: URL.createObjectURL(await response.blob()) };
+    const objectUrl = URL.createObjectURL(await response.blob());
+    objectUrls.push(objectUrl);
+    return { ...description, uri: objectUrl };
   },
 
   async share({ uri, name }) {
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();
   },
+
+  async clearCache() {
+ for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
+},
 };

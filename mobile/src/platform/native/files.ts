@@ -1,13 +1,32 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, UIImagePickerPreferredAssetRepresentationMode, type ImagePickerOptions, type ImagePickerResult } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
-import type { Files } from '../files';
+import { CameraPermissionError, type Files, type PickedFile } from '../files';
+
+const DOWNLOAD_DIRECTORY = 'downloads';
+// The Expo pickers copy each picked file into these directories of the cache.
+const PICKER_DIRECTORIES = ['DocumentPicker', 'ImagePicker'];
+
+const PHOTO_OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  // iOS converts HEIC to JPEG in this mode. Android does so when `quality` is below 1.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  quality: 0.85,
+};
 
 /** Replaces path separators and the other characters that a file name or URI cannot hold. */
 function sanitizeFileName(name: string): string {
   return name.replace(/[/\\:*?"<>|#%\p{Cc}]|^\.+/gu, '_');
+}
+
+function describePhoto({ assets }: ImagePickerResult, name: string): PickedFile | null {
+  if (!assets?.[0]) return null;
+  const { uri, mimeType = 'image/jpeg' } = assets[0];
+  const upload = { uri, name: 'photo', type: mimeType };
+  return { uri, name, mimeType, sizeBytes: new File(uri).size, upload };
 }
 
 export const files: Files = {
@@ -19,9 +38,17 @@ export const files: Files = {
     return { uri, name, mimeType, sizeBytes, upload: { uri, name, type: mimeType } };
   },
 
+  pickPhoto: async (name) => describePhoto(await launchImageLibraryAsync(PHOTO_OPTIONS), name),
+
+  async takePhoto(name) {
+    const { granted, status } = await requestCameraPermissionsAsync();
+    if (!granted) throw new CameraPermissionError(`The camera permission is ${status}`);
+    return describePhoto(await launchCameraAsync(PHOTO_OPTIONS), name);
+  },
+
   async download({ uri, headers }, description) {
     // A directory for each download lets two files have the same name.
-    const directory = new Directory(Paths.cache, 'downloads', randomUUID());
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY, randomUUID());
     directory.create({ intermediates: true });
     const destination = new File(directory, sanitizeFileName(description.name));
     const file = await File.downloadFileAsync(uri, destination, { headers });
@@ -29,4 +56,11 @@ export const files: Files = {
   },
 
   share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+
+  async clearCache() {
+    for (const name of [DOWNLOAD_DIRECTORY, ...PICKER_DIRECTORIES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
 };

@@ -1,0 +1,3 @@
+export { DocumentsRow } from './DocumentsRow';
+export { DocumentUploadList } from './DocumentUploadList';
+export { useDocumentSummary } from './queries';

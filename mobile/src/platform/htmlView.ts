@@ -1,0 +1,5 @@
+export interface HtmlViewProps {
+  html: string;
+  /** The accessible name. */
+  title: string;
+}
