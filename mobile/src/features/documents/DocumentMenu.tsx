@@ -36,7 +36,7 @@ export function DocumentMenu({ document }: { document: StoredDocument }): ReactN
           { label: deleteLabel, icon: Trash, destructive: true, onPress: () => setIsDeleting(true) },
         ]}
       />
-      <EditDocumentSheet document={document} visible={isEditing} onClose={() => setIsEditing(false)} />
+      {isEditing && <EditDocumentSheet document={document} onClose={() => setIsEditing(false)} />}
       <ConfirmSheet
         destructive
         visible={isDeleting}

@@ -11,7 +11,6 @@ const TAG_LIMITS = { maxCount: 10, maxLength: 40 };
 
 interface EditDocumentSheetProps {
   document: StoredDocument;
-  visible: boolean;
   onClose: () => void;
 }
 
@@ -40,7 +39,8 @@ function TagSuggestions({ control }: { control: FormControl }): ReactNode {
   );
 }
 
-export function EditDocumentSheet({ document, visible, onClose }: EditDocumentSheetProps): ReactNode {
+/** Open while it is mounted. */
+export function EditDocumentSheet({ document, onClose }: EditDocumentSheetProps): ReactNode {
   const { t } = useTranslation('documents');
   const fields = useFieldSchemas();
   const updateDocument = useUpdateDocument(document.id);
@@ -57,7 +57,7 @@ export function EditDocumentSheet({ document, visible, onClose }: EditDocumentSh
 
   return (
     <Sheet
-      visible={visible}
+      visible
       onClose={onClose}
       dismissible={!isSubmitting}
       title={t('edit.title')}

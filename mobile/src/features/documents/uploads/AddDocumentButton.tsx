@@ -23,10 +23,6 @@ export function AddDocumentButton({ scope, variant }: AddDocumentButtonProps): R
   const [chosenScope, setChosenScope] = useState<DocumentScope>();
   const targetScope = scope ?? chosenScope;
 
-  function closeSheet(sheet: typeof openSheet): void {
-    setOpenSheet((current) => (current === sheet ? null : current));
-  }
-
   function uploadFile(file: PickedFile): void {
     if (targetScope) void startUpload({ id: createId(), scope: targetScope, file });
   }
@@ -41,7 +37,7 @@ export function AddDocumentButton({ scope, variant }: AddDocumentButtonProps): R
       />
       <ScopeSheet
         visible={openSheet === 'scope'}
-        onClose={() => closeSheet('scope')}
+        onClose={() => setOpenSheet(null)}
         onSelect={(selection) => {
           setChosenScope(selection);
           setOpenSheet('source');
@@ -49,7 +45,7 @@ export function AddDocumentButton({ scope, variant }: AddDocumentButtonProps): R
       />
       <FileSourceSheet
         visible={openSheet === 'source'}
-        onClose={() => closeSheet('source')}
+        onClose={() => setOpenSheet(null)}
         onPick={uploadFile}
       />
     </>
