@@ -10,7 +10,10 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-test('uploads, previews and shares a document with the other party', async ({ openApp, browser }) => {
+test('uploads, previews and shares a document with the other party', async ({
+  openApp,
+  browser,
+}) => {
   const { carrier, shipper, booking } = await createBooking('confirmed');
   const page = await openApp(carrier, `/bookings/${booking.id}`);
   await pressButton(page, /Documents/);
@@ -46,7 +49,10 @@ test('a link works until it is revoked', async ({ openApp, browser }) => {
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Revoke');
-  await page.getByRole('dialog', { name: 'Revoke this link?' }).getByRole('button', { name: 'Revoke' }).click();
+  await page
+    .getByRole('dialog', { name: 'Revoke this link?' })
+    .getByRole('button', { name: 'Revoke' })
+    .click();
   await expect(page.getByText(/^Expires/)).toBeHidden();
   await visitor.reload();
   await expect(visitor.getByText('This link no longer works')).toBeVisible();

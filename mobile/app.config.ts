@@ -42,6 +42,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Keelway uses the camera to photograph cargo and ship’s papers that you attach to a record.',
+        photosPermission:
+          'Keelway uploads the photos that you choose as documents of a vessel, voyage or booking.',
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#C9301C' }],
     'expo-secure-store',

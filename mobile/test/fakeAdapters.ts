@@ -6,6 +6,7 @@ import { FakeCheckoutView } from './FakeCheckoutView';
 import { FakeDateTimeDialog } from './FakeDateTimeDialog';
 import { createFakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakeFiles } from './fakeFiles';
+import { FakeHtmlView } from './FakeHtmlView';
 import { createFakeLocation } from './fakeLocation';
 import { FakeSignaturePad } from './FakeSignaturePad';
 
@@ -25,6 +26,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     SheetTextInput: TextInput,
     DateTimeDialog: FakeDateTimeDialog,
     CheckoutView: FakeCheckoutView,
+    HtmlView: FakeHtmlView,
     SignaturePad: FakeSignaturePad,
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),

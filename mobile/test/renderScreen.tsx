@@ -39,6 +39,8 @@ export async function createProviderProps({
     fakeApi.setDefault('get', '/api/v1/home', buildHome());
     fakeApi.setDefault('get', '/api/v1/me', session.account.user);
     fakeApi.setDefault('get', '/api/v1/me/memberships', createPage(session.account.memberships));
+    // Every record screen shows its document count.
+    fakeApi.setDefault('get', '/api/v1/documents/summary', { documentCount: 0, tags: [] });
   }
   const queryClient = createQueryClient();
   const { queries, mutations } = queryClient.getDefaultOptions();

@@ -67,8 +67,12 @@ def _seed_booking_documents(demo: Demo, booking: Booking) -> None:
     on_vessel = (DocumentEntityType.VESSEL, vessel.id)
     on_voyage = (DocumentEntityType.VOYAGE, booking.voyage_id)
     on_booking = (DocumentEntityType.BOOKING, booking.id)
-    create_sample_document(carrier, *on_vessel, "Certificate of class", vessel_facts, tag="Certificate")
-    create_sample_document(carrier, *on_voyage, "Hold inspection report", vessel_facts, tag="Survey")
+    create_sample_document(
+        carrier, *on_vessel, "Certificate of class", vessel_facts, tag="Certificate"
+    )
+    create_sample_document(
+        carrier, *on_voyage, "Hold inspection report", vessel_facts, tag="Survey"
+    )
     origin_certificate = create_sample_document(
         shipper, *on_booking, "Certificate of origin", facts, tag="Certificate"
     )

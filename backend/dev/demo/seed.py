@@ -8,6 +8,7 @@ from dev.demo.bookings import seed_bookings
 from dev.demo.cargo import seed_cargo_orders
 from dev.demo.cargo_work import seed_cargo_work
 from dev.demo.context import Demo
+from dev.demo.documents import seed_documents
 from dev.demo.enquiries import seed_enquiries
 from dev.demo.fleet import seed_fleet
 from dev.demo.logins import DEMO_LOGINS
@@ -39,6 +40,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_settlements,
     seed_bookings,
     seed_enquiries,
+    seed_documents,
     seed_saved_searches,
 ]
 

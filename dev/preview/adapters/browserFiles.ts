@@ -33,6 +33,6 @@ export const browserFiles: Files = {
   },
 
   async clearCache() {
- for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
-},
+    for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
+  },
 };

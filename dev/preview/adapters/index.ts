@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../../../mobile/src/platform/adapters';
 import { BrowserCheckoutView } from './BrowserCheckoutView';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserFiles } from './browserFiles';
+import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserLocation } from './browserLocation';
 import { browserNotifications } from './browserNotifications';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
@@ -18,6 +19,7 @@ export const previewAdapters: PlatformAdapters = {
   SheetTextInput: TextInput,
   DateTimeDialog: BrowserDateTimeDialog,
   CheckoutView: BrowserCheckoutView,
+  HtmlView: BrowserHtmlView,
   SignaturePad: BrowserSignaturePad,
   secureStorage: createBrowserStorage('secure:'),
   storage: createBrowserStorage('storage:'),

@@ -1,6 +1,7 @@
 import { accountsFeature } from '../features/accounts/feature';
 import { bookingsFeature } from '../features/bookings/feature';
 import { cargoFeature } from '../features/cargo/feature';
+import { documentsFeature } from '../features/documents/feature';
 import { enquiriesFeature } from '../features/enquiries/feature';
 import { fleetFeature } from '../features/fleet/feature';
 import { homeFeature } from '../features/home/feature';
@@ -25,6 +26,7 @@ export const features: FeatureModule[] = [
   accountsFeature,
   bookingsFeature,
   cargoFeature,
+  documentsFeature,
   enquiriesFeature,
   fleetFeature,
   homeFeature,

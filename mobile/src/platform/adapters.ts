@@ -4,6 +4,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { EnumerableStorage, KeyValueStorage } from '../core/storage';
 import type { CheckoutViewProps } from './checkout';
 import type { Files } from './files';
+import type { HtmlViewProps } from './htmlView';
 import type { BackgroundLocation } from './location';
 import type { MapSurfaceProps } from './map';
 import type { LocalNotifications } from './localNotifications';
@@ -40,6 +41,7 @@ export interface PlatformAdapters {
   /** Open while it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   CheckoutView: ComponentType<CheckoutViewProps>;
+  HtmlView: ComponentType<HtmlViewProps>;
   SignaturePad: ComponentType<SignaturePadProps>;
   /** Encrypted storage for small secrets, readable by background tasks. */
   secureStorage: KeyValueStorage;

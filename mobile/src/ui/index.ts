@@ -40,6 +40,7 @@ export * from './Row';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SearchBar';
+export * from './SearchField';
 export * from './Section';
 export * from './SectionTitle';
 export * from './SegmentedControl';

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { QueryScreen, Screen, ScreenHeader, StepBar } from '../../ui';
+import { ListGroup, QueryScreen, Screen, ScreenHeader, StepBar } from '../../ui';
 import { BookingsSection } from '../bookings';
+import { DocumentsRow } from '../documents';
 import { ItineraryCard, StatusHistory, useRefreshScreen } from '../itinerary';
 import { MatchesCard } from '../matches';
 import { OrganizationRow } from '../profiles';
@@ -35,6 +36,11 @@ function CargoOrderCards({ order }: { order: CargoOrder }): ReactNode {
       {!isOwn && <OrganizationRow organization={order.organization} />}
       {isOwn && status === 'open' && <MatchesCard subject={{ cargoOrderId: id }} />}
       {isPosted && <BookingsSection cargoOrderId={id} />}
+      {isOwn && (
+        <ListGroup>
+          <DocumentsRow scope={{ entityType: 'cargo_order', entityId: id }} />
+        </ListGroup>
+      )}
       <StatusHistory
         events={order.statusEvents}
         getTitle={({ toStatus }) => t(`history.${toStatus as CargoOrder['status']}`)}

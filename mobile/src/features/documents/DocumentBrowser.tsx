@@ -29,7 +29,11 @@ export function DocumentBrowser({ header, scope }: DocumentBrowserProps): ReactN
   const isFiltered = Boolean(searchText || activeTag) || documents.isPlaceholderData;
 
   return (
-    <Screen scroll={false} header={header} footer={canUpload ? <AddDocumentButton scope={scope} /> : undefined}>
+    <Screen
+      scroll={false}
+      header={header}
+      footer={canUpload ? <AddDocumentButton scope={scope} /> : undefined}
+    >
       <PagedList
         variant="row"
         query={documents}
@@ -39,7 +43,11 @@ export function DocumentBrowser({ header, scope }: DocumentBrowserProps): ReactN
         header={
           <>
             {(isFiltered || getPagedItems(documents).length > 0) && (
-              <SearchField text={searchText} onSearch={setSearchText} placeholder={t('list.search')} />
+              <SearchField
+                text={searchText}
+                onSearch={setSearchText}
+                placeholder={t('list.search')}
+              />
             )}
             {tags.length > 0 && (
               <ChipRow>
@@ -58,9 +66,17 @@ export function DocumentBrowser({ header, scope }: DocumentBrowserProps): ReactN
         }
         empty={
           isFiltered ? (
-            <EmptyState icon={SearchX} title={t('list.noMatchTitle')} message={t('list.noMatchMessage')} />
+            <EmptyState
+              icon={SearchX}
+              title={t('list.noMatchTitle')}
+              message={t('list.noMatchMessage')}
+            />
           ) : (
-            <EmptyState icon={FileText} title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+            <EmptyState
+              icon={FileText}
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+            />
           )
         }
       />

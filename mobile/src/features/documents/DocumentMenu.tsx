@@ -26,14 +26,23 @@ export function DocumentMenu({ document }: { document: StoredDocument }): ReactN
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('actions.more', { ns: 'common' })} onPress={() => setIsMenuOpen(true)} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions.more', { ns: 'common' })}
+        onPress={() => setIsMenuOpen(true)}
+      />
       <ActionSheet
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={document.name}
         actions={[
           { label: t('edit.title'), icon: Pencil, onPress: () => setIsEditing(true) },
-          { label: deleteLabel, icon: Trash, destructive: true, onPress: () => setIsDeleting(true) },
+          {
+            label: deleteLabel,
+            icon: Trash,
+            destructive: true,
+            onPress: () => setIsDeleting(true),
+          },
         ]}
       />
       {isEditing && <EditDocumentSheet document={document} onClose={() => setIsEditing(false)} />}

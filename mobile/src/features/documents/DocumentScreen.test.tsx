@@ -7,7 +7,12 @@ import { renderScreen } from '../../../test/renderScreen';
 import { DocumentScreen } from './DocumentScreen';
 
 const URL = '/api/v1/documents/document-1';
-const SHARE = { bookingId: 'booking-1', bookingReference: 'KW-27-0001', counterpartyName: 'Heron', isShared: false };
+const SHARE = {
+  bookingId: 'booking-1',
+  bookingReference: 'KW-27-0001',
+  counterpartyName: 'Heron',
+  isShared: false,
+};
 
 function openDocument(overrides: Parameters<typeof buildDocument>[0] = {}) {
   fakeApi.on('get', URL, buildDocument(overrides));
@@ -38,7 +43,9 @@ test('a recipient can only download', async () => {
   const { adapters } = await openDocument({ orgId: 'org-2', allowedActions: [] });
   await pressButtons('Download');
   await waitFor(() =>
-    expect(adapters.files.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'Bill of lading.pdf' })),
+    expect(adapters.files.share).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Bill of lading.pdf' }),
+    ),
   );
   expect(screen.queryByRole('button', { name: /Share|More/ })).toBeNull();
 });
@@ -52,7 +59,10 @@ test('saves the name and comma-separated tags', async () => {
   fillField('Tags', 'Cargo, 正本，Signed,');
   await pressButtons('Save');
   await waitFor(() =>
-    expect(fakeApi.getRequests('patch', URL)[0]?.body).toEqual({ name: 'B/L 1', tags: ['Cargo', '正本', 'Signed'] }),
+    expect(fakeApi.getRequests('patch', URL)[0]?.body).toEqual({
+      name: 'B/L 1',
+      tags: ['Cargo', '正本', 'Signed'],
+    }),
   );
 });
 

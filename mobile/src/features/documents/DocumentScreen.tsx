@@ -7,7 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, ButtonRow, IconText, QueryScreen, Row, Screen, ScreenHeader, spacing } from '../../ui';
+import {
+  Button,
+  ButtonRow,
+  IconText,
+  QueryScreen,
+  Row,
+  Screen,
+  ScreenHeader,
+  spacing,
+} from '../../ui';
 import { useShareDownload } from '../files';
 import { DocumentMenu } from './DocumentMenu';
 import { DocumentPreview } from './DocumentPreview';
@@ -36,7 +45,14 @@ function DocumentActions({ document }: { document: StoredDocument }): ReactNode 
           loading={download.isPending}
           onPress={() => download.mutate()}
         />
-        {canShare && <Button fill icon={Share2} label={t('actions.share')} onPress={() => setIsSharing(true)} />}
+        {canShare && (
+          <Button
+            fill
+            icon={Share2}
+            label={t('actions.share')}
+            onPress={() => setIsSharing(true)}
+          />
+        )}
       </ButtonRow>
       <SharingSheet document={document} visible={isSharing} onClose={() => setIsSharing(false)} />
     </>

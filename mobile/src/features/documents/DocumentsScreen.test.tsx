@@ -46,7 +46,9 @@ test('a viewer cannot add a document', async () => {
 
 test('a tag filters the list', async () => {
   fakeApi.on('get', `${URL}/summary`, { documentCount: 1, tags: ['Survey'] });
-  fakeApi.on('get', URL, ({ query }) => createPage(query.tag === 'Survey' ? [] : [buildDocument()]));
+  fakeApi.on('get', URL, ({ query }) =>
+    createPage(query.tag === 'Survey' ? [] : [buildDocument()]),
+  );
   await renderScreen(DocumentsScreen);
   await pressButton('Survey');
   expect(await screen.findByText('No documents match')).toBeOnTheScreen();

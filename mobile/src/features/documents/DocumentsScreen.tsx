@@ -12,7 +12,9 @@ export function DocumentsScreen({ route: { params } }: ScreenProps<'Documents'>)
     <DocumentBrowser
       key={scope?.entityId}
       scope={scope}
-      header={<ScreenHeader title={t('title')} subtitle={scope && t(`attach.${scope.entityType}`)} />}
+      header={
+        <ScreenHeader title={t('title')} subtitle={scope && t(`attach.${scope.entityType}`)} />
+      }
     />
   );
 }

@@ -14,14 +14,23 @@ interface EditDocumentSheetProps {
   onClose: () => void;
 }
 
-type FormControl = Control<{ name: string; tags: string }, unknown, { name: string; tags: string[] }>;
+type FormControl = Control<
+  { name: string; tags: string },
+  unknown,
+  { name: string; tags: string[] }
+>;
 
 function parseTags(text: string): string[] {
-  return text.split(/[,，、]/).map((tag) => tag.trim()).filter(Boolean);
+  return text
+    .split(/[,，、]/)
+    .map((tag) => tag.trim())
+    .filter(Boolean);
 }
 
 function areTagsValid(tags: string[]): boolean {
-  return tags.length <= TAG_LIMITS.maxCount && tags.every((tag) => tag.length <= TAG_LIMITS.maxLength);
+  return (
+    tags.length <= TAG_LIMITS.maxCount && tags.every((tag) => tag.length <= TAG_LIMITS.maxLength)
+  );
 }
 
 /** Offers the tags that the organization's other documents have. */
@@ -61,10 +70,21 @@ export function EditDocumentSheet({ document, onClose }: EditDocumentSheetProps)
       onClose={onClose}
       dismissible={!isSubmitting}
       title={t('edit.title')}
-      footer={<Button label={t('actions.save', { ns: 'common' })} loading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          label={t('actions.save', { ns: 'common' })}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       <TextField control={form.control} name="name" label={t('edit.name')} />
-      <TextField control={form.control} name="tags" label={t('edit.tags')} hint={t('edit.tagsHint')} />
+      <TextField
+        control={form.control}
+        name="tags"
+        label={t('edit.tags')}
+        hint={t('edit.tagsHint')}
+      />
       <TagSuggestions control={form.control} />
       <ErrorNotice error={error} />
     </Sheet>

@@ -14,7 +14,11 @@ interface PagedRowsProps<Item> {
 }
 
 /** A short paged list for a sheet or a scrolling screen, where `PagedList` cannot be nested. */
-export function PagedRows<Item>({ query, renderItem, emptyMessage }: PagedRowsProps<Item>): ReactNode {
+export function PagedRows<Item>({
+  query,
+  renderItem,
+  emptyMessage,
+}: PagedRowsProps<Item>): ReactNode {
   const { t } = useTranslation('documents');
   const items = getPagedItems(query);
   return (

@@ -15,7 +15,10 @@ export function Thumbnail({ document }: { document: StoredDocument }): ReactNode
   return (
     <View
       aria-hidden
-      style={[styles.frame, { backgroundColor: colors.mutedSurface, borderColor: colors.cardBorder }]}
+      style={[
+        styles.frame,
+        { backgroundColor: colors.mutedSurface, borderColor: colors.cardBorder },
+      ]}
     >
       <Icon icon={previewError === 'password_protected' ? FileLock : FileText} tone="secondary" />
       {previewPath !== null && (

@@ -54,7 +54,10 @@ export function useDeleteDocument(documentId: string): ApiMutation<unknown> {
   return useApiMutation((api) => api.delete(DOCUMENT_URL, { path: { document_id: documentId } }), {
     // The deleted document's own query is not refetched, because it would answer 404.
     invalidates: [SUMMARY_URL],
-    onSuccess: () => void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(DOCUMENTS_URL) }),
+    onSuccess: () =>
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey.includes(DOCUMENTS_URL),
+      }),
     errorToast: false,
   });
 }

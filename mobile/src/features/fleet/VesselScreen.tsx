@@ -13,6 +13,7 @@ import {
   Card,
   IconButton,
   KeyValueRow,
+  ListGroup,
   Notice,
   QueryScreen,
   Screen,
@@ -20,6 +21,7 @@ import {
   Section,
   VesselProfile,
 } from '../../ui';
+import { DocumentsRow } from '../documents';
 import { MatchesCard } from '../matches';
 import { OrganizationRow } from '../profiles';
 import { useApiCache, useOrganization } from '../session';
@@ -103,6 +105,11 @@ function VesselDetail({ vessel, onRefresh }: VesselDetailProps): ReactNode {
       {(isAllowed('offer') || isAllowed('withdraw')) && <OfferSwitch vessel={vessel} />}
       {!vessel.isArchived && <AvailabilitySection vessel={vessel} />}
       {isOwn && !vessel.isArchived && <MatchesCard subject={{ vesselId }} />}
+      {isOwn && (
+        <ListGroup>
+          <DocumentsRow scope={{ entityType: 'vessel', entityId: vesselId }} />
+        </ListGroup>
+      )}
       <Section title={t('fields.holds')}>
         <Card>
           {vessel.holds.map(({ id, number, capacityT }) => (

@@ -2,10 +2,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, IconButton } from '../../ui';
+import { Chip, ChipRow, IconButton, SearchField } from '../../ui';
 import { clearGroups, FILTER_GROUPS, getActiveGroups, type FilterGroup } from './filterGroups';
 import { FilterSheet } from './FilterSheet';
-import { SearchField } from './SearchField';
 import { SortChip } from './SortChip';
 import type { MarketFilters, MarketSearch } from './types';
 import { useFilterLabels } from './useFilterLabels';

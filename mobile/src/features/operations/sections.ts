@@ -1,4 +1,5 @@
 import type { VoyageSection } from '../../navigation/routes';
+import { documentsSection } from '../documents/DocumentsSection';
 import { planSection } from '../planning/PlanSection';
 import { sofSection } from '../sof/SofSection';
 import { stowageSection } from '../stowage/StowageSection';
@@ -18,4 +19,5 @@ export const SECTIONS: Partial<Record<VoyageSection, OperationsSection>> = {
   stowage: stowageSection,
   tally: tallySection,
   plan: planSection,
+  documents: documentsSection,
 };

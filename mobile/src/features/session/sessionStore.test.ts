@@ -129,3 +129,12 @@ test('revokes the token of an offline sign-out once the API is reachable', async
     .map(({ headers }) => headers.Authorization);
   expect(tokens).toEqual(['Bearer token-1', 'Bearer token-1']);
 });
+
+test('deletes cached files at sign-out', async () => {
+  fakeApi.on('delete', SIGN_OUT_URL, {});
+  const { actions, adapters } = await restoreStore();
+
+  await actions.signOut();
+
+  expect(adapters.files.clearCache).toHaveBeenCalledTimes(1);
+});

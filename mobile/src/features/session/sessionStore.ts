@@ -43,6 +43,7 @@ export function createSessionStore(adapters: PlatformAdapters): SessionStore {
   return createStore<SessionState>((set, get) => {
     function setSession(session: Session | null): void {
       set({ session });
+      if (!session) adapters.files.clearCache().catch(adapters.reportError);
       // Writes are chained so that a slow one cannot restore a session after sign-out.
       lastWrite = lastWrite.then(() => saveSession(adapters, session)).catch(adapters.reportError);
     }

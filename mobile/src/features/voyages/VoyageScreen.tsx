@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { QueryScreen, Screen, ScreenHeader } from '../../ui';
+import { ListGroup, QueryScreen, Screen, ScreenHeader } from '../../ui';
 import { BookingsSection } from '../bookings';
+import { DocumentsRow } from '../documents';
 import { ItineraryCard, useRefreshScreen } from '../itinerary';
 import { LaytimeTermsCard } from '../laytime';
 import { MatchesCard } from '../matches';
@@ -37,6 +38,11 @@ function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
       <VoyageVesselCard voyage={voyage} />
       {isOwn && isOnMarket && <MatchesCard subject={{ voyageId: id }} />}
       {isFollowing && status !== 'draft' && <BookingsSection voyageId={id} />}
+      {isFollowing && (
+        <ListGroup>
+          <DocumentsRow scope={{ entityType: 'voyage', entityId: id }} />
+        </ListGroup>
+      )}
       <VoyageHistory voyage={voyage} />
     </>
   );

@@ -9,6 +9,7 @@ import { DateTimeDialog } from './DateTimeDialog';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './deviceStatus';
 import { files } from './files';
 import { haptics } from './haptics';
+import { HtmlView } from './HtmlView';
 import { localNotifications } from './localNotifications';
 import { OnlineMap } from './onlineMap';
 import { reportError } from './reportError';
@@ -23,6 +24,7 @@ export const nativeAdapters: PlatformAdapters = {
   SheetTextInput: BottomSheetTextInput,
   DateTimeDialog,
   CheckoutView,
+  HtmlView,
   SignaturePad,
   secureStorage,
   storage: AsyncStorage,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../ui';
+import { DocumentsRow } from '../../documents';
 import type { Booking } from '../queries';
 import { BookingTimelineRow } from './BookingTimelineRow';
 
@@ -39,6 +40,7 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
           onPress={() => navigation.navigate('CargoOrder', { cargoOrderId })}
         />
       )}
+      <DocumentsRow scope={{ entityType: 'booking', entityId: booking.id }} />
       <BookingTimelineRow booking={booking} />
     </ListGroup>
   );

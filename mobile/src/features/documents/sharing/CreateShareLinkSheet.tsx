@@ -4,7 +4,13 @@ import { Share } from 'react-native';
 import { z } from 'zod';
 
 import { Button, Card, ErrorNotice, Sheet, Text } from '../../../ui';
-import { NumberField, TextField, useFieldSchemas, useFormSubmit, useZodForm } from '../../../ui/form';
+import {
+  NumberField,
+  TextField,
+  useFieldSchemas,
+  useFormSubmit,
+  useZodForm,
+} from '../../../ui/form';
 import { useErrorToast } from '../../session';
 import { useCreateShareLink } from '../queries';
 
@@ -16,7 +22,10 @@ interface CreateShareLinkSheetProps {
 }
 
 /** Open while it is mounted. The server returns the URL of a link only once. */
-export function CreateShareLinkSheet({ documentId, onClose }: CreateShareLinkSheetProps): ReactNode {
+export function CreateShareLinkSheet({
+  documentId,
+  onClose,
+}: CreateShareLinkSheetProps): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'sharing' });
   const fields = useFieldSchemas();
   const showErrorToast = useErrorToast();
@@ -26,13 +35,21 @@ export function CreateShareLinkSheet({ documentId, onClose }: CreateShareLinkShe
     expiresInDays: fields.number({ min: 1, max: MAX_DAY_COUNT }),
   });
   const form = useZodForm(schema, { label: '', expiresInDays: '7' });
-  const { submit, isSubmitting, error } = useFormSubmit(form, (values) => createLink.mutateAsync(values));
+  const { submit, isSubmitting, error } = useFormSubmit(form, (values) =>
+    createLink.mutateAsync(values),
+  );
   const url = createLink.data?.url;
 
   if (url) {
     const sendLink = (): void => void Share.share({ message: url }).catch(showErrorToast);
     return (
-      <Sheet visible onClose={onClose} title={t('ready')} subtitle={t('readyHint')} footer={<Button label={t('sendLink')} onPress={sendLink} />}>
+      <Sheet
+        visible
+        onClose={onClose}
+        title={t('ready')}
+        subtitle={t('readyHint')}
+        footer={<Button label={t('sendLink')} onPress={sendLink} />}
+      >
         <Card variant="muted">
           <Text selectable>{url}</Text>
         </Card>
@@ -49,7 +66,13 @@ export function CreateShareLinkSheet({ documentId, onClose }: CreateShareLinkShe
       footer={<Button label={t('createLink')} loading={isSubmitting} onPress={submit} />}
     >
       <TextField control={form.control} name="label" label={t('label')} />
-      <NumberField isInteger control={form.control} name="expiresInDays" label={t('dayCount')} hint={t('dayCountHint', { max: MAX_DAY_COUNT })} />
+      <NumberField
+        isInteger
+        control={form.control}
+        name="expiresInDays"
+        label={t('dayCount')}
+        hint={t('dayCountHint', { max: MAX_DAY_COUNT })}
+      />
       <ErrorNotice error={error} />
     </Sheet>
   );

@@ -17,7 +17,14 @@ export function ShareLinkRow({ link }: { link: Schema<'ShareLinkResponse'> }): R
       <ListRow
         title={link.label ?? t('unnamedLink', { time: format.dateTime(link.createdAt) })}
         subtitle={t('expires', { time: format.dateTime(link.expiresAt) })}
-        trailing={<Button compact variant="muted" label={t('revoke')} onPress={() => setIsConfirming(true)} />}
+        trailing={
+          <Button
+            compact
+            variant="muted"
+            label={t('revoke')}
+            onPress={() => setIsConfirming(true)}
+          />
+        }
       />
       <ConfirmSheet
         destructive

@@ -43,7 +43,9 @@ function SharingLists({ documentId }: { documentId: string }): ReactNode {
         <PagedRows
           query={useShares(documentId)}
           emptyMessage={t('noBookings')}
-          renderItem={(share) => <ShareSwitch key={share.bookingId} documentId={documentId} share={share} />}
+          renderItem={(share) => (
+            <ShareSwitch key={share.bookingId} documentId={documentId} share={share} />
+          )}
         />
       </Section>
       <Section variant="label" title={t('links')}>
@@ -66,11 +68,15 @@ export function SharingSheet({ document, ...sheetProps }: SharingSheetProps): Re
         {...sheetProps}
         title={t('title')}
         subtitle={document.name}
-        footer={<Button icon={Link} label={t('createLink')} onPress={() => setIsCreatingLink(true)} />}
+        footer={
+          <Button icon={Link} label={t('createLink')} onPress={() => setIsCreatingLink(true)} />
+        }
       >
         <SharingLists documentId={document.id} />
       </Sheet>
-      {isCreatingLink && <CreateShareLinkSheet documentId={document.id} onClose={() => setIsCreatingLink(false)} />}
+      {isCreatingLink && (
+        <CreateShareLinkSheet documentId={document.id} onClose={() => setIsCreatingLink(false)} />
+      )}
     </>
   );
 }

@@ -35,7 +35,10 @@ export function FileSourceSheet({ onPick, ...sheetProps }: FileSourceSheetProps)
   function acceptFile(file: PickedFile | null): void {
     if (!file) return;
     if (file.sizeBytes <= MAX_FILE_MB * 2 ** 20) return onPick(file);
-    showToast({ message: t('tooLarge', { name: file.name, limit: MAX_FILE_MB }), icon: CircleAlert });
+    showToast({
+      message: t('tooLarge', { name: file.name, limit: MAX_FILE_MB }),
+      icon: CircleAlert,
+    });
   }
 
   function showPickerError(error: unknown): void {

@@ -50,7 +50,10 @@ function RecordRows({
           subtitle={
             'imo' in record
               ? t('imo', { imo: record.imo })
-              : t('route', { from: record.loadPortDetails.name, to: record.dischargePortDetails.name })
+              : t('route', {
+                  from: record.loadPortDetails.name,
+                  to: record.dischargePortDetails.name,
+                })
           }
           onPress={() => onSelect({ entityType, entityId: record.id })}
         />

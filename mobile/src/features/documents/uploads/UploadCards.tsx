@@ -5,7 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../../core/api/errors';
 import { useFormat } from '../../../i18n/useFormat';
-import { Button, Card, ErrorNotice, IconButton, IconTile, ProgressBar, Row, Stack, Text } from '../../../ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  IconButton,
+  IconTile,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from '../../../ui';
 import type { DocumentScope } from '../queries';
 import { removeUpload, type Upload } from './uploadStore';
 import { useStartUpload, useUploads } from './useUploads';

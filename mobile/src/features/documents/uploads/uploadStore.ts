@@ -27,7 +27,9 @@ export interface Upload extends UploadRequest {
 export const useUploadStore = create<Record<string, Upload>>(() => ({}));
 
 function updateUpload(id: string, changes: Partial<Upload>): void {
-  useUploadStore.setState((uploads) => uploads[id] ? { [id]: { ...uploads[id], ...changes } } : {});
+  useUploadStore.setState((uploads) =>
+    uploads[id] ? { [id]: { ...uploads[id], ...changes } } : {},
+  );
 }
 
 /** Removes the upload, and aborts its request if that is still running. */

@@ -16,7 +16,8 @@ function useOwnerKey(): string {
 export function useUploads(scope?: DocumentScope): Upload[] {
   const ownerKey = useOwnerKey();
   return Object.values(useUploadStore()).filter(
-    (upload) => upload.ownerKey === ownerKey && (!scope || upload.scope.entityId === scope.entityId),
+    (upload) =>
+      upload.ownerKey === ownerKey && (!scope || upload.scope.entityId === scope.entityId),
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import { SearchBar } from '../../ui';
+import { SearchBar } from './SearchBar';
 
 const DEBOUNCE_MS = 300;
 const MAX_TEXT_LENGTH = 100;
@@ -10,7 +10,7 @@ interface SearchFieldProps {
   /** Called once typing pauses. Until then a keystroke renders only this component. */
   onSearch: (text: string) => void;
   placeholder: string;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 export function SearchField({ text, onSearch, ...barProps }: SearchFieldProps): ReactNode {
