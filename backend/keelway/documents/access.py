@@ -5,12 +5,13 @@ from sqlalchemy import ColumnElement, and_, select
 from keelway.bookings.access import get_visible_booking
 from keelway.cargo.models import CargoOrder
 from keelway.core.database import db, get_entity, lock_entity
-from keelway.core.errors import ForbiddenError, NotFoundError
+from keelway.core.errors import ConflictError, ForbiddenError, NotFoundError
 from keelway.core.i18n import _
 from keelway.documents.models import Document, DocumentEntityType, DocumentReader
 from keelway.documents.schemas import DocumentAction
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor, check_permission
+from keelway.organizations.models import Organization, VerificationStatus
 from keelway.organizations.permissions import Permission
 from keelway.voyages.access import get_followed_voyage
 
@@ -38,7 +39,8 @@ def list_allowed_actions(actor: Actor, document: Document) -> list[DocumentActio
     if document.org_id != actor.org_id or not actor.has_permission(Permission.OPERATE):
         return []
     if document.entity_type == DocumentEntityType.ORGANIZATION:
-        return ["edit", "delete"]
+        is_frozen = _is_under_review(get_entity(Organization, document.org_id))
+        return [] if is_frozen else ["edit", "delete"]
     return ["edit", "delete", "share"]
 
 
@@ -48,13 +50,16 @@ def get_document_for_action(actor: Actor, document_id: str, action: DocumentActi
         raise ForbiddenError(
             "not_document_owner", _("Only the organization that uploaded this can change it.")
         )
-    if action not in list_allowed_actions(actor, document):
+    if action == "share" and document.entity_type == DocumentEntityType.ORGANIZATION:
         raise ForbiddenError("document_not_shareable", _("Company documents can’t be shared."))
     return document
 
 
 def lock_document_for_action(actor: Actor, document_id: str, action: DocumentAction) -> Document:
-    return lock_entity(Document, get_document_for_action(actor, document_id, action).id)
+    document = get_document_for_action(actor, document_id, action)
+    if document.entity_type == DocumentEntityType.ORGANIZATION:
+        _lock_and_check_not_under_review(document.org_id)
+    return lock_entity(Document, document.id)
 
 
 def check_attachable(actor: Actor, entity_type: DocumentEntityType, entity_id: str) -> None:
@@ -71,6 +76,18 @@ def check_attachable(actor: Actor, entity_type: DocumentEntityType, entity_id: s
         case DocumentEntityType.ORGANIZATION:
             check_permission(actor, Permission.ADMINISTER)
             _check_owner(actor, entity_id)
+            _lock_and_check_not_under_review(entity_id)
+
+
+def _is_under_review(organization: Organization) -> bool:
+    return organization.verification_status == VerificationStatus.PENDING
+
+
+def _lock_and_check_not_under_review(org_id: str) -> None:
+    if _is_under_review(lock_entity(Organization, org_id)):
+        raise ConflictError(
+            "under_review", _("Company documents can’t change while they’re under review.")
+        )
 
 
 def _check_owner(actor: Actor, owner_org_id: str) -> None:
