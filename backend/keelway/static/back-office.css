@@ -20,7 +20,7 @@ blockquote {
   white-space: pre-line;
 }
 :focus-visible {
-  outline: 2px solid var(--primary-text);
+  outline: 2px solid var(--text);
   outline-offset: 2px;
 }
 
@@ -239,7 +239,7 @@ a.item:hover,
 }
 .previews {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
   gap: 12px;
 }
 .previews img {

@@ -1,0 +1,4 @@
+import type { FeatureModule } from '../../navigation/featureModule';
+import { VerificationScreen } from './VerificationScreen';
+
+export const verificationFeature: FeatureModule = { screens: { Verification: VerificationScreen } };
