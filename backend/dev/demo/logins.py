@@ -47,6 +47,8 @@ DEMO_ORGANIZATIONS = [
     ),
 ]
 
+REVIEWER_EMAIL = "rita@keelway.example"
+
 DEMO_LOGINS = [
     DemoLogin("ana@granaria.example", "Ana Duarte", "Shipper, admin", {}),
     DemoLogin("nikos@heron.example", "Nikos Pappas", "Owner, admin", {}),
@@ -62,4 +64,5 @@ DEMO_LOGINS = [
     ),
     DemoLogin("vera@granaria.example", "Vera Lima", "Shipper, viewer", {"granaria": Role.VIEWER}),
     DemoLogin("leo@newwake.example", "Leo Marin", "Owner, not verified", {}),
+    DemoLogin(REVIEWER_EMAIL, "Rita Okafor", "Reviewer, on the web at /back-office", {}),
 ]

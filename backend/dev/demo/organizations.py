@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from dev.demo.context import Demo, set_clock_back
-from dev.demo.logins import DEMO_LOGINS, DEMO_ORGANIZATIONS
+from dev.demo.logins import DEMO_LOGINS, DEMO_ORGANIZATIONS, DemoOrganization
 from dev.verification import verify_organization
 from keelway.accounts.models import User
 from keelway.accounts.schemas import ProfilePatch
@@ -17,19 +17,24 @@ from keelway.organizations.service import create_organization
 def seed_organizations(demo: Demo) -> None:
     with set_clock_back(timedelta(days=180)):
         for entry in DEMO_ORGANIZATIONS:
-            admin = _create_user(entry.admin_email, entry.admin_name)
-            body = OrganizationRequest(name=entry.name, type=entry.type, country=entry.country)
-            organization = create_organization(admin.id, body)
-            if entry.is_verified:
-                verify_organization(organization.id)
-            demo.admins[entry.key] = Actor(admin.id, organization.id, Role.ADMIN, entry.is_verified)
+            demo.admins[entry.key] = create_demo_organization(entry)
 
         for login in DEMO_LOGINS:
-            user = _create_user(login.email, login.display_name)
+            user = create_demo_user(login.email, login.display_name)
             for key, role in login.roles.items():
                 add_member(demo.admins[key].org_id, user.id, role)
 
 
-def _create_user(email: str, display_name: str) -> User:
+def create_demo_organization(entry: DemoOrganization) -> Actor:
+    """Return the admin."""
+    admin = create_demo_user(entry.admin_email, entry.admin_name)
+    body = OrganizationRequest(name=entry.name, type=entry.type, country=entry.country)
+    organization = create_organization(admin.id, body)
+    if entry.is_verified:
+        verify_organization(organization.id)
+    return Actor(admin.id, organization.id, Role.ADMIN, entry.is_verified)
+
+
+def create_demo_user(email: str, display_name: str) -> User:
     user = get_or_create_user(email, SOURCE_LANGUAGE)
     return update_profile(user.id, ProfilePatch(display_name=display_name))

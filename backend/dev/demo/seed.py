@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy import delete
 
+from dev.demo.back_office import seed_back_office
 from dev.demo.bookings import seed_bookings
 from dev.demo.cargo import seed_cargo_orders
 from dev.demo.cargo_work import seed_cargo_work
@@ -42,6 +43,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_enquiries,
     seed_documents,
     seed_saved_searches,
+    seed_back_office,
 ]
 
 

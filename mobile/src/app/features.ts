@@ -17,6 +17,7 @@ import { profilesFeature } from '../features/profiles/feature';
 import { realtimeFeature } from '../features/realtime/feature';
 import { settlementFeature } from '../features/settlement/feature';
 import { trackingFeature } from '../features/tracking/feature';
+import { verificationFeature } from '../features/verification/feature';
 import { voyagesFeature } from '../features/voyages/feature';
 import { walletFeature } from '../features/wallet/feature';
 import type { FeatureModule } from '../navigation/featureModule';
@@ -42,6 +43,7 @@ export const features: FeatureModule[] = [
   realtimeFeature,
   settlementFeature,
   trackingFeature,
+  verificationFeature,
   voyagesFeature,
   walletFeature,
 ];
