@@ -60,8 +60,12 @@ test('takes a booking from request through demurrage to a paid statement', async
 
   await recordPortCalls(carrier, voyage.id);
   const voyagePage = await openApp(carrier, `/voyages/${voyage.id}`);
-  await pressButton(voyagePage, 'Complete voyage');
-  await voyagePage.getByRole('dialog').getByRole('button', { name: 'Complete voyage' }).click();
+  await pressButton(voyagePage, 'More actions');
+  await voyagePage.getByRole('button', { name: 'Complete voyage' }).click();
+  await voyagePage
+    .getByRole('dialog', { name: 'Complete this voyage?' })
+    .getByRole('button', { name: 'Complete voyage' })
+    .click();
 
   await pressButton(shipperPage, 'Review and pay');
   await expect(shipperPage.getByText('$3,500.00', { exact: true }).last()).toBeVisible();
