@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const API_PORT = Number(process.env.E2E_PORT ?? 5090);
 export const PREVIEW_PORT = API_PORT + 1;
