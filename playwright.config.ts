@@ -4,6 +4,7 @@ import {
   API_PORT,
   API_URL,
   DATABASE_URL,
+  PREVIEW_PORT,
   PREVIEW_URL,
   findChromium,
 } from './e2e/support/environment';
@@ -42,7 +43,13 @@ export default defineConfig({
       name: 'API',
       command: 'poetry run python -m dev.server --reset',
       cwd: 'backend',
-      env: { DATABASE_URL, HOST: '127.0.0.1', PUBLIC_URL: API_URL, PORT: String(API_PORT) },
+      env: {
+        DATABASE_URL,
+        HOST: '127.0.0.1',
+        PUBLIC_URL: API_URL,
+        PORT: String(API_PORT),
+        PREVIEW_PORT: String(PREVIEW_PORT),
+      },
       url: `${API_URL}/health`,
       timeout: STARTUP_TIMEOUT_MS,
     },

@@ -6,6 +6,9 @@ const LOCATION_USAGE =
   'Keelway reports the position of your vessel every 15 minutes during a voyage, so that shippers can follow their cargo.';
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Must equal the server's relying party id, whose default is the same host.
+const passkeyDomain = process.env.PASSKEY_DOMAIN ?? (apiUrl && new URL(apiUrl).hostname);
 
 const config: ExpoConfig = {
   name: 'Keelway',
@@ -18,6 +21,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : [],
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -52,7 +56,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    ['expo-local-authentication', { faceIDPermission: 'Keelway uses Face ID to unlock the app.' }],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'id', 'pt', 'zh-Hans'] }],
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#C9301C' }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',

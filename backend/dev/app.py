@@ -18,7 +18,7 @@ from keelway.integrations.registry import Integrations
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/keelway_dev"
 DEFAULT_PORT = 5100
-DEFAULT_PREVIEW_URL = "http://localhost:8082"
+DEFAULT_PREVIEW_PORT = 8082
 INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
 
 
@@ -28,6 +28,7 @@ def get_port() -> int:
 
 def load_settings() -> Settings:
     database_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    preview_port = os.environ.get("PREVIEW_PORT", DEFAULT_PREVIEW_PORT)
     return Settings(
         secret_key="development-only-secret-key-0123456789",
         database_url=database_url,
@@ -40,7 +41,7 @@ def load_settings() -> Settings:
             "IBAN GB33 BUKB 2020 1555 5555 55\nBIC EXAMGB2L"
         ),
         passkey_domain="localhost",
-        passkey_web_origins=[os.environ.get("PREVIEW_URL", DEFAULT_PREVIEW_URL)],
+        passkey_web_origins=[f"http://localhost:{preview_port}"],
         # Browser tests sign in many users from one address.
         sign_in_client_rate_limit="1000 per minute",
     )

@@ -11,7 +11,8 @@ const CHROMIUM_COMMANDS = [
 export const API_PORT = Number(process.env.E2E_PORT ?? 5090);
 export const PREVIEW_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
-export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+// WebAuthn refuses an IP address as its origin.
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 const databaseUrl = new URL(
   process.env.TEST_DATABASE_URL ?? 'mysql+pymysql://root@127.0.0.1:3306/keelway_test',

@@ -32,6 +32,9 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     storage: createMemoryStorage(),
     subscribeToOnlineStatus: () => () => {},
     subscribeToForegroundStatus: () => () => {},
+    device: { name: 'Pixel 9', getLanguageTags: () => ['en-GB'] },
+    passkeys: { isSupported: true, createCredential: jest.fn(), getCredential: jest.fn() },
+    biometrics: { checkEnrollment: async () => true, verifyUser: async () => true },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     files: createFakeFiles(),
     location: createFakeLocation(),
@@ -39,6 +42,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     localNotifications: createFakeLocalNotifications(),
     createId: randomUUID,
     reportError: jest.fn(),
+    setCrashReportUser: jest.fn(),
     ...overrides,
   };
 }

@@ -8,6 +8,7 @@ import { browserFiles } from './browserFiles';
 import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserLocation } from './browserLocation';
 import { browserNotifications } from './browserNotifications';
+import { browserPasskeys } from './browserPasskeys';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './browserStatus';
 import { createBrowserStorage } from './browserStorage';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
@@ -25,6 +26,12 @@ export const previewAdapters: PlatformAdapters = {
   storage: createBrowserStorage('storage:'),
   subscribeToOnlineStatus,
   subscribeToForegroundStatus,
+  device: { name: 'Browser preview', getLanguageTags: () => [...navigator.languages] },
+  passkeys: browserPasskeys,
+  biometrics: {
+    checkEnrollment: async () => true,
+    verifyUser: async (message) => confirm(message),
+  },
   haptics: { playSelection() {}, playSuccess() {}, playError() {} },
   files: browserFiles,
   location: browserLocation,
@@ -32,4 +39,5 @@ export const previewAdapters: PlatformAdapters = {
   localNotifications: browserNotifications,
   createId: randomUUID,
   reportError: console.error,
+  setCrashReportUser() {},
 };

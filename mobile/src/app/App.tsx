@@ -5,6 +5,7 @@ import { createSessionStore } from '../features/session/sessionStore';
 import type { PlatformAdapters } from '../platform/adapters';
 import { AppContent } from './AppContent';
 import { AppProviders } from './AppProviders';
+import { CrashBoundary } from './CrashBoundary';
 
 interface AppProps {
   adapters: PlatformAdapters;
@@ -17,7 +18,9 @@ export function App({ adapters, onReady }: AppProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   return (
     <AppProviders adapters={adapters} sessionStore={sessionStore} queryClient={queryClient}>
-      <AppContent onReady={onReady} />
+      <CrashBoundary onReady={onReady}>
+        <AppContent onReady={onReady} />
+      </CrashBoundary>
     </AppProviders>
   );
 }

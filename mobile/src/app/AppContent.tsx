@@ -6,6 +6,9 @@ import { useReadCache } from '../features/offline/useReadCache';
 import { useSession } from '../features/session';
 import { useQueryErrorToast } from '../features/session/useQueryErrorToast';
 import { useSessionLifecycle } from '../features/session/useSessionLifecycle';
+import { useAppLockLifecycle } from '../features/settings/appLock';
+import { useLanguageLifecycle } from '../features/settings/language';
+import { LockScreen } from '../features/settings/LockScreen';
 import { linking } from '../navigation/linking';
 import { ScreenBannerContext, UiProvider, useTheme } from '../ui';
 import { AppDrawer } from './AppDrawer';
@@ -40,11 +43,15 @@ function FeatureServices(): ReactNode {
 export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
   const isSessionRestored = useSessionLifecycle();
   const isCacheLoaded = useReadCache(isSessionRestored);
+  const isLanguageLoaded = useLanguageLifecycle();
+  const lockStatus = useAppLockLifecycle(isSessionRestored);
   const organizationId = useSession()?.organizationId;
   const theme = useNavigationTheme();
   useQueryErrorToast();
 
-  if (!isSessionRestored || !isCacheLoaded) return null;
+  if (!isSessionRestored || !isCacheLoaded || !isLanguageLoaded || lockStatus === 'loading')
+    return null;
+  const isHidden = lockStatus === 'locked' || lockStatus === 'covered';
   return (
     <NavigationContainer
       theme={theme}
@@ -52,7 +59,7 @@ export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <UiProvider>
+      <UiProvider overlay={isHidden && <LockScreen isLocked={lockStatus === 'locked'} />}>
         <AppDrawer>
           <ScreenBannerContext value={SCREEN_BANNER}>
             <RootNavigator />

@@ -8,6 +8,7 @@ import { homeFeature } from '../features/home/feature';
 import { laytimeFeature } from '../features/laytime/feature';
 import { marketFeature } from '../features/market/feature';
 import { matchesFeature } from '../features/matches/feature';
+import { membersFeature } from '../features/members/feature';
 import { notificationsFeature } from '../features/notifications/feature';
 import { offlineFeature } from '../features/offline/feature';
 import { operationsFeature } from '../features/operations/feature';
@@ -15,6 +16,7 @@ import { organizationsFeature } from '../features/organizations/feature';
 import { planningFeature } from '../features/planning/feature';
 import { profilesFeature } from '../features/profiles/feature';
 import { realtimeFeature } from '../features/realtime/feature';
+import { settingsFeature } from '../features/settings/feature';
 import { settlementFeature } from '../features/settlement/feature';
 import { trackingFeature } from '../features/tracking/feature';
 import { verificationFeature } from '../features/verification/feature';
@@ -34,6 +36,7 @@ export const features: FeatureModule[] = [
   laytimeFeature,
   marketFeature,
   matchesFeature,
+  membersFeature,
   notificationsFeature,
   offlineFeature,
   operationsFeature,
@@ -41,6 +44,7 @@ export const features: FeatureModule[] = [
   planningFeature,
   profilesFeature,
   realtimeFeature,
+  settingsFeature,
   settlementFeature,
   trackingFeature,
   verificationFeature,

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { RootStackParamList, TabParamList } from './routes';
 
@@ -20,6 +20,7 @@ export const screenPaths: Record<Exclude<keyof RootStackParamList, 'Tabs'>, stri
 
   OrganizationProfile: 'organizations/:organizationId',
   OrganizationSettings: 'organization',
+  OrganizationForm: 'organization/form',
   Verification: 'verification',
   Members: 'members',
   InviteMember: 'members/invite',
@@ -79,5 +80,11 @@ export const linking: LinkingOptions<RootStackParamList> = {
     // The tabs lie under every linked screen, so Back stays in the app.
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: tabPaths }, ...screenPaths },
+  },
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const route = state?.routes.at(-1);
+    // A link opens after sign-in only if all its routes exist, and a new user has no tabs.
+    return route?.name === 'OrganizationSetup' ? { routes: [route] } : state;
   },
 };

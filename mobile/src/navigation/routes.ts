@@ -22,6 +22,7 @@ export type RootStackParamList = {
 
   OrganizationProfile: { organizationId: string };
   OrganizationSettings: undefined;
+  OrganizationForm: undefined;
   Verification: undefined;
   Members: undefined;
   InviteMember: undefined;

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { EnumerableStorage, KeyValueStorage } from '../core/storage';
+import type { Biometrics, Passkeys } from './authentication';
 import type { CheckoutViewProps } from './checkout';
 import type { Files } from './files';
 import type { HtmlViewProps } from './htmlView';
@@ -14,6 +15,13 @@ export type { EnumerableStorage, KeyValueStorage };
 
 /** Calls `listener` on each change and returns the function that unsubscribes it. */
 export type SubscribeToFlag = (listener: (value: boolean) => void) => () => void;
+
+export interface Device {
+  /** The model, such as "Pixel 9". Null if it is unknown. */
+  name: string | null;
+  /** Returns BCP 47 tags in the user's order of preference. */
+  getLanguageTags(): string[];
+}
 
 export interface Haptics {
   playSelection(): void;
@@ -48,6 +56,9 @@ export interface PlatformAdapters {
   storage: EnumerableStorage;
   subscribeToOnlineStatus: SubscribeToFlag;
   subscribeToForegroundStatus: SubscribeToFlag;
+  device: Device;
+  passkeys: Passkeys;
+  biometrics: Biometrics;
   haptics: Haptics;
   localNotifications: LocalNotifications;
   files: Files;
@@ -58,4 +69,5 @@ export interface PlatformAdapters {
   createId: () => string;
   /** Records an error that the user cannot act on. */
   reportError: (error: unknown) => void;
+  setCrashReportUser: (userId: string | null) => void;
 }

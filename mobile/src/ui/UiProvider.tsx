@@ -5,6 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -16,8 +17,14 @@ import { ToastHost } from './ToastHost';
 
 const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
+interface UiProviderProps {
+  children: ReactNode;
+  /** Covers the children, sheets and toasts, which stay mounted. */
+  overlay?: ReactNode;
+}
+
 /** Provides gestures, safe areas, keyboard handling, the theme, sheets and toasts. */
-export function UiProvider({ children }: { children: ReactNode }): ReactNode {
+export function UiProvider({ children, overlay }: UiProviderProps): ReactNode {
   const theme = useTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -28,8 +35,15 @@ export function UiProvider({ children }: { children: ReactNode }): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <PaperProvider theme={paperTheme}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            <ToastHost />
+            <View aria-hidden={Boolean(overlay)} collapsable={false} style={{ flex: 1 }}>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <ToastHost />
+            </View>
+            {overlay ? (
+              <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.background }]}>
+                {overlay}
+              </View>
+            ) : null}
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

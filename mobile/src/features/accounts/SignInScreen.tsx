@@ -1,11 +1,14 @@
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, ErrorNotice, Logo, Screen, spacing, Stack, Text } from '../../ui';
+import { Button, Divider, ErrorNotice, Logo, Screen, spacing, Stack, Text } from '../../ui';
 import { TextField, useFieldSchemas, useFormSubmit, useZodForm } from '../../ui/form';
+import { LanguageButton } from '../settings/LanguageButton';
+import { useSignInWithPasskey } from './passkeyQueries';
 import { useSendSignInCode } from './queries';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
@@ -13,6 +16,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const fields = useFieldSchemas();
   const form = useZodForm(z.object({ email: fields.email() }), { email: '' });
   const sendCode = useSendSignInCode();
+  const signInWithPasskey = useSignInWithPasskey();
   const { submit, error } = useFormSubmit(
     form,
     async ({ email }) => {
@@ -50,7 +54,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         />
         <ErrorNotice error={error} />
         <Button label={t('signIn.sendCode')} loading={sendCode.isPending} onPress={submit} />
+        <Divider label={t('or', { ns: 'common' })} />
+        <Button
+          variant="outline"
+          icon={Fingerprint}
+          label={t('signIn.usePasskey')}
+          loading={signInWithPasskey.isPending}
+          onPress={() => signInWithPasskey.mutate()}
+        />
       </Stack>
+      <LanguageButton />
     </Screen>
   );
 }

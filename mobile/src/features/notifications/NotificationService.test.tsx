@@ -84,3 +84,11 @@ test('dismisses displayed notifications at sign-out', async () => {
 
   expect(localNotifications.dismissAll).toHaveBeenCalled();
 });
+
+test('does not display a notification whose category has push turned off', async () => {
+  const { localNotifications } = await renderService();
+
+  await getSocket().receive('notification', buildNotification({ isSilent: true }));
+
+  expect(localNotifications.display).not.toHaveBeenCalled();
+});

@@ -32,7 +32,7 @@ export function NotificationService(): null {
   }
 
   useSocketEvent('notification', (notification) => {
-    displayNotification(notification).catch(reportError);
+    if (!notification.isSilent) displayNotification(notification).catch(reportError);
   });
 
   const handleTap = useEffectEvent(openRecord);

@@ -1,49 +1,32 @@
+import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Schema } from '../../core/api/types';
 import type { ScreenProps } from '../../navigation/routes';
-import { Divider, SegmentedControl, Text } from '../../ui';
-import {
-  ChoiceChipsField,
-  CountryField,
-  FormScreen,
-  TextField,
-  useFieldSchemas,
-  useZodForm,
-} from '../../ui/form';
+import { Button, Divider, SegmentedControl, Text } from '../../ui';
+import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/form';
 import { AccountRow } from '../accounts/AccountRow';
 import { useAccount } from '../session';
+import { OrganizationFields, useOrganizationForm } from './OrganizationFields';
 import { useAcceptInvitation, useCreateOrganization } from './queries';
 
-const ORGANIZATION_TYPES = [
-  'shipper',
-  'owner',
-  'operator',
-  'broker',
-] as const satisfies Schema<'OrganizationType'>[];
 const MODES = ['create', 'join'] as const;
 
-export function OrganizationSetupScreen({ route }: ScreenProps<'OrganizationSetup'>): ReactNode {
+export function OrganizationSetupScreen(props: ScreenProps<'OrganizationSetup'>): ReactNode {
+  // The key applies the code of a link that arrives while the screen is open.
+  return <SetupForms key={props.route.params?.inviteCode} {...props} />;
+}
+
+function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): ReactNode {
   const { t } = useTranslation('organizations');
   const { user, memberships } = useAccount();
   const inviteCode = route.params?.inviteCode ?? '';
   const [mode, setMode] = useState<(typeof MODES)[number]>(inviteCode ? 'join' : 'create');
 
   const fields = useFieldSchemas();
-  const createForm = useZodForm(
-    z.object({
-      name: fields.text(120),
-      type: fields.choice(ORGANIZATION_TYPES),
-      country: fields.selection(),
-    }),
-    { name: '', type: '', country: '' },
-  );
+  const createForm = useOrganizationForm();
   const joinForm = useZodForm(z.object({ inviteCode: fields.text(64) }), { inviteCode });
-  const selectedType = useWatch({ control: createForm.control, name: 'type' });
-  const describedType = ORGANIZATION_TYPES.find((type) => type === selectedType);
   const createOrganization = useCreateOrganization();
   const acceptInvitation = useAcceptInvitation();
 
@@ -54,12 +37,28 @@ export function OrganizationSetupScreen({ route }: ScreenProps<'OrganizationSetu
       onChange={setMode}
     />
   );
-  const accountRow = memberships.length === 0 && (
-    <>
-      <Divider />
-      <AccountRow />
-    </>
-  );
+  const accountRow =
+    memberships.length === 0 ? (
+      <>
+        <Divider />
+        <AccountRow />
+        <Button
+          variant="muted"
+          icon={Settings}
+          label={t('title', { ns: 'settings' })}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </>
+    ) : (
+      // An invitation's link opens this screen with nothing below it.
+      !navigation.canGoBack() && (
+        <Button
+          variant="muted"
+          label={t('setup.notNow')}
+          onPress={() => navigation.replace('Tabs')}
+        />
+      )
+    );
 
   if (mode === 'join') {
     return (
@@ -94,21 +93,7 @@ export function OrganizationSetupScreen({ route }: ScreenProps<'OrganizationSetu
     >
       {modeControl}
       <Text tone="secondary">{t('setup.createExplanation')}</Text>
-      <TextField
-        control={createForm.control}
-        name="name"
-        label={t('setup.name')}
-        autoCapitalize="words"
-        autoComplete="organization"
-      />
-      <ChoiceChipsField
-        control={createForm.control}
-        name="type"
-        label={t('setup.type')}
-        options={ORGANIZATION_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
-        hint={describedType && t(`typeDescriptions.${describedType}`)}
-      />
-      <CountryField control={createForm.control} name="country" label={t('setup.country')} />
+      <OrganizationFields control={createForm.control} />
       {accountRow}
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import type { ApiClient } from '../../core/api/client';
@@ -28,4 +29,25 @@ export function useAcceptInvitation(): ApiMutation<void, Schema<'InvitationAccep
   return useAddMembership(
     async (api, body) => (await api.post('/api/v1/invitations/accept', { body })).organization,
   );
+}
+
+export function useUpdateOrganization(): ApiMutation<unknown, Schema<'OrganizationPatch'>> {
+  const { refreshAccount } = useSessionActions();
+  return useApiMutation((api, body) => api.patch('/api/v1/organizations/current', { body }), {
+    onSuccess: () => refreshAccount(),
+  });
+}
+
+export function useLeaveOrganization(): ApiMutation<void> {
+  const navigation = useNavigation();
+  const { refreshAccountInBackground } = useSessionActions();
+  return useApiMutation((api) => api.delete('/api/v1/members/current'), {
+    invalidates: [],
+    errorToast: false,
+    onSuccess() {
+      // The screen would otherwise stay open on the user's next organization.
+      if (navigation.canGoBack()) navigation.goBack();
+      refreshAccountInBackground();
+    },
+  });
 }

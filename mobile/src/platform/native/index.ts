@@ -4,14 +4,18 @@ import { randomUUID } from 'expo-crypto';
 
 import type { PlatformAdapters } from '../adapters';
 import { backgroundLocation } from './backgroundLocation';
+import { biometrics } from './biometrics';
 import { CheckoutView } from './CheckoutView';
+import { setCrashReportUser } from './crashReporting';
 import { DateTimeDialog } from './DateTimeDialog';
+import { device } from './device';
 import { subscribeToForegroundStatus, subscribeToOnlineStatus } from './deviceStatus';
 import { files } from './files';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
 import { localNotifications } from './localNotifications';
 import { OnlineMap } from './onlineMap';
+import { passkeys } from './passkeys';
 import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
 import { SignaturePad } from './SignaturePad';
@@ -30,6 +34,9 @@ export const nativeAdapters: PlatformAdapters = {
   storage: AsyncStorage,
   subscribeToOnlineStatus,
   subscribeToForegroundStatus,
+  device,
+  passkeys,
+  biometrics,
   haptics,
   localNotifications,
   files,
@@ -37,4 +44,5 @@ export const nativeAdapters: PlatformAdapters = {
   OnlineMap,
   createId: randomUUID,
   reportError,
+  setCrashReportUser,
 };
