@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createPage, fakeApi } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { MembersScreen } from './MembersScreen';
+
+const EMAIL = 'mei@granaria.example';
+
+beforeEach(async () => {
+  const member = {
+    id: 'm2',
+    userId: 'user-2',
+    displayName: 'Mei Lin',
+    email: EMAIL,
+    role: 'viewer',
+    allowedActions: ['change_role'],
+  };
+  const invitation = { id: 'i1', email: EMAIL, role: 'viewer', expiresAt: '2027-01-18T09:00:00Z' };
+  fakeApi.on('get', '/api/v1/members', createPage([member]));
+  fakeApi.on('get', '/api/v1/invitations', createPage([invitation]));
+});
+
+async function pressInOrder(...texts: string[]) {
+  await renderScreen(MembersScreen);
+  for (const text of texts) fireEvent.press(await screen.findByText(text));
+}
+
+test('changes a role', async () => {
+  fakeApi.on('patch', '/api/v1/members/m2', {});
+
+  await pressInOrder('Mei Lin', 'Change role', 'Manager', 'Save');
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests('patch', '/api/v1/members/m2')[0]?.body).toEqual({
+      role: 'manager',
+    }),
+  );
+});
+
+test('revokes an invitation after a confirmation', async () => {
+  fakeApi.on('delete', '/api/v1/invitations/i1', {});
+
+  await pressInOrder('Invited · 1', 'Revoke', 'Revoke invitation');
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests('delete', '/api/v1/invitations/i1')).toHaveLength(1),
+  );
+});
