@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
+import { useLinkedInvitation } from './linkedInvitation';
 import type { RootStackParamList, TabParamList } from './routes';
 
 const tabPaths: Record<keyof TabParamList, string> = {
@@ -84,7 +85,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
     const route = state?.routes.at(-1);
+    if (route?.name !== 'OrganizationSetup') return state;
+    const params = route.params as RootStackParamList['OrganizationSetup'];
+    useLinkedInvitation.setState({ inviteCode: params?.inviteCode });
     // A link opens after sign-in only if all its routes exist, and a new user has no tabs.
-    return route?.name === 'OrganizationSetup' ? { routes: [route] } : state;
+    return { routes: [route] };
   },
 };

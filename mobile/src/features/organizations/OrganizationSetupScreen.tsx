@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useLinkedInvitation } from '../../navigation/linkedInvitation';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Divider, SegmentedControl, Text } from '../../ui';
 import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/form';
@@ -21,7 +22,8 @@ export function OrganizationSetupScreen(props: ScreenProps<'OrganizationSetup'>)
 function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): ReactNode {
   const { t } = useTranslation('organizations');
   const { user, memberships } = useAccount();
-  const inviteCode = route.params?.inviteCode ?? '';
+  const linkedCode = useLinkedInvitation((state) => state.inviteCode);
+  const inviteCode = route.params?.inviteCode ?? linkedCode ?? '';
   const [mode, setMode] = useState<(typeof MODES)[number]>(inviteCode ? 'join' : 'create');
 
   const fields = useFieldSchemas();

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import type { ApiClient } from '../../core/api/client';
 import type { Schema } from '../../core/api/types';
+import { useLinkedInvitation } from '../../navigation/linkedInvitation';
 import { useApiMutation, useSessionActions, type ApiMutation } from '../session';
 
 /** Activates the organization whose id `sendRequest` returns. */
@@ -16,6 +17,7 @@ function useAddMembership<Body>(
     async (api, body) => {
       organizationId.current ??= (await sendRequest(api, body)).id;
       await refreshAccount(organizationId.current);
+      useLinkedInvitation.setState({ inviteCode: undefined });
     },
     { invalidates: [] },
   );
