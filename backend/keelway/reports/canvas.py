@@ -1,0 +1,107 @@
+"""Measures, wraps and draws plain text, with a fallback font for Chinese.
+
+fpdf2's `table` and `multi_cell` are too slow for thousands of rows, and `table` cannot split a row
+between pages. `FPDF.text` also interprets no markup and no page count alias.
+"""
+
+import re
+import unicodedata
+from itertools import groupby
+from pathlib import Path
+from typing import Literal, cast
+
+from fpdf import FPDF
+from fpdf.fonts import TTFFont
+
+from keelway.reports.theme import TextStyle
+
+Alignment = Literal["left", "center", "right"]
+
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+REGULAR_FONT, BOLD_FONT, CJK_FONT = "inter-400", "inter-600", "noto-sans-sc-400"
+MISSING_GLYPH = "□"
+
+_CJK_RANGES = "\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef"
+_CJK_PATTERN = re.compile(f"[{_CJK_RANGES}]")
+# A line can break after a space, or around a CJK character unless punctuation follows it.
+_WORD_PATTERN = re.compile(f"[^ {_CJK_RANGES}]+ *|.[，。、；：！？）]? *")
+
+
+class Canvas(FPDF):
+    def wrap_text(self, text: str, style: TextStyle, max_width: float) -> list[str]:
+        """Split `text` into lines that fit `max_width` and contain only drawable characters."""
+        paragraphs = unicodedata.normalize("NFC", text).splitlines() or [""]
+        return [
+            line
+            for paragraph in paragraphs
+            for line in self._wrap_paragraph(self._clean_text(paragraph), style, max_width)
+        ]
+
+    def measure_text(self, text: str, style: TextStyle) -> float:
+        em_thousandths = sum(
+            self._load_font(font_name).cw[ord(character)]
+            for font_name, run in _split_runs(text, style)
+            for character in run
+        )
+        return float(em_thousandths * style.size / 1000 / self.k)
+
+    def draw_line_of_text(
+        self, text: str, style: TextStyle, x: float, top: float, alignment: Alignment = "left"
+    ) -> None:
+        """Draw one line from `wrap_text`. `x` is its start, middle or end, as in `alignment`."""
+        if alignment != "left":
+            x -= self.measure_text(text, style) / (2 if alignment == "center" else 1)
+        for font_name, run in _split_runs(text, style):
+            self._load_font(font_name)
+            self.set_font(font_name, "S" if style.is_struck else "", style.size)
+            self.set_text_color(style.color)
+            self.text(x, top + style.line_height * 0.76, run)
+            x += self.measure_text(run, style)
+
+    def fill_rectangle(
+        self, color: str, x: float, y: float, width: float, height: float, radius: float = 0
+    ) -> None:
+        self.set_fill_color(color)
+        self.rect(x, y, width, height, "F", round_corners=radius > 0, corner_radius=radius)
+
+    def _load_font(self, name: str) -> TTFFont:
+        """Parse a font on first use, because the CJK font takes most of a second."""
+        if name not in self.fonts:
+            self.add_font(name, fname=FONT_DIRECTORY / f"{name}.ttf")
+        return cast(TTFFont, self.fonts[name])
+
+    def _clean_text(self, text: str) -> str:
+        if text.isascii() and text.isprintable():
+            return text
+        return "".join(self._replace_undrawable(character) for character in text)
+
+    def _replace_undrawable(self, character: str) -> str:
+        if character == "\t":
+            return " "
+        if unicodedata.category(character) in ("Cc", "Cf"):
+            return ""
+        font = self._load_font(CJK_FONT if _CJK_PATTERN.match(character) else REGULAR_FONT)
+        return character if ord(character) in font.cmap else MISSING_GLYPH
+
+    def _wrap_paragraph(self, text: str, style: TextStyle, max_width: float) -> list[str]:
+        if self.measure_text(text, style) <= max_width:
+            return [text]
+        lines, line_width = [""], 0.0
+        for word in _WORD_PATTERN.findall(text):
+            is_too_wide = self.measure_text(word, style) > max_width
+            for piece in word if is_too_wide else [word]:
+                if lines[-1] and line_width + self.measure_text(piece.rstrip(), style) > max_width:
+                    lines.append("")
+                    line_width = 0
+                lines[-1] += piece
+                line_width += self.measure_text(piece, style)
+        return [line.rstrip() for line in lines]
+
+
+def _split_runs(text: str, style: TextStyle) -> list[tuple[str, str]]:
+    """Return each run of characters that share a font, after the name of that font."""
+    main_font = BOLD_FONT if style.is_bold else REGULAR_FONT
+    if not _CJK_PATTERN.search(text):
+        return [(main_font, text)] if text else []
+    runs = groupby(text, lambda character: CJK_FONT if _CJK_PATTERN.match(character) else main_font)
+    return [(font_name, "".join(characters)) for font_name, characters in runs]
