@@ -1,0 +1,1 @@
+export { ReportRow } from './ReportRow';
