@@ -16,17 +16,23 @@ import {
   SegmentedControl,
 } from '../../ui';
 import { useVoyageRoom } from '../realtime';
+import { ReportRow } from '../reports';
 import { AmountCard } from './AmountCard';
 import { PortCallDetails } from './PortCallDetails';
 import { useBookingLaytime } from './queries';
 import { LaytimeTermsCard } from './terms/LaytimeTermsCard';
 
 interface LaytimeStatementProps {
+  bookingId: string;
   laytime: Schema<'LaytimeResponse'>;
   initialPortCall?: Schema<'PortCall'>;
 }
 
-function LaytimeStatement({ laytime, initialPortCall }: LaytimeStatementProps): ReactNode {
+function LaytimeStatement({
+  bookingId,
+  laytime,
+  initialPortCall,
+}: LaytimeStatementProps): ReactNode {
   const { t } = useTranslation('laytime');
   const navigation = useNavigation();
   const { portCalls, terms, voyageId } = laytime;
@@ -59,6 +65,7 @@ function LaytimeStatement({ laytime, initialPortCall }: LaytimeStatementProps): 
       />
       <PortCallDetails call={call} isReversible={terms?.isReversible ?? false} />
       <ListGroup>
+        <ReportRow kind="laytime" recordId={bookingId} subject={laytime.reference} />
         <ListRow
           icon={ClipboardList}
           title={t('portCall.openSof')}
@@ -79,7 +86,11 @@ export function LaytimeScreen({ route }: ScreenProps<'Laytime'>): ReactNode {
           header={<ScreenHeader title={t('title')} subtitle={laytime.reference} />}
           onRefresh={query.refetch}
         >
-          <LaytimeStatement laytime={laytime} initialPortCall={route.params.portCall} />
+          <LaytimeStatement
+            bookingId={route.params.bookingId}
+            laytime={laytime}
+            initialPortCall={route.params.portCall}
+          />
           <LaytimeTermsCard terms={laytime.terms} currency={laytime.currency} />
         </Screen>
       )}

@@ -18,6 +18,7 @@ import {
   ScreenHeader,
 } from '../../ui';
 import { ConnectionRequiredNotice } from '../bookings/ConnectionRequiredNotice';
+import { ReportRow } from '../reports';
 import { useIsOnline } from '../session';
 import { arrangeActions } from './actions';
 import { DepositRows } from './DepositRows';
@@ -107,27 +108,26 @@ function LoadedStatement({ statement, onRefresh }: LoadedStatementProps): ReactN
         <StatementLines statement={statement} showSources />
       </Card>
       <DepositRows statement={statement} />
-      {(laytimeSource !== 'no_terms' || additional.length > 0) && (
-        <ListGroup>
-          {laytimeSource !== 'no_terms' && (
-            <ListRow
-              icon={Timer}
-              title={t('laytime.title')}
-              subtitle={t('laytime.subtitle')}
-              onPress={() => navigation.navigate('Laytime', { bookingId })}
-            />
-          )}
-          {additional.map((action) => (
-            <ListRow
-              key={action}
-              icon={action === 'refer' ? Scale : Landmark}
-              title={t(`actions.${action}.button`, text)}
-              disabled={!isOnline}
-              onPress={() => startAction(action)}
-            />
-          ))}
-        </ListGroup>
-      )}
+      <ListGroup>
+        <ReportRow kind="freight" recordId={bookingId} subject={statement.reference} />
+        {laytimeSource !== 'no_terms' && (
+          <ListRow
+            icon={Timer}
+            title={t('laytime.title')}
+            subtitle={t('laytime.subtitle')}
+            onPress={() => navigation.navigate('Laytime', { bookingId })}
+          />
+        )}
+        {additional.map((action) => (
+          <ListRow
+            key={action}
+            icon={action === 'refer' ? Scale : Landmark}
+            title={t(`actions.${action}.button`, text)}
+            disabled={!isOnline}
+            onPress={() => startAction(action)}
+          />
+        ))}
+      </ListGroup>
       <StatementHistory statement={statement} />
       {sheet && (
         <StatementActionSheet

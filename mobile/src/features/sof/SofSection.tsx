@@ -3,9 +3,17 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { EmptyState, getVisibleData, QueryView, Screen, SegmentedControl } from '../../ui';
+import {
+  EmptyState,
+  getVisibleData,
+  ListGroup,
+  QueryView,
+  Screen,
+  SegmentedControl,
+} from '../../ui';
 import { useVoyageLaytime, VoyageLaytimeCards } from '../laytime';
 import type { OperationsSection, SectionProps } from '../operations/section';
+import { ReportRow } from '../reports';
 import { EventSheet } from './EventSheet';
 import { useSof } from './queries';
 import { isFailed, isUnsent, type PortCall } from './rows';
@@ -101,6 +109,16 @@ function StatementScreen({
               timeZone={port.timeZone}
               onEdit={canOperate ? (row) => setTarget({ type: row.type, row }) : undefined}
             />
+            {rows.length > 0 && (
+              <ListGroup>
+                <ReportRow
+                  kind="sof"
+                  recordId={voyage.id}
+                  subject={voyage.vessel.name}
+                  hasUnsentEntries={[...load.rows, ...discharge.rows].some(isUnsent)}
+                />
+              </ListGroup>
+            )}
           </>
         )}
       </QueryView>

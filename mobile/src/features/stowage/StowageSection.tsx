@@ -8,11 +8,13 @@ import {
   Card,
   Divider,
   getVisibleData,
+  ListGroup,
   Notice,
   QueryView,
   Screen,
 } from '../../ui';
 import type { OperationsSection, SectionProps } from '../operations/section';
+import { ReportRow } from '../reports';
 import { useIsOnline } from '../session';
 import { HoldBar } from './HoldBar';
 import { buildPlan, type Stowage } from './plan';
@@ -55,6 +57,11 @@ function SavedPlan({
           </Fragment>
         ))}
       </Card>
+      {stowage.lines.length > 0 && (
+        <ListGroup>
+          <ReportRow kind="stowage" recordId={voyage.id} subject={voyage.vessel.name} />
+        </ListGroup>
+      )}
     </>
   );
 }

@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
-import { EmptyState, getVisibleData, PagedList, QueryView, Screen } from '../../ui';
+import { EmptyState, getVisibleData, ListGroup, PagedList, QueryView, Screen } from '../../ui';
 import type { OperationsSection, SectionProps } from '../operations/section';
+import { ReportRow } from '../reports';
 import { EntryPad } from './EntryPad';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
@@ -99,6 +100,16 @@ function TallyScreen({
             <>
               <DiscrepancyNotices tally={tally} />
               <TotalsCard tally={tally} />
+              <ListGroup>
+                <ReportRow
+                  kind="tally"
+                  recordId={voyage.id}
+                  subject={voyage.vessel.name}
+                  hasUnsentEntries={rows.some(
+                    ({ queued }) => queued && queued.state.status !== 'synced',
+                  )}
+                />
+              </ListGroup>
             </>
           )
         }

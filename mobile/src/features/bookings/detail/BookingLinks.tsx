@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../ui';
 import { DocumentsRow } from '../../documents';
+import { ReportRow } from '../../reports';
 import type { Booking } from '../queries';
 import { BookingTimelineRow } from './BookingTimelineRow';
 
@@ -18,6 +19,9 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
   const { voyageId, cargoOrderId } = booking;
   return (
     <ListGroup>
+      {LIVE_STATUSES.includes(booking.status) && (
+        <ReportRow kind="confirmation" recordId={booking.id} subject={booking.reference} />
+      )}
       <ListRow
         icon={Ship}
         title={t(booking.status === 'active' ? 'links.trackVoyage' : 'links.voyage')}

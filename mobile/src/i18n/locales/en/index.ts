@@ -17,6 +17,7 @@ import operations from './operations.json';
 import organizations from './organizations.json';
 import planning from './planning.json';
 import ports from './ports.json';
+import reports from './reports.json';
 import settings from './settings.json';
 import settlement from './settlement.json';
 import sof from './sof.json';
@@ -47,6 +48,7 @@ export const en = {
   organizations,
   planning,
   ports,
+  reports,
   settings,
   settlement,
   sof,
