@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ListRow, radius, spacing, Text, useTheme } from '../../ui';
-import { useAccount, useOrganization } from '../session';
+import { Avatar, ListRow, radius, spacing, StatusPill, Text, useTheme } from '../../ui';
+import { useAccount, useApiQuery, useOrganization } from '../session';
 
 /** The organization switcher's list. */
 export function MembershipList({
@@ -12,9 +12,11 @@ export function MembershipList({
   onSelect: (organizationId: string) => void;
 }): ReactNode {
   const { t } = useTranslation('organizations');
+  const { t: tHome } = useTranslation('home');
   const { tones } = useTheme();
   const { memberships } = useAccount();
   const activeId = useOrganization().id;
+  const unreadCounts = useApiQuery('/api/v1/notifications/unread-counts').data?.countsByOrgId;
 
   return (
     <View>
@@ -23,12 +25,18 @@ export function MembershipList({
       </Text>
       {memberships.map(({ organization: { id, name, type }, role }) => {
         const isActive = id === activeId;
+        const count = isActive ? 0 : (unreadCounts?.[id] ?? 0);
         return (
           <View key={id} style={[styles.row, isActive && { backgroundColor: tones.brand.tint }]}>
             <ListRow
               title={name}
               subtitle={`${t(`types.${type}`)} · ${t(`roles.${role}`)}`}
               leading={<Avatar name={name} size={36} variant={isActive ? 'brand' : 'muted'} />}
+              trailing={
+                count > 0 && (
+                  <StatusPill tone="brand" label={tHome('organizationUnread', { count })} />
+                )
+              }
               selected={isActive}
               onPress={() => onSelect(id)}
             />

@@ -125,6 +125,6 @@ test('loads a concurrent edit on request', async () => {
 test('offers no form to a member who may not edit', async () => {
   await renderForm(buildPlan({ allowedActions: [] }));
 
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  expect(await screen.findByText('You don’t have access')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save plan' })).toBeNull();
 });
