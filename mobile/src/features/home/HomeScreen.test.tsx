@@ -30,7 +30,7 @@ async function renderHome(overrides: Partial<Home>, membership?: RenderOptions['
 test('shows the counts and the balance from one request', async () => {
   await renderHome({ openBookingCount: 3, activeVoyageCount: 1, balance: '124600.00' });
 
-  expect(screen.getByRole('button', { name: /3\s*Open bookings/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open bookings' })).toHaveTextContent(/^3/);
   expect(screen.getByText('Active voyage')).toBeOnTheScreen();
   expect(screen.getByText('$124,600.00')).toBeOnTheScreen();
   expect(fakeApi.getRequests('get', '/api/v1/home')).toHaveLength(1);
@@ -55,7 +55,7 @@ test('shows the next shipment when none is at sea', async () => {
 test.each([
   ['shipper', 'Find a ship'],
   ['owner', 'Find cargo'],
-] as const)('offers a %s without voyages the Market', async (type, label) => {
+] as const)('links to the Market without voyages: %s', async (type, label) => {
   await renderHome({}, { type });
 
   expect(screen.getByRole('button', { name: label })).toBeOnTheScreen();

@@ -15,6 +15,6 @@ test('shows the unread count of the other organizations only', async () => {
     session: buildSession({ memberships }),
   });
 
-  expect(await screen.findByRole('button', { name: /Heron.*2 new/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '2 new' })).toHaveTextContent(/Heron/);
   expect(screen.queryByText('4 new')).toBeNull();
 });
