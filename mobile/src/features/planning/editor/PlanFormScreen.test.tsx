@@ -31,7 +31,7 @@ async function openFuelTab() {
 async function causeConflict() {
   await renderForm();
   await openFuelTab();
-  fillField('Speed', '14');
+  await fillField('Speed', '14');
   fakeApi.on('get', PLAN_URL, buildPlan({ version: 2, speedKn: 10 }));
   fakeApi.on('put', PLAN_URL, ({ body }: FakeRequest) =>
     (body as { version: number }).version === 2
@@ -46,7 +46,7 @@ test('saves a typed waypoint in route order, and closes', async () => {
 
   await pressButton('Add waypoint');
   fireEvent.changeText(await screen.findByLabelText('Position'), '43.5, -10');
-  pressText('Set position');
+  await pressText('Set position');
   await screen.findByText('Waypoint 2');
   await pressButton('Save plan');
 
@@ -72,7 +72,7 @@ test('warns of a shortage while typing', async () => {
   await renderForm();
   await openFuelTab();
 
-  fillField('Bunker on board', '100');
+  await fillField('Bunker on board', '100');
 
   expect(await screen.findByText(/Bunker is [\d.]+\st short/)).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('warns of a shortage while typing', async () => {
 test('returns to an invalid field on the other tab instead of saving', async () => {
   await renderForm();
   await openFuelTab();
-  fillField('Speed', '0');
+  await fillField('Speed', '0');
   fireEvent.press(screen.getByRole('tab', { name: 'Route' }));
 
   await pressButton('Save plan');
