@@ -42,7 +42,7 @@ _VOYAGES_STATEMENT = (
     .join_from(_VOYAGE_IDS, Voyage, Voyage.id == _VOYAGE_IDS.c.id)
     .join(Vessel, Vessel.id == Voyage.vessel_id)
     .where(or_(_IS_IN_PROGRESS, Voyage.booked_t > 0, Voyage.laycan_end >= bindparam("today")))
-    .order_by(_IS_IN_PROGRESS.desc(), Voyage.laycan_start, Voyage.id)
+    .order_by(_IS_IN_PROGRESS.desc(), Voyage.eta_at, Voyage.laycan_start, Voyage.id)
     .limit(MAX_VOYAGE_COUNT)
 )
 
