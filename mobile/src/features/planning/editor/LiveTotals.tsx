@@ -13,13 +13,14 @@ export function LiveTotals({ control }: { control: PlanControl }): ReactNode {
   const format = useFormat();
   const formatTonnes = useFormatEstimatedTonnes();
   const { distanceNm, durationH, fuel } = useLiveEstimates(control);
-  const isShort = (fuel?.bunkerLeftT ?? 0) < 0;
+  const shortageT = -(fuel?.bunkerLeftT ?? 0);
+  const isShort = shortageT > 0;
   const totals = [
     { label: t('distance'), value: format.distance(distanceNm) },
     { label: t('duration'), value: durationH === null ? NO_VALUE : format.duration(durationH) },
     {
       label: t(isShort ? 'fuel.totalShort' : 'fuel.total'),
-      value: fuel ? formatTonnes(fuel.fuelT) : NO_VALUE,
+      value: fuel ? formatTonnes(isShort ? shortageT : fuel.fuelT) : NO_VALUE,
       tone: isShort ? ('warning' as const) : undefined,
     },
   ];
