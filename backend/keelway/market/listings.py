@@ -99,7 +99,7 @@ def sync_vessel_particulars(vessel: ListedVessel) -> None:
     particulars = {"title": vessel.name, "vessel_type": vessel.type, "dwt": vessel.dwt}
     for listing in listings.all():
         card = ListingCard.model_validate_json(listing.card)
-        _write_listing(listing, card.model_copy(update=particulars))
+        write_listing_columns(listing, card.model_copy(update=particulars))
 
 
 def remove_listing(source_id: str) -> None:
@@ -138,7 +138,7 @@ def _replace_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
     new_ids = [card.id for card in cards if card.id not in remaining]
     for card in cards:
         listing = remaining.pop(card.id, None) or Listing(id=card.id, source_id=source_id)
-        _write_listing(listing, card)
+        write_listing_columns(listing, card)
         db.session.add(listing)
     for listing in remaining.values():
         db.session.delete(listing)
@@ -146,7 +146,7 @@ def _replace_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
         enqueue_alerts(new_ids)
 
 
-def _write_listing(listing: Listing, card: ListingCard) -> None:
+def write_listing_columns(listing: Listing, card: ListingCard) -> None:
     card.load_port_details = get_port_summary(card.load_port) if card.load_port else None
     card.discharge_port_details = (
         get_port_summary(card.discharge_port) if card.discharge_port else None
