@@ -21,6 +21,7 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT, BOLD_FONT, CJK_FONT = "inter-400", "inter-600", "noto-sans-sc-400"
 MISSING_GLYPH = "□"
 
+_NON_ASCII_OR_CONTROL_PATTERN = re.compile("[^ -~]")
 _CJK_RANGES = "\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef"
 _CJK_PATTERN = re.compile(f"[{_CJK_RANGES}]")
 # A line can break after a space, or around a CJK character unless punctuation follows it.
@@ -28,6 +29,10 @@ _WORD_PATTERN = re.compile(f"[^ {_CJK_RANGES}]+ *|.[，。、；：！？）]? *
 
 
 class Canvas(FPDF):
+    def __init__(self) -> None:
+        super().__init__(format="A4")
+        self._fonts_by_name: dict[str, TTFFont] = {}
+
     def wrap_text(self, text: str, style: TextStyle, max_width: float) -> list[str]:
         """Split `text` into lines that fit `max_width` and contain only drawable characters."""
         paragraphs = unicodedata.normalize("NFC", text).splitlines() or [""]
@@ -38,11 +43,10 @@ class Canvas(FPDF):
         ]
 
     def measure_text(self, text: str, style: TextStyle) -> float:
-        em_thousandths = sum(
-            self._load_font(font_name).cw[ord(character)]
-            for font_name, run in _split_runs(text, style)
-            for character in run
-        )
+        em_thousandths = 0
+        for font_name, run in _split_runs(text, style):
+            glyph_widths = self._load_font(font_name).cw
+            em_thousandths += sum([glyph_widths[ord(character)] for character in run])
         return float(em_thousandths * style.size / 1000 / self.k)
 
     def draw_line_of_text(
@@ -51,12 +55,14 @@ class Canvas(FPDF):
         """Draw one line from `wrap_text`. `x` is its start, middle or end, as in `alignment`."""
         if alignment != "left":
             x -= self.measure_text(text, style) / (2 if alignment == "center" else 1)
-        for font_name, run in _split_runs(text, style):
+        runs = _split_runs(text, style)
+        for index, (font_name, run) in enumerate(runs):
+            if index > 0:
+                x += self.measure_text(runs[index - 1][1], style)
             self._load_font(font_name)
             self.set_font(font_name, "S" if style.is_struck else "", style.size)
             self.set_text_color(style.color)
             self.text(x, top + style.line_height * 0.76, run)
-            x += self.measure_text(run, style)
 
     def fill_rectangle(
         self, color: str, x: float, y: float, width: float, height: float, radius: float = 0
@@ -66,14 +72,15 @@ class Canvas(FPDF):
 
     def _load_font(self, name: str) -> TTFFont:
         """Parse a font on first use, because the CJK font takes most of a second."""
-        if name not in self.fonts:
+        if name not in self._fonts_by_name:
             self.add_font(name, fname=FONT_DIRECTORY / f"{name}.ttf")
-        return cast(TTFFont, self.fonts[name])
+            self._fonts_by_name[name] = cast(TTFFont, self.fonts[name])
+        return self._fonts_by_name[name]
 
     def _clean_text(self, text: str) -> str:
-        if text.isascii() and text.isprintable():
-            return text
-        return "".join(self._replace_undrawable(character) for character in text)
+        return _NON_ASCII_OR_CONTROL_PATTERN.sub(
+            lambda match: self._replace_undrawable(match[0]), text
+        )
 
     def _replace_undrawable(self, character: str) -> str:
         if character == "\t":

@@ -15,7 +15,9 @@ LOGO_PATH = Path(__file__).parent.parent / "static/logo.svg"
 CONTENT_TOP, CONTENT_BOTTOM = 30.0, 277.0
 ROW_PADDING = 1.3
 # A taller row starts on the current page, and continues on the next.
-MAX_UNSPLIT_HEIGHT = 40.0
+MAX_UNSPLIT_HEIGHT = 13.0
+# A table's header and the start of its first row.
+MIN_TABLE_HEIGHT = 26.0
 
 Fact = tuple[Text, Text]
 
@@ -44,7 +46,7 @@ class Report(Canvas):
     """Each `add_` method appends a block at `y`, and starts new pages as needed."""
 
     def __init__(self, title: Message, subject: str, language: str) -> None:
-        super().__init__(format="A4")
+        super().__init__()
         self.language = language
         self._caption = self.render_text(join_text(title, subject))
         self._generated_at = get_now()
@@ -58,9 +60,11 @@ class Report(Canvas):
         self.y += 2
 
     def header(self) -> None:
-        self.image(LOGO_PATH, MARGIN, 13, 9, 9)
-        self.draw_line_of_text("Keelway", TextStyle(14, is_bold=True), MARGIN + 11.5, 14.2)
-        if self.page_no() > 1:
+        if self.page_no() == 1:
+            self.image(LOGO_PATH, MARGIN, 13, 9, 9)
+            self.draw_line_of_text("Keelway", TextStyle(14, is_bold=True), MARGIN + 11.5, 14.2)
+        else:
+            self.draw_line_of_text("Keelway", theme.HEADING, MARGIN, 14.2)
             self.draw_text(
                 self._caption, theme.FOOTNOTE, MARGIN + CONTENT_WIDTH, 15.7, 135, "right"
             )
@@ -95,10 +99,10 @@ class Report(Canvas):
         if self.y + height > CONTENT_BOTTOM:
             self.add_page()
 
-    def add_heading(self, text: Text, min_block_height: float = 22) -> None:
-        """`min_block_height` keeps the heading on the same page as the start of its block."""
+    def add_heading(self, text: Text) -> None:
+        """Add a heading, on the same page as the start of the block that follows it."""
         self.y += 5
-        self.reserve_height(theme.HEADING.line_height + min_block_height)
+        self.reserve_height(theme.HEADING.line_height + 8 + MIN_TABLE_HEIGHT)
         self.add_paragraph(text, theme.HEADING)
         self.y += 1
 
@@ -142,7 +146,7 @@ class Report(Canvas):
     def add_table(self, columns: Sequence[Column], rows: Iterable[Row]) -> None:
         """Add a table whose header repeats on each page."""
         header = Row([column.title for column in columns], theme.LABEL, theme.SURFACE)
-        self.reserve_height(20)
+        self.reserve_height(MIN_TABLE_HEIGHT)
         self._add_row(columns, header)
         for row in rows:
             self._add_row(columns, row, header)
