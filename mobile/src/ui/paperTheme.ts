@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { fonts, type Theme } from './theme';
 
@@ -7,12 +8,12 @@ const paperFonts = configureFonts({
 });
 
 export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: tones.brand.tint,
