@@ -43,7 +43,7 @@ class Canvas(FPDF):
         ]
 
     def measure_text(self, text: str, style: TextStyle) -> float:
-        em_thousandths = 0
+        em_thousandths = 0.0
         for font_name, run in _split_runs(text, style):
             glyph_widths = self._load_font(font_name).cw
             em_thousandths += sum([glyph_widths[ord(character)] for character in run])
