@@ -32,6 +32,8 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Expo's template asks for it; only the development menu draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -45,6 +47,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // The debug manifest overrides this, so that development builds reach a local server.
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     'expo-font',
     [
       'expo-image-picker',
