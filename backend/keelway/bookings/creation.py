@@ -159,6 +159,8 @@ def _insert_booking(
             vessel_id=voyage.vessel_id,
             load_port=voyage.load_port,
             discharge_port=voyage.discharge_port,
+            laycan_start=voyage.laycan_start,
+            laycan_end=voyage.laycan_end,
             quantity_t=quantity_t,
             rate=terms.rate,
             currency=terms.currency,

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
@@ -74,6 +74,8 @@ class Booking(Entity):
     vessel_id: Mapped[str] = mapped_column(ForeignKey("vessels.id"))
     load_port: Mapped[str] = mapped_column(String(5))
     discharge_port: Mapped[str] = mapped_column(String(5))
+    laycan_start: Mapped[date]
+    laycan_end: Mapped[date]
     quantity_t: Mapped[Decimal] = mapped_column(TONNES)
     rate: Mapped[Decimal] = mapped_column(MONEY)
     currency: Mapped[Currency]

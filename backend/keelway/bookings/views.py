@@ -43,22 +43,23 @@ _SUMMARY_STATEMENT = (
         _bundle_organization("carrier", _carrier),
         CargoOrder.commodity,
         Vessel.name.label("vessel_name"),
-        Voyage.laycan_start,
-        Voyage.laycan_end,
     )
     .select_from(Booking)
     .join(_shipper, _shipper.id == Booking.shipper_org_id)
     .join(_carrier, _carrier.id == Booking.carrier_org_id)
     .join(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
-    .join(Voyage, Voyage.id == Booking.voyage_id)
     .join(Vessel, Vessel.id == Booking.vessel_id)
 )
 _PAGE_STATEMENT = _SUMMARY_STATEMENT.where(
     Booking.id.in_(bindparam("booking_ids", expanding=True))
 ).order_by(Booking.id.desc())
-_DETAIL_STATEMENT = _SUMMARY_STATEMENT.add_columns(
-    Voyage.distance_nm, Booking.laytime_terms, Booking.other_terms, Booking.remark
-).where(Booking.id == bindparam("booking_id"))
+_DETAIL_STATEMENT = (
+    _SUMMARY_STATEMENT.add_columns(
+        Voyage.distance_nm, Booking.laytime_terms, Booking.other_terms, Booking.remark
+    )
+    .join(Voyage, Voyage.id == Booking.voyage_id)
+    .where(Booking.id == bindparam("booking_id"))
+)
 
 
 def list_bookings(actor: Actor, query: BookingQuery) -> BookingPage:

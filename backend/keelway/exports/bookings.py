@@ -11,7 +11,6 @@ from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
 from keelway.ports.catalog import get_port
-from keelway.voyages.models import Voyage
 
 HEADER = (
     "Reference",
@@ -50,15 +49,12 @@ def list_booking_rows(actor: Actor) -> list[list[CsvValue]]:
             Vessel.name.label("vessel_name"),
             Vessel.imo,
             CargoOrder.commodity,
-            Voyage.laycan_start,
-            Voyage.laycan_end,
         )
         .join(BookingParty, BookingParty.booking_id == Booking.id)
         .join(shipper, shipper.id == Booking.shipper_org_id)
         .join(carrier, carrier.id == Booking.carrier_org_id)
         .join(Vessel, Vessel.id == Booking.vessel_id)
         .join(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
-        .join(Voyage, Voyage.id == Booking.voyage_id)
         .where(BookingParty.org_id == actor.org_id)
         .order_by(BookingParty.booking_id.desc())
     )

@@ -42,7 +42,6 @@ def build_port_call_facts(
     voyage_entries: Sequence[SofEntry],
     *,
     time_zone: ZoneInfo,
-    laycan_start: date | None,
     has_departed: bool,
 ) -> PortCallFacts:
     """Use the first NOR, the first cargo start, and the last cargo end unless work resumed.
@@ -62,7 +61,6 @@ def build_port_call_facts(
     return PortCallFacts(
         port_call=port_call,
         time_zone=time_zone,
-        laycan_start=laycan_start,
         nor=min(list_instants(SofEventType.NOR_TENDERED), default=None),
         cargo_start=min(cargo_starts, default=None),
         cargo_end=max(cargo_ends, default=None),

@@ -1,6 +1,7 @@
 """Runs the calculator on a booking's terms and its voyage's Statement of Facts."""
 
 from collections.abc import Mapping
+from dataclasses import replace
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
@@ -33,9 +34,10 @@ def calculate_booking_laytime(
     """
     if booking.laytime_terms is None or booking.id not in tonnes_by_booking_id:
         return _EMPTY_RESULT
+    load, discharge = port_calls or load_port_call_facts(get_entity(Voyage, booking.voyage_id))
     return calculate_laytime(
         booking.laytime_terms,
-        port_calls or load_port_call_facts(get_entity(Voyage, booking.voyage_id)),
+        [replace(load, laycan_start=booking.laycan_start), discharge],
         total_t=sum(tonnes_by_booking_id.values(), Decimal(0)),
         share_t=tonnes_by_booking_id[booking.id],
         now=int(get_now().timestamp()),
@@ -43,6 +45,7 @@ def calculate_booking_laytime(
 
 
 def load_port_call_facts(voyage: Voyage) -> list[PortCallFacts]:
+    """Return the load and the discharge port call. The laycan is left to each booking."""
     entries = list_current_entries(voyage.id)
     has_reached_discharge = any(entry.port_call == PortCall.DISCHARGE for entry in entries)
     return [
@@ -50,14 +53,12 @@ def load_port_call_facts(voyage: Voyage) -> list[PortCallFacts]:
             PortCall.LOAD,
             entries,
             time_zone=ZoneInfo(get_port(voyage.load_port).time_zone),
-            laycan_start=voyage.laycan_start,
             has_departed=voyage.sailed_at is not None or has_reached_discharge,
         ),
         build_port_call_facts(
             PortCall.DISCHARGE,
             entries,
             time_zone=ZoneInfo(get_port(voyage.discharge_port).time_zone),
-            laycan_start=None,
             has_departed=voyage.completed_at is not None,
         ),
     ]

@@ -44,6 +44,17 @@ def test_both_parties_see_the_same_periods_and_amount():
     assert get_laytime(booking, booking.carrier)["portCalls"] == body["portCalls"]
 
 
+def test_moving_the_voyage_laycan_changes_no_booking():
+    booking = create_laytime_booking()
+    booked_laycan_start = booking.get_booking()["laycanStart"]
+    record_events(booking, nor_tendered=100, loading_start=30, loading_end=0)
+
+    get_json(booking.carrier.patch(f"/voyages/{booking.voyage_id}", {"laycanStart": "2020-01-01"}))
+
+    assert get_laytime(booking)["demurrageAmount"] == "600.00"
+    assert booking.get_booking()["laycanStart"] == booked_laycan_start
+
+
 def test_booking_without_terms_has_no_laytime():
     body = get_laytime(create_booking("confirmed"))
 
