@@ -1,7 +1,6 @@
 """The deposit timeout and its reminder. Each booking commits in a transaction of its own."""
 
 from datetime import timedelta
-from functools import partial
 
 from sqlalchemy import ColumnElement, select
 
@@ -13,25 +12,25 @@ from keelway.bookings.models import Booking, BookingEndReason, BookingStatus
 from keelway.core.clock import get_now
 from keelway.core.database import db, get_entity, lock_entity
 from keelway.core.jobs import register_periodic_job
-from keelway.core.transactions import run_in_transaction
+from keelway.core.transactions import run_for_each_id
 
 REMINDER_LEAD_TIME = timedelta(hours=24)
 
 
 @register_periodic_job(timedelta(minutes=1))
 def cancel_overdue_bookings() -> None:
-    for booking_id in _list_unpaid_booking_ids(Booking.deposit_due_at <= get_now()):
-        run_in_transaction(partial(_cancel_if_overdue, booking_id))
+    booking_ids = _list_unpaid_booking_ids(Booking.deposit_due_at <= get_now())
+    run_for_each_id(_cancel_if_overdue, booking_ids)
 
 
 @register_periodic_job(timedelta(minutes=5))
 def send_deposit_reminders() -> None:
     now = get_now()
-    for booking_id in _list_unpaid_booking_ids(
+    booking_ids = _list_unpaid_booking_ids(
         Booking.deposit_due_at.between(now, now + REMINDER_LEAD_TIME),
         Booking.deposit_reminder_sent_at.is_(None),
-    ):
-        run_in_transaction(partial(_remind_if_unpaid, booking_id))
+    )
+    run_for_each_id(_remind_if_unpaid, booking_ids)
 
 
 def _list_unpaid_booking_ids(*conditions: ColumnElement[bool]) -> list[str]:

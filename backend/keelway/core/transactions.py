@@ -1,6 +1,7 @@
 """The commit boundary: one transaction per request or job step."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
+from functools import partial
 from typing import TypeVar
 
 from pymysql.constants import ER
@@ -26,6 +27,19 @@ def run_in_transaction(operation: Callable[[], ResultT]) -> ResultT:
             if get_error_number(error) != ER.LOCK_DEADLOCK:
                 raise
     return _run_once(operation)
+
+
+def run_for_each_id(operation: Callable[[str], object], entity_ids: Iterable[str]) -> None:
+    """Run `operation` in one transaction per id. A failure is raised after the other ids ran."""
+    errors = []
+    for entity_id in list(entity_ids):
+        try:
+            run_in_transaction(partial(operation, entity_id))
+        except Exception as error:
+            error.add_note(f"entity_id: {entity_id}")
+            errors.append(error)
+    if errors:
+        raise ExceptionGroup(f"{operation.__name__} failed", errors)
 
 
 def call_after_commit(callback: Callable[[], None]) -> None:

@@ -1,7 +1,6 @@
 """Tells both parties, once for each booking, that demurrage has started."""
 
 from datetime import timedelta
-from functools import partial
 
 from sqlalchemy import exists, select
 
@@ -11,7 +10,7 @@ from keelway.core.database import db, get_entity, lock_entity
 from keelway.core.i18n import MoneyParameter, _
 from keelway.core.jobs import register_periodic_job
 from keelway.core.status_events import EntityType
-from keelway.core.transactions import run_in_transaction
+from keelway.core.transactions import run_for_each_id
 from keelway.laytime.models import LaytimeState
 from keelway.laytime.service import calculate_booking_laytime, get_tonnes_by_booking_id
 from keelway.notifications.sending import NotificationContent, notify_members
@@ -31,8 +30,7 @@ def send_demurrage_notifications() -> None:
             exists().where(SofEntry.voyage_id == Booking.voyage_id),
         )
     )
-    for booking_id in db.session.scalars(statement).all():
-        run_in_transaction(partial(_notify_if_on_demurrage, booking_id))
+    run_for_each_id(_notify_if_on_demurrage, db.session.scalars(statement))
 
 
 def _notify_if_on_demurrage(booking_id: str) -> None:
