@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLaytimeTerms } from '../../../../test/laytimeFactories';
+import { pickDate } from '../../../../test/pickDate';
 import { fillField, pressText, renderForm } from '../../../../test/renderForm';
 import type { LaytimeTerms } from './definitions';
 import { LaytimeTermsField, laytimeTermsSchema } from './LaytimeTermsField';
@@ -62,6 +63,36 @@ test('editing one term keeps all the others', async () => {
   await pressText('Use these terms');
 
   expect(await submitForm()).toMatchObject({ ...terms, demurragePerDay: '15000.00' });
+});
+
+test('a picked time sets the start of the next working day', async () => {
+  const load = { allowedHours: 48, commencement: 'noon_rule' } as const;
+  const submitForm = await renderField(buildLaytimeTerms({ load }));
+  await pressText('Edit terms');
+  await pressText('More terms');
+
+  pickDate('Start on the next working day', '06:30');
+  await pressText('Use these terms');
+
+  expect(await submitForm()).toMatchObject({ load: { nextDayStart: '06:30' } });
+});
+
+test('picked holidays are sorted and listed once', async () => {
+  const submitForm = await renderField(buildLaytimeTerms());
+  await pressText('Edit terms');
+  await pressText('More terms');
+
+  for (const date of ['2027-05-01', '2027-04-21', '2027-04-21']) {
+    const [addLoadHoliday] = screen.getAllByText('Add holiday');
+    fireEvent.press(addLoadHoliday!);
+    fireEvent.changeText(screen.getByTestId('date-time-input'), date);
+  }
+  await pressText('Use these terms');
+
+  expect(await submitForm()).toMatchObject({
+    load: { holidays: ['2027-04-21', '2027-05-01'] },
+    discharge: { holidays: [] },
+  });
 });
 
 test('incomplete terms show their errors and are not applied', async () => {
