@@ -6,6 +6,8 @@ import { Section, Timeline } from '../../ui';
 import { isPositive } from './amounts';
 import type { Statement } from './queries';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function StatementHistory({ statement }: { statement: Statement }): ReactNode {
   const { t } = useTranslation('settlement');
   const format = useFormat();
@@ -20,7 +22,7 @@ export function StatementHistory({ statement }: { statement: Statement }): React
         t('history.demurrage', { amount: formatMoney(demurrageAmount) }),
       isPositive(despatchAmount) && t('history.despatch', { amount: formatMoney(despatchAmount) }),
     ]
-      .filter(Boolean)
+      .flatMap((figure) => (figure ? figure.replaceAll(' ', NO_BREAK_SPACE) : []))
       .join(' · ');
   }
 

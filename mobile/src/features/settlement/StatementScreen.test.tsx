@@ -25,8 +25,6 @@ function getSentBodies(action: string) {
   return fakeApi.getRequests('post', `${URL}/${action}`).map(({ body }) => body);
 }
 
-afterEach(() => act(() => onlineManager.setOnline(true)));
-
 test('shows each line with its source', async () => {
   await renderStatement();
 

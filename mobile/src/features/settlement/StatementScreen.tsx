@@ -107,7 +107,6 @@ function LoadedStatement({ statement, onRefresh }: LoadedStatementProps): ReactN
       <Card label={revision > 1 ? t('revision', { revision }) : t('calculation')} gap="md">
         <StatementLines statement={statement} showSources />
       </Card>
-      <DepositRows statement={statement} />
       <ListGroup>
         <ReportRow kind="freight" recordId={bookingId} subject={statement.reference} />
         {laytimeSource !== 'no_terms' && (
@@ -128,6 +127,7 @@ function LoadedStatement({ statement, onRefresh }: LoadedStatementProps): ReactN
           />
         ))}
       </ListGroup>
+      <DepositRows statement={statement} />
       <StatementHistory statement={statement} />
       {sheet && (
         <StatementActionSheet
