@@ -1069,6 +1069,8 @@ def upgrade() -> None:
         sa.Column("vessel_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("load_port", sa.String(length=5), nullable=False),
         sa.Column("discharge_port", sa.String(length=5), nullable=False),
+        sa.Column("laycan_start", sa.Date(), nullable=False),
+        sa.Column("laycan_end", sa.Date(), nullable=False),
         sa.Column("quantity_t", sa.Numeric(precision=12, scale=3), nullable=False),
         sa.Column("rate", sa.Numeric(precision=17, scale=2), nullable=False),
         sa.Column(

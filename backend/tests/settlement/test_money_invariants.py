@@ -35,7 +35,7 @@ PROGRESS = st.sampled_from([4, 2, 1, 3, 0])
 # Seeded by Hypothesis, but uniform: its own draws favour the first choice.
 RANDOMS = st.randoms(use_true_random=True)
 # Favours the actions that are seldom offered, and those that keep a statement open.
-ACTION_WEIGHTS = {"reissue": 4, "dispute": 3, "refer": 6, "accept": 6, "record_payment": 2}
+ACTION_WEIGHTS = {"reissue": 4, "dispute": 3, "refer": 6, "accept": 6, "pay": 3}
 MAX_STATEMENT_ACTIONS = 7
 
 
