@@ -1,16 +1,17 @@
 """Creates notifications in each recipient's language, and delivers them through the outbox."""
 
 from dataclasses import dataclass
-from urllib.parse import urlencode
 
 from keelway.accounts.models import User
 from keelway.core.database import insert_entity
 from keelway.core.i18n import Message, _
 from keelway.core.mail import enqueue_mail
 from keelway.core.outbox import enqueue_message, register_outbox_handler
+from keelway.core.settings import get_settings
 from keelway.core.sockets import enqueue_socket_event, get_user_room
 from keelway.core.status_events import EntityType
 from keelway.integrations.registry import get_integrations
+from keelway.notifications.links import build_deep_link, build_record_path
 from keelway.notifications.models import Notification, NotificationCategory
 from keelway.notifications.preferences import get_preference
 from keelway.notifications.schemas import NotificationResponse
@@ -61,10 +62,12 @@ def notify_user(user: User, org_id: str, content: NotificationContent) -> None:
     enqueue_socket_event(
         [get_user_room(user.id)], "notification", NotificationResponse.model_validate(notification)
     )
+    record_path = build_record_path(notification)
     if preference.is_email_enabled:
         text = _(
-            "{body}\n\nOpen Keelway for the details. You can turn these e-mails off in Settings.",
+            "{body}\n\nOpen in Keelway:\n{url}\n\nYou can turn these e-mails off in Settings.",
             body=content.body,
+            url=get_settings().public_url + record_path,
         )
         enqueue_mail(user.email, user.language, content.title, text, user.id)
     if preference.is_push_enabled and get_integrations().push_sender:
@@ -72,14 +75,9 @@ def notify_user(user: User, org_id: str, content: NotificationContent) -> None:
             "user_id": user.id,
             "title": notification.title,
             "body": notification.body,
-            "deep_link": _build_deep_link(notification),
+            "deep_link": build_deep_link(record_path),
         }
         enqueue_message("push", push, user.id)
-
-
-def _build_deep_link(notification: Notification) -> str:
-    query = urlencode({"orgId": notification.org_id})
-    return f"keelway://open/{notification.entity_type}/{notification.entity_id}?{query}"
 
 
 @register_outbox_handler("push")

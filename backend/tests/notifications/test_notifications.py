@@ -42,7 +42,9 @@ def test_push_links_to_the_record():
     notify_traders(admin)
 
     [push] = push_sender.messages
-    assert push.deep_link == f"keelway://open/booking/booking-1?orgId={admin.org_id}"
+    [notification] = list_notifications(admin)
+    query = f"orgId={admin.org_id}&notificationId={notification['id']}"
+    assert push.deep_link == f"keelway://open/booking/booking-1?{query}"
 
 
 def test_list_pages_from_newest_to_oldest():

@@ -1,6 +1,10 @@
+import re
+from html import escape
+
 from keelway.core import i18n
 from tests.notifications.test_notifications import list_notifications, notify_traders
 from tests.organizations.factories import create_admin, create_user
+from tests.support.application import get_app
 from tests.support.client import get_json
 from tests.support.push import push_sender
 
@@ -44,6 +48,17 @@ def test_email_is_in_the_language_of_its_recipient(mailbox, monkeypatch):
     notify_traders(admin)
 
     assert [message.subject for message in mailbox.messages] == ["Reserva confirmada"]
+
+
+def test_email_links_to_a_page_that_opens_the_record(mailbox):
+    admin = create_admin()
+    update_preference(admin, "booking", isEmailEnabled=True)
+    notify_traders(admin)
+    [path] = re.findall(r"https://keelway.example(\S+)", mailbox.messages[0].text)
+
+    page = get_app().test_client().get(path)
+
+    assert f'href="{escape(push_sender.messages[0].deep_link)}"' in page.text
 
 
 def test_changing_one_channel_keeps_the_other():

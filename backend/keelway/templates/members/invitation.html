@@ -1,6 +1,6 @@
 {% extends "base.html" %}
 {% block title %}{{ labels.title }}{% endblock %}
-{% block head %}<link rel="stylesheet" href="{{ url_for('static', filename='invitation.css') }}">{% endblock %}
+{% block head %}<link rel="stylesheet" href="{{ url_for('static', filename='open_app.css') }}">{% endblock %}
 {% block content %}
 <section class="empty-state">
   <h1>{{ labels.title }}</h1>

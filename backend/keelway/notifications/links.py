@@ -1,0 +1,14 @@
+"""The links that open a notification's record in the app."""
+
+from urllib.parse import urlencode
+
+from keelway.notifications.models import Notification
+
+
+def build_record_path(notification: Notification) -> str:
+    query = urlencode({"orgId": notification.org_id, "notificationId": notification.id})
+    return f"/open/{notification.entity_type}/{notification.entity_id}?{query}"
+
+
+def build_deep_link(path: str) -> str:
+    return f"keelway://{path.removeprefix('/')}"
