@@ -23,7 +23,7 @@ def end_booking(
     remark: str | None = None,
     acting_org_id: str | None = None,
 ) -> None:
-    """Return the tonnage, refund any deposit, and notify the parties except `acting_org_id`."""
+    """Return the tonnage, refund any deposit, and notify the parties."""
     voyage, order, booking = locked.voyage, locked.order, locked.booking
     was_live = booking.status in LIVE_STATUSES
     status = BookingStatus.REJECTED if reason in _REJECTION_REASONS else BookingStatus.CANCELLED
@@ -39,7 +39,7 @@ def end_booking(
         refund_deposit(booking.id)
     if voyage.is_created_for_booking and voyage.status in UPCOMING_STATUSES:
         change_voyage_status(voyage, VoyageStatus.CANCELLED, actor_id)
-    notify_ended(booking, reason, acting_org_id)
+    notify_ended(booking, reason, actor_id, acting_org_id)
     run_ending_listeners(booking)
 
 

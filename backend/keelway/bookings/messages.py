@@ -49,12 +49,14 @@ def notify_sailed(booking: Booking) -> None:
     body = _(
         "The vessel has sailed with {quantity} t of {reference}.", **_build_parameters(booking)
     )
-    _notify(booking, booking.shipper_org_id, "booking.sailed", _("Your cargo is at sea"), body)
+    content = _build_content(booking, "booking.sailed", _("Your cargo is at sea"), body)
+    notify_members(booking.shipper_org_id, Permission.OPERATE, content)
 
 
 def notify_completed(booking: Booking) -> None:
     body = _("{carrier} completed the voyage of {reference}.", **_build_parameters(booking))
-    _notify(booking, booking.shipper_org_id, "booking.completed", _("Cargo delivered"), body)
+    content = _build_content(booking, "booking.completed", _("Cargo delivered"), body)
+    notify_members(booking.shipper_org_id, Permission.OPERATE, content)
 
 
 def notify_cancellation_proposed(booking: Booking, org_id: str) -> None:
@@ -72,14 +74,24 @@ def notify_cancellation_dismissed(booking: Booking, org_id: str) -> None:
     _notify(booking, org_id, "booking.cancellation_dismissed", title, body)
 
 
-def notify_ended(booking: Booking, reason: BookingEndReason, acting_org_id: str | None) -> None:
-    """Notify each party other than `acting_org_id` of a rejection or cancellation."""
+def notify_ended(
+    booking: Booking, reason: BookingEndReason, actor_id: str | None, acting_org_id: str | None
+) -> None:
+    """Notify the parties of a rejection or cancellation.
+
+    The end of a confirmed booking also reaches operators, who must stop handling its cargo; it
+    skips only the user `actor_id`. The end of a request skips all of `acting_org_id`.
+    """
     is_rejection = booking.status == BookingStatus.REJECTED
     title = _("Booking rejected") if is_rejection else _("Booking cancelled")
-    body = _describe_end(booking, reason)
+    content = _build_content(
+        booking, f"booking.{booking.status}", title, _describe_end(booking, reason)
+    )
     for org_id in (booking.shipper_org_id, booking.carrier_org_id):
-        if org_id != acting_org_id:
-            _notify(booking, org_id, f"booking.{booking.status}", title, body)
+        if booking.confirmed_at:
+            notify_members(org_id, Permission.OPERATE, content, except_user_id=actor_id)
+        elif org_id != acting_org_id:
+            notify_members(org_id, Permission.TRADE, content)
 
 
 def _describe_end(booking: Booking, reason: BookingEndReason) -> Message:
@@ -113,7 +125,12 @@ def _build_parameters(booking: Booking) -> dict[str, object]:
 
 
 def _notify(booking: Booking, org_id: str, kind: str, title: Message, body: Message) -> None:
-    content = NotificationContent(
+    notify_members(org_id, Permission.TRADE, _build_content(booking, kind, title, body))
+
+
+def _build_content(
+    booking: Booking, kind: str, title: Message, body: Message
+) -> NotificationContent:
+    return NotificationContent(
         kind=kind, entity_type=EntityType.BOOKING, entity_id=booking.id, title=title, body=body
     )
-    notify_members(org_id, Permission.TRADE, content)

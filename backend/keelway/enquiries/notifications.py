@@ -1,5 +1,3 @@
-from textwrap import shorten
-
 from keelway.core.database import get_entity
 from keelway.core.i18n import Message, MoneyParameter, _
 from keelway.core.status_events import EntityType
@@ -27,7 +25,7 @@ def _describe_message(enquiry: Enquiry, message: EnquiryMessage) -> tuple[Messag
     parameters: dict[str, object] = {
         "sender": get_entity(Organization, message.org_id).name,
         "vessel": enquiry.vessel.name,
-        "text": shorten(message.text, PREVIEW_LENGTH, placeholder="…"),
+        "text": _build_preview(message.text),
     }
     if quote := enquiry.latest_quote:
         parameters["rate"] = MoneyParameter(quote.rate, quote.currency)
@@ -59,3 +57,9 @@ def _describe_message(enquiry: Enquiry, message: EnquiryMessage) -> tuple[Messag
         ),
     }[message.kind]
     return title, Message(body.template, parameters)
+
+
+def _build_preview(text: str) -> str:
+    """Truncate by characters. `textwrap.shorten` drops a text without spaces, such as Chinese."""
+    line = " ".join(text.split())
+    return line if len(line) <= PREVIEW_LENGTH else f"{line[: PREVIEW_LENGTH - 1]}…"

@@ -34,4 +34,4 @@ def _notify_shippers(voyage: Voyage, kind: str, title: Message, body: Message) -
     )
     for org_id in list_following_org_ids(voyage.id):
         if org_id != voyage.org_id:
-            notify_members(org_id, Permission.TRADE, content)
+            notify_members(org_id, Permission.OPERATE, content)

@@ -2,7 +2,7 @@ import pytest
 
 from tests.bookings.factories import create_booking, create_shipper
 from tests.cargo.factories import create_open_cargo_order
-from tests.organizations.factories import create_admin
+from tests.organizations.factories import create_admin, create_member
 from tests.support.client import get_error, get_json
 from tests.voyages.factories import create_published_voyage
 from tests.wallet.factories import (
@@ -51,6 +51,17 @@ def test_cancellation_notifies_only_the_other_party():
 
     assert list_notification_kinds(booking.carrier)[0] == "booking.cancelled"
     assert list_notification_kinds(booking.shipper) == []
+
+
+@pytest.mark.parametrize("party", ["shipper", "carrier"])
+def test_cancellation_after_confirmation_notifies_the_carriers_operator(party):
+    booking = create_booking("confirmed")
+    operator = create_member(booking.carrier, "operator")
+
+    get_json(booking.send_action(getattr(booking, party), "cancel"))
+
+    assert list_notification_kinds(operator) == ["booking.cancelled"]
+    assert "booking.cancelled" not in list_notification_kinds(getattr(booking, party))
 
 
 def test_shipper_follows_the_voyage_until_its_last_booking_ends():

@@ -8,7 +8,9 @@ from tests.bookings.factories import (
     sail_voyage,
 )
 from tests.cargo.factories import create_open_cargo_order
+from tests.organizations.factories import create_member
 from tests.support.client import get_json
+from tests.wallet.factories import list_notification_kinds
 
 
 @pytest.mark.parametrize(
@@ -77,3 +79,13 @@ def test_order_is_delivered_with_its_last_part():
         order_statuses.append(part.get_cargo_order()["status"])
 
     assert order_statuses == ["in_transit", "delivered"]
+
+
+def test_shippers_operator_is_notified_of_sailing_and_delivery():
+    booking = create_booking("deposit_paid")
+    operator = create_member(booking.shipper, "operator")
+
+    sail_voyage(booking.voyage_id)
+    finish_voyage(booking.voyage_id)
+
+    assert list_notification_kinds(operator) == ["booking.completed", "booking.sailed"]

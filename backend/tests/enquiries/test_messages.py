@@ -74,3 +74,10 @@ def test_list_takes_two_statements():
     with record_statements() as statements:
         get_json(enquiry.carrier.get("/enquiries"))
     assert len(statements) == 2
+
+
+def test_notification_previews_a_long_message_without_spaces():
+    enquiry = create_enquiry()
+    enquiry.post_message(enquiry.carrier, "船" * 200)
+    notification = get_json(enquiry.shipper.get("/notifications"))["items"][0]
+    assert notification["body"].endswith(f": {'船' * 139}…")

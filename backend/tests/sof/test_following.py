@@ -2,6 +2,7 @@ import pytest
 
 from tests.bookings.factories import create_booking
 from tests.operations.factories import build_sof_entry, record_entries
+from tests.organizations.factories import create_member
 from tests.realtime.factories import connect_socket, join_voyage, read_events
 from tests.sof.factories import build_revision, get_sof, list_entries, send_sign_off, sign_off
 from tests.support.application import record_statements
@@ -61,6 +62,14 @@ def test_arrival_notifies_the_shipper_once(booking):
     )
 
     assert list_voyage_notifications(booking.shipper) == ["voyage.arrived"]
+
+
+def test_arrival_notifies_the_shippers_operator(booking):
+    operator = create_member(booking.shipper, "operator")
+
+    record_entries(booking.carrier, booking.voyage_id, build_sof_entry())
+
+    assert list_voyage_notifications(operator) == ["voyage.arrived"]
 
 
 def test_sign_off_notifies_the_shipper(booking):
