@@ -27,6 +27,9 @@ PREVIEW_ERROR_MESSAGES = {
     DocumentPreviewError.DAMAGED: _(
         "This PDF is damaged, so it has no preview. You can still download it."
     ),
+    DocumentPreviewError.TOO_COMPLEX: _(
+        "This PDF is too complex to preview. You can still download it."
+    ),
 }
 _FILE_HEADERS = {
     "Cache-Control": "private, no-store",

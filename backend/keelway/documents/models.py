@@ -30,6 +30,7 @@ class DocumentMime(StrEnum):
 class DocumentPreviewError(StrEnum):
     PASSWORD_PROTECTED = "password_protected"
     DAMAGED = "damaged"
+    TOO_COMPLEX = "too_complex"
 
 
 def _build_document_foreign_key() -> ForeignKey:

@@ -1,18 +1,20 @@
-"""Reads and renders PDFs with PDFium."""
+"""Reads and renders uploaded PDFs.
 
-from collections.abc import Iterator
-from contextlib import closing, contextmanager
-from threading import Lock
+PDFium runs in a child process, because a call cannot be interrupted, is not thread-safe, and can
+crash on a malformed file.
+"""
+
+import subprocess
+import sys
+from io import BytesIO
 from typing import BinaryIO
 
 from PIL import Image
-from pypdfium2 import PdfDocument, PdfiumError
-from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 
+from keelway.documents import pdfium_process
 from keelway.documents.models import DocumentPreviewError
 
-# PDFium is not thread-safe, even across documents. Its objects must also close under this lock.
-_pdfium_lock = Lock()
+TIMEOUT_SECONDS = 20
 
 
 class UnreadablePdfError(Exception):
@@ -22,27 +24,32 @@ class UnreadablePdfError(Exception):
 
 
 def count_pages(content: BinaryIO) -> int:
-    with _open_pdf(content) as pdf:
-        return len(pdf)
+    return int(_run_pdfium(content, "count"))
 
 
 def render_pdf_page(content: BinaryIO, page_index: int, max_side_px: int) -> Image.Image:
     """Return an RGB image whose longer side is `max_side_px`, whatever size the page declares."""
-    with _open_pdf(content) as pdf:
-        # Without this, the values of a filled form are not drawn.
-        pdf.init_forms()
-        page = pdf[page_index]
-        with closing(page.render(scale=max_side_px / max(*page.get_size(), 1))) as bitmap:
-            image: Image.Image = bitmap.to_pil().convert("RGB")
-            return image
+    output = _run_pdfium(content, "render", str(page_index), str(max_side_px))
+    return Image.open(BytesIO(output), formats=["PPM"])
 
 
-@contextmanager
-def _open_pdf(content: BinaryIO) -> Iterator[PdfDocument]:
+def _run_pdfium(content: BinaryIO, *arguments: str) -> bytes:
+    # -P keeps this package's directory off `sys.path`, where its modules could shadow others.
+    command = [sys.executable, "-P", pdfium_process.__file__, *arguments]
     try:
-        with _pdfium_lock, closing(PdfDocument(content)) as pdf:
-            yield pdf
-    except PdfiumError as error:
-        if error.err_code in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
-            raise UnreadablePdfError(DocumentPreviewError.PASSWORD_PROTECTED) from error
-        raise UnreadablePdfError(DocumentPreviewError.DAMAGED) from error
+        process = subprocess.run(
+            command,
+            input=content.read(),
+            stdout=subprocess.PIPE,
+            timeout=TIMEOUT_SECONDS,
+            check=False,
+        )
+    except subprocess.TimeoutExpired as error:
+        raise UnreadablePdfError(DocumentPreviewError.TOO_COMPLEX) from error
+    if process.returncode == pdfium_process.PASSWORD_EXIT_CODE:
+        raise UnreadablePdfError(DocumentPreviewError.PASSWORD_PROTECTED)
+    # The return code is negative if a signal ended the process.
+    if process.returncode == pdfium_process.DAMAGED_EXIT_CODE or process.returncode < 0:
+        raise UnreadablePdfError(DocumentPreviewError.DAMAGED)
+    process.check_returncode()
+    return process.stdout

@@ -16,7 +16,7 @@ from tests.documents.factories import (
 )
 from tests.organizations.factories import create_admin
 from tests.support.application import call_service
-from tests.support.client import Client
+from tests.support.client import Client, get_error
 from tests.support.concurrency import run_in_parallel
 
 
@@ -76,6 +76,19 @@ def test_unreadable_pdf_names_the_cause(content, expected):
     document = create_document(create_admin(), content)
 
     assert (document["previewError"], document["previewPath"]) == (expected, None)
+
+
+def test_pdf_that_times_out_is_stored_without_a_preview(monkeypatch):
+    monkeypatch.setattr("keelway.documents.pdfs.TIMEOUT_SECONDS", 0)
+
+    assert create_document(create_admin())["previewError"] == "too_complex"
+
+
+def test_page_that_times_out_names_the_cause(monkeypatch):
+    path = create_preview_path()
+    monkeypatch.setattr("keelway.documents.pdfs.TIMEOUT_SECONDS", 0)
+
+    assert get_error(open_url(f"{path}/pages/1")) == (415, "too_complex")
 
 
 def test_preview_path_expires(clock):
