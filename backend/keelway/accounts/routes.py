@@ -11,6 +11,7 @@ from keelway.accounts.passkey_schemas import (
     PasskeySessionRequest,
     PasskeySignInOptions,
 )
+from keelway.accounts.rate_limits import limit_by_client, limit_codes_by_address
 from keelway.accounts.schemas import (
     DevicePage,
     ProfilePatch,
@@ -19,16 +20,10 @@ from keelway.accounts.schemas import (
     SignInCodeRequest,
     UserResponse,
 )
-from keelway.core.digests import calculate_digest
 from keelway.core.i18n import get_request_language
 from keelway.core.pagination import PageQuery
-from keelway.core.rate_limits import limiter
-from keelway.core.settings import get_settings
-
-ADDRESS_RATE_LIMIT = "5 per 15 minutes;30 per day"
 
 blueprint = APIBlueprint("accounts", __name__)
-limit_by_client = limiter.limit(lambda: get_settings().sign_in_client_rate_limit)
 
 
 @blueprint.post("/auth/codes")
@@ -37,7 +32,7 @@ limit_by_client = limiter.limit(lambda: get_settings().sign_in_client_rate_limit
 @blueprint.input(SignInCodeRequest, arg_name="body")
 @blueprint.output({}, 204)
 def send_sign_in_code(body: SignInCodeRequest) -> None:
-    with limiter.limit(ADDRESS_RATE_LIMIT, key_func=lambda: calculate_digest(body.email)):
+    with limit_codes_by_address(body.email):
         sign_in_codes.send_sign_in_code(body.email, get_request_language())
 
 

@@ -2,25 +2,19 @@ from apiflask import APIBlueprint
 from flask import redirect, session, url_for
 from flask.typing import ResponseReturnValue
 
-from keelway.accounts.routes import ADDRESS_RATE_LIMIT
+from keelway.accounts.rate_limits import limit_by_client, limit_codes_by_address
 from keelway.accounts.sign_in_codes import consume_sign_in_code, send_sign_in_code
 from keelway.back_office import reviewers
 from keelway.back_office.forms import CodeForm, EmailForm, add_field_error
 from keelway.back_office.rendering import render_form_page
-from keelway.core.digests import calculate_digest
 from keelway.core.errors import FieldError
 from keelway.core.html_pages import render_page
 from keelway.core.i18n import SOURCE_LANGUAGE
-from keelway.core.rate_limits import limiter
-from keelway.core.settings import get_settings
 
 SESSION_ID_KEY = "reviewer_session_id"
 EMAIL_KEY = "email"
-# The API's endpoint. Both send the same codes, so both count against one limit per address.
-ADDRESS_RATE_LIMIT_SCOPE = "accounts.send_sign_in_code"
 
 blueprint = APIBlueprint("sign_in", __name__, enable_openapi=False)
-limit_by_client = limiter.limit(lambda: get_settings().sign_in_client_rate_limit, methods=["POST"])
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
@@ -31,9 +25,7 @@ def request_code() -> ResponseReturnValue:
     if not form.validate_on_submit():
         return render_form_page("back_office/sign_in.html", form)
     email = form.email.data
-    with limiter.shared_limit(
-        ADDRESS_RATE_LIMIT, ADDRESS_RATE_LIMIT_SCOPE, key_func=lambda: calculate_digest(email)
-    ):
+    with limit_codes_by_address(email):
         send_sign_in_code(email, SOURCE_LANGUAGE)
     session[EMAIL_KEY] = email
     return redirect(url_for(".verify_code"))
