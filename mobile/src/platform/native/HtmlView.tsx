@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useReducer, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -6,16 +6,18 @@ import type { HtmlViewProps } from '../htmlView';
 
 /** Shows `html` with pinch zoom, and writes nothing to the disk cache. */
 export function HtmlView({ html, title }: HtmlViewProps): ReactNode {
-  const webViewRef = useRef<WebView>(null);
+  // The system can end the web process. `reload()` does not restore an `html` source.
+  const [mountCount, remountWebView] = useReducer((count: number) => count + 1, 0);
   return (
     <WebView
-      ref={webViewRef}
+      key={mountCount}
       source={{ html }}
       originWhitelist={['*']}
       aria-label={title}
       incognito
       style={styles.webView}
-      onContentProcessDidTerminate={() => webViewRef.current?.reload()}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
     />
   );
 }

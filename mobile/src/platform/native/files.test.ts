@@ -45,3 +45,11 @@ test('download keeps a name with path separators inside its directory', async ()
   const file = await files.download(SOURCE, { name: '../B/L 1.pdf', mimeType: 'application/pdf' });
   expect(file.uri).toBe('file:///cache/__B_L 1.pdf');
 });
+
+test.each([
+  ['São "João" 提单.pdf', 'São "João" 提单.pdf'],
+  ['Survey [final] ^2.pdf', 'Survey (final) _2.pdf'],
+])('download saves %s as %s', async (name, expectedName) => {
+  const file = await files.download(SOURCE, { name, mimeType: 'application/pdf' });
+  expect(file.uri).toBe(`file:///cache/${expectedName}`);
+});

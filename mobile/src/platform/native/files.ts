@@ -24,9 +24,15 @@ const PHOTO_OPTIONS: ImagePickerOptions = {
   quality: 0.85,
 };
 
-/** Replaces path separators and the other characters that a file name or URI cannot hold. */
+/**
+ * Replaces path separators and the characters that file systems reserve. expo-file-system does not
+ * percent-encode `[`, `]`, `^` or `|`, and Android rejects a URI that contains them.
+ */
 function sanitizeFileName(name: string): string {
-  return name.replace(/[/\\:*?"<>|#%\p{Cc}]|^\.+/gu, '_');
+  return name
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
+    .replace(/[/\\:*?<>|^#%\p{Cc}]|^\.+/gu, '_');
 }
 
 function describePhoto({ assets }: ImagePickerResult, name: string): PickedFile | null {
