@@ -1,10 +1,8 @@
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { z } from 'zod';
 
-import { Button, Card, ErrorNotice, Sheet, Text } from '../../ui';
+import { Button, ErrorNotice, Sheet } from '../../ui';
 import {
   ChoiceChipsField,
   TextField,
@@ -12,7 +10,7 @@ import {
   useFormSubmit,
   useZodForm,
 } from '../../ui/form';
-import { useErrorToast } from '../session';
+import { CreatedLinkSheet } from '../links';
 import { useCreateTrackingLink } from './queries';
 
 const VALID_DAYS = ['7', '30', '90'] as const;
@@ -27,7 +25,6 @@ interface CreateLinkSheetProps {
 export function CreateLinkSheet({ voyageId, visible, onClose }: CreateLinkSheetProps): ReactNode {
   const { t } = useTranslation('tracking', { keyPrefix: 'links' });
   const fields = useFieldSchemas();
-  const showErrorToast = useErrorToast();
   const createLink = useCreateTrackingLink(voyageId);
   const [url, setUrl] = useState<string | null>(null);
   const schema = z.object({ label: fields.text(120), validDays: fields.choice(VALID_DAYS) });
@@ -44,48 +41,33 @@ export function CreateLinkSheet({ voyageId, visible, onClose }: CreateLinkSheetP
     setUrl(null);
   }
 
+  if (url !== null) {
+    return (
+      <CreatedLinkSheet
+        url={url}
+        title={t('ready')}
+        subtitle={t('readyHint')}
+        shareLabel={t('share')}
+        onClose={closeSheet}
+      />
+    );
+  }
   return (
     <Sheet
       visible={visible}
       onClose={closeSheet}
       dismissible={!isSubmitting}
-      title={t(url === null ? 'create' : 'ready')}
-      footer={
-        url === null ? (
-          <Button label={t('create')} loading={isSubmitting} onPress={submit} />
-        ) : (
-          <Button
-            icon={Share2}
-            label={t('share')}
-            onPress={() => void Share.share({ message: url }).catch(showErrorToast)}
-          />
-        )
-      }
+      title={t('create')}
+      footer={<Button label={t('create')} loading={isSubmitting} onPress={submit} />}
     >
-      {url === null ? (
-        <>
-          <TextField control={form.control} name="label" label={t('label')} />
-          <ChoiceChipsField
-            control={form.control}
-            name="validDays"
-            label={t('validity')}
-            options={VALID_DAYS.map((value) => ({
-              value,
-              label: t('days', { count: Number(value) }),
-            }))}
-          />
-          <ErrorNotice error={error} />
-        </>
-      ) : (
-        <>
-          <Text tone="secondary">{t('readyHint')}</Text>
-          <Card variant="muted">
-            <Text variant="bodySmall" selectable>
-              {url}
-            </Text>
-          </Card>
-        </>
-      )}
+      <TextField control={form.control} name="label" label={t('label')} />
+      <ChoiceChipsField
+        control={form.control}
+        name="validDays"
+        label={t('validity')}
+        options={VALID_DAYS.map((value) => ({ value, label: t('days', { count: Number(value) }) }))}
+      />
+      <ErrorNotice error={error} />
     </Sheet>
   );
 }

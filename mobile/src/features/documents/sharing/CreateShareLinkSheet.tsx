@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { z } from 'zod';
 
-import { Button, Card, ErrorNotice, Sheet, Text } from '../../../ui';
+import { Button, ErrorNotice, Sheet } from '../../../ui';
 import {
   NumberField,
   TextField,
@@ -11,7 +10,7 @@ import {
   useFormSubmit,
   useZodForm,
 } from '../../../ui/form';
-import { useErrorToast } from '../../session';
+import { CreatedLinkSheet } from '../../links';
 import { useCreateShareLink } from '../queries';
 
 const MAX_DAY_COUNT = 30;
@@ -21,14 +20,13 @@ interface CreateShareLinkSheetProps {
   onClose: () => void;
 }
 
-/** Open while it is mounted. The server returns the URL of a link only once. */
+/** Open while it is mounted. */
 export function CreateShareLinkSheet({
   documentId,
   onClose,
 }: CreateShareLinkSheetProps): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'sharing' });
   const fields = useFieldSchemas();
-  const showErrorToast = useErrorToast();
   const createLink = useCreateShareLink(documentId);
   const schema = z.object({
     label: fields.optional(fields.text(120)),
@@ -41,19 +39,14 @@ export function CreateShareLinkSheet({
   const url = createLink.data?.url;
 
   if (url) {
-    const sendLink = (): void => void Share.share({ message: url }).catch(showErrorToast);
     return (
-      <Sheet
-        visible
-        onClose={onClose}
+      <CreatedLinkSheet
+        url={url}
         title={t('ready')}
         subtitle={t('readyHint')}
-        footer={<Button label={t('sendLink')} onPress={sendLink} />}
-      >
-        <Card variant="muted">
-          <Text selectable>{url}</Text>
-        </Card>
-      </Sheet>
+        shareLabel={t('sendLink')}
+        onClose={onClose}
+      />
     );
   }
   return (

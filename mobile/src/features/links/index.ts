@@ -1,0 +1,1 @@
+export { CreatedLinkSheet } from './CreatedLinkSheet';
