@@ -64,7 +64,7 @@ test('renames, finds and deletes a document', async ({ openApp, browser }) => {
   await uploadPdf(carrier, booking.id, await renderPdf(browser));
   const page = await openApp(carrier, '/documents');
   await pressButton(page, /Survey.pdf/);
-  await pressButton(page, 'More');
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Name and tags');
   await page.getByLabel('Name', { exact: true }).click();
   await page.getByLabel('Name', { exact: true }).fill('Draft survey');
@@ -74,7 +74,7 @@ test('renames, finds and deletes a document', async ({ openApp, browser }) => {
 
   await page.getByRole('searchbox').fill('draft');
   await pressButton(page, /Draft survey/);
-  await pressButton(page, 'More');
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Delete');
   await expect(page.getByText('Delete this document?')).toBeVisible();
   await pressButton(page, 'Delete');

@@ -57,7 +57,8 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first argument
   async capture({}, provide, { project }) {
     await provide(async (page, name) => {
-      await page.waitForLoadState('networkidle');
+      // A page with a `srcdoc` frame, such as a document preview, never reports this state.
+      if (page.frames().length === 1) await page.waitForLoadState('networkidle');
       await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
       // Two equal frames in a row mean that sheets and transitions have finished moving.
       let previousFrame = Buffer.alloc(0) as Buffer;

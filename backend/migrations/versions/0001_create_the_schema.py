@@ -428,6 +428,7 @@ def upgrade() -> None:
             sa.Enum(
                 "password_protected",
                 "damaged",
+                "too_complex",
                 name="documentpreviewerror",
                 native_enum=False,
                 length=32,

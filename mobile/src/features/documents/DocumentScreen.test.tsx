@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDocument } from '../../../test/documentFactories';
 import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi';
@@ -22,7 +22,10 @@ function openDocument(overrides: Parameters<typeof buildDocument>[0] = {}) {
 }
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => fireEvent.press(button));
+  }
 }
 
 test('previews each page by a URL that needs no header', async () => {
@@ -53,7 +56,7 @@ test('a recipient can only download', async () => {
 test('saves the name and comma-separated tags', async () => {
   fakeApi.on('patch', URL, buildDocument());
   await openDocument();
-  await pressButtons('More', 'Name and tags');
+  await pressButtons('More actions', 'Name and tags');
   await screen.findByLabelText('Tags');
   fillField('Name', 'B/L 1');
   fillField('Tags', 'Cargo, 正本，Signed,');
@@ -69,7 +72,7 @@ test('saves the name and comma-separated tags', async () => {
 test('leaves the screen after a confirmed deletion', async () => {
   fakeApi.on('delete', URL, {});
   const { getCurrentRoute } = await openDocument();
-  await pressButtons('More', 'Delete', 'Delete');
+  await pressButtons('More actions', 'Delete', 'Delete');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
 });
 

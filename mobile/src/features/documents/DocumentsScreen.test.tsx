@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDocument } from '../../../test/documentFactories';
 import { createErrorResponse, createPage, fakeApi, NETWORK_FAILURE } from '../../../test/fakeApi';
@@ -19,7 +19,8 @@ beforeEach(() => {
 });
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function addDocument(files = createFakeFiles(FILE), source = 'Choose a file') {
