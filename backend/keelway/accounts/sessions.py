@@ -9,7 +9,7 @@ from keelway.accounts.schemas import SessionRequest, SessionResponse, UserRespon
 from keelway.accounts.sign_in_codes import consume_sign_in_code
 from keelway.accounts.users import get_or_create_user
 from keelway.core.clock import get_now
-from keelway.core.database import db, insert_entity
+from keelway.core.database import db, insert_entity, lock_entity
 from keelway.core.errors import UnauthorizedError
 from keelway.core.settings import get_settings
 from keelway.core.sockets import enqueue_socket_disconnect, get_session_room
@@ -25,6 +25,8 @@ def sign_in_with_code(body: SessionRequest, language: str) -> SessionResponse:
 
 
 def create_session(user: User, device_name: str | None = None) -> SessionResponse:
+    """Signing in cancels a deletion request. The lock orders this against the purge."""
+    lock_entity(User, user.id).deletion_requested_at = None
     session = insert_entity(
         UserSession(
             user_id=user.id, device_name=device_name, expires_at=get_now() + SESSION_LIFETIME

@@ -17,6 +17,7 @@ def notify_counterparty(enquiry: Enquiry, message: EnquiryMessage) -> None:
         entity_id=enquiry.id,
         title=title,
         body=body,
+        subject_user_id=message.author_id,
     )
     notify_members(enquiry.get_counterparty_id(message.org_id), Permission.TRADE, content)
 

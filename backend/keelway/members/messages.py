@@ -87,4 +87,5 @@ def _build_content(
         entity_id=membership.org_id,
         title=title,
         body=body,
+        subject_user_id=membership.user_id,
     )

@@ -35,6 +35,8 @@ class Notification(Entity):
     entity_id: Mapped[str] = mapped_column(ID)
     title: Mapped[str] = mapped_column(Text)
     body: Mapped[str] = mapped_column(Text)
+    # The user whom the text names or quotes, for the purge.
+    subject_user_id: Mapped[str | None] = mapped_column(ID, index=True)
     read: Mapped[bool] = mapped_column(default=False)
     # The user had push turned off for the category, so the app lists it without an alert.
     is_silent: Mapped[bool] = mapped_column(default=False)

@@ -26,6 +26,7 @@ class NotificationContent:
     entity_id: str
     title: Message
     body: Message
+    subject_user_id: str | None = None
 
     @property
     def category(self) -> NotificationCategory:
@@ -56,6 +57,7 @@ def notify_user(user: User, org_id: str, content: NotificationContent) -> None:
             entity_id=content.entity_id,
             title=content.title.render(user.language),
             body=content.body.render(user.language),
+            subject_user_id=content.subject_user_id,
             is_silent=not preference.is_push_enabled,
         )
     )

@@ -14,7 +14,7 @@
 {{ ui.render_queue_item(
   url_for(".show_transfer", section=section, transaction_id=transfer.id),
   row.name,
-  transfer.account_number if is_withdrawal else transfer.provider_ref,
+  (transfer.account_number or "Account details erased") if is_withdrawal else transfer.provider_ref,
   transfer.amount | format_money(transfer.currency),
   transfer.at | format_instant,
 ) }}
