@@ -26,6 +26,11 @@ class PopulatedOrganization:
     # A record's id by the name of the path parameter that takes it, or else by its kind.
     ids: dict[str, str]
 
+    def get_path_id(self, path, parameter_name):
+        if parameter_name == "link_id":
+            return self.ids["share_link_id" if "/share-links" in path else "tracking_link_id"]
+        return self.ids[parameter_name]
+
 
 def create_populated_organization(user=None):
     admin, shipper = create_admin(user=user), create_shipper()
@@ -33,6 +38,8 @@ def create_populated_organization(user=None):
     completed_booking = create_booking("active", carrier=admin, shipper=shipper)
     complete_voyage(completed_booking)
     ids = {
+        "code": "BRSSZ",
+        "org_id": shipper.org_id,
         "booking_id": completed_booking.id,
         "cargo_order_id": create_open_cargo_order(admin, visibility="private")["id"],
         **_create_voyage_records(admin, shipper),
@@ -76,7 +83,7 @@ def _create_voyage_records(admin, shipper):
 
 def _create_document_records(admin, booking):
     document = create_document(admin, entity=("voyage", booking.voyage_id))
-    get_json(send_share(admin, document, booking))
+    assert send_share(admin, document, booking).status_code == 204
     link = get_json(admin.post(f"/documents/{document['id']}/share-links", {"expiresInDays": 7}))
     return {"document_id": document["id"], "share_link_id": link["id"]}
 

@@ -14,6 +14,7 @@ import { offlineFeature } from '../features/offline/feature';
 import { operationsFeature } from '../features/operations/feature';
 import { organizationsFeature } from '../features/organizations/feature';
 import { planningFeature } from '../features/planning/feature';
+import { privacyFeature } from '../features/privacy/feature';
 import { profilesFeature } from '../features/profiles/feature';
 import { realtimeFeature } from '../features/realtime/feature';
 import { settingsFeature } from '../features/settings/feature';
@@ -42,6 +43,7 @@ export const features: FeatureModule[] = [
   operationsFeature,
   organizationsFeature,
   planningFeature,
+  privacyFeature,
   profilesFeature,
   realtimeFeature,
   settingsFeature,

@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,13 +21,14 @@ import {
 } from '../../ui';
 import { useUpdateProfile } from '../accounts/queries';
 import { SignOutSheet } from '../accounts/SignOutSheet';
+import { ExportDataRow } from '../privacy';
 import { useUser } from '../session';
 import { AppLockRow } from './AppLockRow';
 import { LANGUAGE_NAMES, useLanguage } from './language';
 import { LanguageSheet } from './LanguageSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation(['settings', 'accounts']);
+  const { t } = useTranslation(['settings', 'accounts', 'privacy']);
   const user = useUser();
   const language = useLanguage();
   const updateProfile = useUpdateProfile();
@@ -86,6 +88,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           />
         </ListGroup>
         <Text variant="caption">{t('location.explanation')}</Text>
+        <ListGroup>
+          <ExportDataRow />
+          <ListRow
+            destructive
+            icon={Trash}
+            title={t('privacy:deletion.entry')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
       </Section>
       <ListGroup>
         <ListRow

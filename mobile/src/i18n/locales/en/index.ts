@@ -17,6 +17,7 @@ import operations from './operations.json';
 import organizations from './organizations.json';
 import planning from './planning.json';
 import ports from './ports.json';
+import privacy from './privacy.json';
 import reports from './reports.json';
 import settings from './settings.json';
 import settlement from './settlement.json';
@@ -48,6 +49,7 @@ export const en = {
   organizations,
   planning,
   ports,
+  privacy,
   reports,
   settings,
   settlement,

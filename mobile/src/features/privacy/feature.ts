@@ -1,0 +1,6 @@
+import type { FeatureModule } from '../../navigation/featureModule';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+
+export const privacyFeature: FeatureModule = {
+  accountScreens: { DeleteAccount: DeleteAccountScreen },
+};
