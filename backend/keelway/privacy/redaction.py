@@ -62,7 +62,12 @@ def _list_search_terms(user: User) -> list[str]:
 
 def _list_text_columns(user_id: str) -> list[tuple[ModelColumn, ColumnElement[bool]]]:
     """Return each free-text column, with the condition that selects the rows in scope."""
-    org_ids = db.session.scalars(select(Membership.org_id).filter_by(user_id=user_id)).all()
+    org_ids = db.session.scalars(
+        union(
+            select(Membership.org_id).filter_by(user_id=user_id),
+            select(Decision.org_id).filter_by(reviewer_id=user_id),
+        )
+    ).all()
     enquiry_ids = select(EnquiryParty.enquiry_id).where(EnquiryParty.org_id.in_(org_ids))
     booking_ids = select(BookingParty.booking_id).where(BookingParty.org_id.in_(org_ids))
     voyage_ids = select(VoyageParty.voyage_id).where(VoyageParty.org_id.in_(org_ids))
@@ -89,7 +94,7 @@ def _list_text_columns(user_id: str) -> list[tuple[ModelColumn, ColumnElement[bo
         (Transaction.account_name, Transaction.org_id.in_(org_ids)),
         (Transaction.rejection_reason, Transaction.org_id.in_(org_ids)),
         (VerificationSubmission.rejection_reason, VerificationSubmission.org_id.in_(org_ids)),
-        (Decision.reason, or_(Decision.org_id.in_(org_ids), Decision.reviewer_id == user_id)),
+        (Decision.reason, Decision.org_id.in_(org_ids)),
     ]
 
 

@@ -147,7 +147,7 @@ def test_other_members_still_read_the_anonymised_records(organization):
         *("/voyages/{voyage_id}/tally-entries", "/voyages/{voyage_id}/tracking"),
     ):
         assert organization.admin.user_id not in read_text(path)
-    assert "Deleted user" in create_reviewer().get("/log").text
+    assert ANONYMOUS_USER_EMAIL in create_reviewer().get("/log").text
 
 
 def test_second_purge_changes_nothing(organization):
