@@ -64,8 +64,8 @@ def get_entity(model: type[EntityT], entity_id: str) -> EntityT:
 def lock_entity(model: type[EntityT], entity_id: str) -> EntityT:
     """Lock a row until the transaction ends, and reload it.
 
-    Lock in this order: user, organization, vessel, voyage, cargo order, booking, wallet,
-    transaction. Lock rows of one table by ascending id.
+    Lock in this order: organization, vessel, voyage, cargo order, booking, wallet, transaction.
+    Lock rows of one table by ascending id.
     """
     db.session.flush()
     entity = db.session.get(model, entity_id, with_for_update=True, populate_existing=True)

@@ -548,11 +548,15 @@ def upgrade() -> None:
         sa.Column("entity_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("subject_user_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("is_silent", sa.Boolean(), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_notifications_subject_user_id"), "notifications", ["subject_user_id"], unique=False
     )
     op.create_index(
         op.f("ix_notifications_user_id_org_id_id"),
