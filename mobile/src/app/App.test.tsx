@@ -17,6 +17,10 @@ jest.mock('./features', () => {
   };
 });
 
+beforeEach(() => {
+  fakeApi.on('get', '/api/v1/notifications/unread-counts', { countsByOrgId: {} });
+});
+
 async function openDrawer() {
   fireEvent.press(await screen.findByRole('button', { name: /switch organization/ }));
   await screen.findByText('Organizations');

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createPage, fakeApi } from '../../../test/fakeApi';
+import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { MembersScreen } from './MembersScreen';
 
@@ -30,11 +30,17 @@ test('changes a role', async () => {
 
   await pressInOrder('Mei Lin', 'Change role', 'Manager', 'Save');
 
-  await waitFor(() =>
-    expect(fakeApi.getRequests('patch', '/api/v1/members/m2')[0]?.body).toEqual({
-      role: 'manager',
-    }),
-  );
+  await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  expect(fakeApi.getRequests('patch', '/api/v1/members/m2')[0].body).toEqual({ role: 'manager' });
+});
+
+test('shows a refused role change in the sheet', async () => {
+  const message = 'An organization needs an admin.';
+  fakeApi.on('patch', '/api/v1/members/m2', createErrorResponse(409, 'last_admin', message));
+
+  await pressInOrder('Mei Lin', 'Change role', 'Manager', 'Save');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('revokes an invitation after a confirmation', async () => {
@@ -42,7 +48,6 @@ test('revokes an invitation after a confirmation', async () => {
 
   await pressInOrder('Invited · 1', 'Revoke', 'Revoke invitation');
 
-  await waitFor(() =>
-    expect(fakeApi.getRequests('delete', '/api/v1/invitations/i1')).toHaveLength(1),
-  );
+  await waitFor(() => expect(screen.queryByText('Revoke invitation')).toBeNull());
+  expect(fakeApi.getRequests('delete', '/api/v1/invitations/i1')).toHaveLength(1);
 });

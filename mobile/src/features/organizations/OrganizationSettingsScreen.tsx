@@ -137,7 +137,7 @@ export function OrganizationSettingsScreen({
         confirmLabel={t('leave.confirm')}
         loading={leave.isPending}
         error={leave.error}
-      ></ConfirmSheet>
+      />
     </Screen>
   );
 }
