@@ -17,7 +17,7 @@ from keelway.core.database import db
 from keelway.core.idempotency import IdempotencyRecord
 from keelway.core.outbox import OutboxMessage
 from keelway.documents.models import Document, DocumentTag, ShareLink
-from keelway.enquiries.models import EnquiryMessage, EnquiryParty
+from keelway.enquiries.models import EnquiryMessage, EnquiryParty, Quote
 from keelway.notifications.models import Notification
 from keelway.organizations.models import Membership
 from keelway.privacy.references import ModelColumn
@@ -35,22 +35,33 @@ _WORD_CHARACTER = "[0-9A-Za-zÀ-ɏ]"
 
 def redact_mentions(user: User) -> None:
     terms = _list_search_terms(user)
-    alternatives = "|".join(map(re.escape, terms))
-    pattern = re.compile(
-        f"(?<!{_WORD_CHARACTER})(?:{alternatives})(?!{_WORD_CHARACTER})", re.IGNORECASE
-    )
     for column, scope in _list_text_columns(user.id):
-        max_length = getattr(column.type, "length", None)
-        for row in _lock_matching_rows(column, terms, scope):
-            redacted_text = pattern.sub(REPLACEMENT, getattr(row, column.key))
-            setattr(row, column.key, redacted_text[:max_length])
+        # A display name is chosen freely, so redacting it would let a party delete a clause.
+        is_contract_text = column is Quote.terms or column is Booking.other_terms
+        _redact_column(column, [user.email] if is_contract_text else terms, scope)
 
+    pattern = _compile_pattern(terms)
     # Deleting another user's record would let their retried request run twice.
     escaped_terms = [json.dumps(term)[1:-1] for term in terms]
     for record in _lock_matching_rows(IdempotencyRecord.response_body, terms + escaped_terms):
         record.response_body = json.dumps(_redact_json(json.loads(record.response_body), pattern))
     for message in db.session.scalars(select(OutboxMessage).with_for_update()).all():
         message.payload = _redact_json(message.payload, pattern)
+
+
+def _redact_column(column: ModelColumn, terms: list[str], scope: ColumnElement[bool]) -> None:
+    pattern = _compile_pattern(terms)
+    max_length = getattr(column.type, "length", None)
+    for row in _lock_matching_rows(column, terms, scope):
+        redacted_text = pattern.sub(REPLACEMENT, getattr(row, column.key))
+        setattr(row, column.key, redacted_text[:max_length])
+
+
+def _compile_pattern(terms: list[str]) -> re.Pattern[str]:
+    alternatives = "|".join(map(re.escape, terms))
+    return re.compile(
+        f"(?<!{_WORD_CHARACTER})(?:{alternatives})(?!{_WORD_CHARACTER})", re.IGNORECASE
+    )
 
 
 def _list_search_terms(user: User) -> list[str]:
@@ -84,6 +95,8 @@ def _list_text_columns(user_id: str) -> list[tuple[ModelColumn, ColumnElement[bo
         (Notification.title, is_related_notification),
         (Notification.body, is_related_notification),
         (EnquiryMessage.text, EnquiryMessage.enquiry_id.in_(enquiry_ids)),
+        (Quote.terms, Quote.enquiry_id.in_(enquiry_ids)),
+        (Booking.other_terms, Booking.id.in_(booking_ids)),
         (Booking.remark, Booking.id.in_(booking_ids)),
         (StatementEvent.remark, StatementEvent.statement_id.in_(statement_ids)),
         (SofEntry.remark, SofEntry.voyage_id.in_(voyage_ids)),

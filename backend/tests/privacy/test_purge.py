@@ -12,7 +12,7 @@ from keelway.privacy.purge import ANONYMOUS_USER_EMAIL, purge_user
 from keelway.privacy.references import ADDRESS_COLUMNS, AUTHOR_COLUMNS, OWNER_COLUMNS
 from keelway.wallet.models import Transaction
 from tests.back_office.factories import create_reviewer
-from tests.enquiries.factories import create_enquiry
+from tests.enquiries.factories import create_enquiry, post_acceptance
 from tests.operations.factories import build_sof_entry, record_entries
 from tests.organizations.factories import create_admin, create_member, create_user
 from tests.privacy.factories import create_named_user, delete_and_purge, request_deletion
@@ -188,6 +188,17 @@ def test_purge_redacts_only_whole_distinctive_names(name, text, expected):
 
     messages = get_json(enquiry.shipper.get(f"{enquiry.path}/messages"))["items"]
     assert expected in [message["text"] for message in messages]
+
+
+def test_purge_redacts_only_the_address_from_agreed_terms():
+    enquiry = create_enquiry()
+    user = create_member(enquiry.carrier, "viewer", create_named_user("No despatch"))
+    quote = enquiry.create_quote(enquiry.carrier, terms=f"No despatch. Notices to {user.email}")
+    get_json(post_acceptance(enquiry.shipper, quote))
+
+    delete_and_purge(user)
+
+    assert list_locations("No despatch. Notices to […]") == {"quotes", "bookings"}
 
 
 def test_purge_keeps_a_namesake_in_an_unrelated_organization():
