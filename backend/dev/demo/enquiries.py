@@ -65,5 +65,6 @@ def _send_reply(demo: Demo, enquiry: Enquiry, reply: Reply) -> None:
         send_message(sender, enquiry.id, content)
         return
     expires_at = get_now().replace(minute=0, second=0, microsecond=0) + QUOTE_VALIDITY
-    terms = dict(build_quote_defaults(enquiry)) | {"rate": content, "expires_at": expires_at}
+    defaults = build_quote_defaults(sender, enquiry)
+    terms = dict(defaults) | {"rate": content, "expires_at": expires_at}
     send_quote(sender, enquiry.id, QuoteRequest.model_validate(terms))

@@ -1,5 +1,7 @@
 """Who may see a cargo order. Enquiries and bookings register their parties here."""
 
+from decimal import Decimal
+
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import joinedload
 
@@ -41,3 +43,8 @@ def get_visible_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
     ):
         raise NotFoundError
     return order
+
+
+def get_visible_target_rate(actor: Actor, order: CargoOrder) -> Decimal | None:
+    """Return the target rate, which other organizations see only while it is on the Market."""
+    return order.target_rate if order.org_id == actor.org_id or order.is_on_market else None

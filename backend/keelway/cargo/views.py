@@ -5,7 +5,7 @@ from typing import TypeVar
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from keelway.cargo.access import get_visible_cargo_order
+from keelway.cargo.access import get_visible_cargo_order, get_visible_target_rate
 from keelway.cargo.models import EDITABLE_STATUSES, CargoOrder, CargoOrderStatus, CargoVisibility
 from keelway.cargo.schemas import (
     CargoOrderAction,
@@ -54,8 +54,7 @@ def _build_response(model: type[ResponseT], actor: Actor, order: CargoOrder) -> 
     response = model.model_validate(order)
     response.is_own = order.org_id == actor.org_id
     response.allowed_actions = _list_allowed_actions(actor, order)
-    if not response.is_own and not response.is_on_market:
-        response.target_rate = None
+    response.target_rate = get_visible_target_rate(actor, order)
     return response
 
 

@@ -43,7 +43,7 @@ def send_quote(actor: Actor, enquiry_id: str, body: QuoteRequest) -> Quote:
         raise FieldError(
             "expiresAt", _("Choose a time within the next {days} days.", days=MAX_VALIDITY.days)
         )
-    deposit_pct = build_quote_defaults(enquiry).deposit_pct
+    deposit_pct = build_quote_defaults(actor, enquiry).deposit_pct
     if body.deposit_pct not in (None, deposit_pct) and actor.org_id != enquiry.carrier_org_id:
         raise FieldError("depositPct", _("Only the carrier sets the deposit."))
 

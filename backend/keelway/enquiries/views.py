@@ -5,6 +5,7 @@ from sqlalchemy import select
 from keelway.accounts.models import User
 from keelway.bookings.models import BookingRole
 from keelway.bookings.pricing import calculate_freight
+from keelway.cargo.access import get_visible_target_rate
 from keelway.core.database import get_entity
 from keelway.core.pagination import PageQuery, fetch_page
 from keelway.enquiries.access import get_visible_enquiry, list_allowed_actions
@@ -37,7 +38,7 @@ def get_enquiry_response(actor: Actor, enquiry_id: str) -> EnquiryResponse:
             "quantity_t": order.quantity_t if order else None,
             "itinerary": enquiry.voyage or order,
             "latest_quote": _build_quote_response(enquiry, quote) if quote else None,
-            "quote_defaults": build_quote_defaults(enquiry),
+            "quote_defaults": build_quote_defaults(actor, enquiry),
             "allowed_actions": list_allowed_actions(actor, enquiry),
         }
     )
@@ -74,13 +75,13 @@ def build_message_response(
     )
 
 
-def build_quote_defaults(enquiry: Enquiry) -> QuoteDefaultsResponse:
+def build_quote_defaults(actor: Actor, enquiry: Enquiry) -> QuoteDefaultsResponse:
     if enquiry.latest_quote:
         return QuoteDefaultsResponse.model_validate(enquiry.latest_quote)
     voyage, order = enquiry.voyage, enquiry.cargo_order
     free_t = voyage.free_t if voyage else enquiry.vessel.dwt
     listing = voyage or order
-    target_rate = order.target_rate if order else None
+    target_rate = get_visible_target_rate(actor, order) if order else None
     return QuoteDefaultsResponse(
         rate=voyage.rate_per_t if voyage else target_rate,
         currency=listing.currency if listing else None,

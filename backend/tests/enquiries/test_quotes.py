@@ -13,8 +13,8 @@ from tests.support.concurrency import run_in_parallel
 from tests.voyages.factories import build_laytime_terms, format_date_in
 
 
-def add_cargo_order(enquiry):
-    body = {"cargoOrderId": create_open_cargo_order(enquiry.shipper)["id"]}
+def add_cargo_order(enquiry, **overrides):
+    body = {"cargoOrderId": create_open_cargo_order(enquiry.shipper, **overrides)["id"]}
     get_json(enquiry.shipper.post(f"{enquiry.path}/cargo-order", body))
 
 
@@ -148,3 +148,16 @@ def test_quote_awaits_the_side_that_did_not_send_it():
     assert (count_awaiting(enquiry.shipper), count_awaiting(enquiry.carrier)) == (1, 0)
     enquiry.create_quote(enquiry.shipper)
     assert (count_awaiting(enquiry.shipper), count_awaiting(enquiry.carrier)) == (0, 1)
+
+
+@pytest.mark.parametrize(
+    ("party", "visibility", "expected_rate"),
+    [("shipper", "private", "17.25"), ("carrier", "market", "17.25"), ("carrier", "private", None)],
+)
+def test_default_rate_reveals_no_private_target_rate(party, visibility, expected_rate):
+    enquiry = create_enquiry("vessel", has_cargo=False)
+    add_cargo_order(enquiry, visibility=visibility, targetRate="17.25")
+
+    body = get_json(getattr(enquiry, party).get(enquiry.path))
+
+    assert body["quoteDefaults"]["rate"] == expected_rate
