@@ -75,6 +75,7 @@ def reopen_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrderResponse:
 
 @blueprint.post("/cargo-orders/<cargo_order_id>/repost")
 @require_permission(Permission.TRADE)
+@accept_idempotency_key
 @blueprint.output(CargoOrderResponse, 201)
 def repost_remainder(actor: Actor, cargo_order_id: str) -> CargoOrderResponse:
     return views.get_cargo_order_response(actor, orders.repost_remainder(actor, cargo_order_id).id)

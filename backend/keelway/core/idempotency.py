@@ -36,17 +36,17 @@ class IdempotencyRecord(Base):
 
 
 def accept_idempotency_key(view: Callable[..., Any]) -> Callable[..., Any]:
-    """Decorate a JSON view, directly below its `require_permission`."""
+    """Decorate a JSON view, directly below its `require_permission` or `require_session`."""
 
     @wraps(view)
     def replay_or_run(**kwargs: Any) -> Any:
         key = request.headers.get(HEADER_NAME)
         if not key:
             return view(**kwargs)
-        actor = kwargs["actor"]
+        actor = kwargs.get("actor")
         record = IdempotencyRecord(
-            user_id=actor.user_id,
-            key_digest=_hash_json([actor.org_id, key]),
+            user_id=(actor or kwargs["identity"]).user_id,
+            key_digest=_hash_json([actor and actor.org_id, key]),
             request_digest=_hash_json([request.path, request.get_json(force=True, silent=True)]),
         )
         try:

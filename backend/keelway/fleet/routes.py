@@ -1,5 +1,6 @@
 from apiflask import APIBlueprint
 
+from keelway.core.idempotency import accept_idempotency_key
 from keelway.fleet import editing, reading
 from keelway.fleet.schemas import (
     VesselPage,
@@ -24,6 +25,7 @@ def list_vessels(actor: Actor, query: VesselQuery) -> VesselPage:
 
 @blueprint.post("/vessels")
 @require_permission(Permission.TRADE)
+@accept_idempotency_key
 @blueprint.input(VesselRequest, arg_name="body")
 @blueprint.output(VesselResponse, 201)
 def create_vessel(actor: Actor, body: VesselRequest) -> VesselResponse:

@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 from flask import Response
 
+from keelway.core.idempotency import accept_idempotency_key
 from keelway.core.pagination import PageQuery
 from keelway.market import saved_searches
 from keelway.market.models import MarketTab
@@ -45,6 +46,7 @@ def list_saved_searches(actor: Actor, query: PageQuery) -> SavedSearchPage:
 
 @blueprint.post("/saved-searches")
 @require_permission(Permission.READ)
+@accept_idempotency_key
 @blueprint.input(SavedSearchRequest, arg_name="body")
 @blueprint.output(SavedSearchResponse, 201)
 def create_saved_search(actor: Actor, body: SavedSearchRequest) -> SavedSearchResponse:

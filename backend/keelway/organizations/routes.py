@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 
 from keelway.accounts.access import Identity, require_session
+from keelway.core.idempotency import accept_idempotency_key
 from keelway.core.pagination import PageQuery
 from keelway.organizations import memberships, service
 from keelway.organizations.access import Actor, require_permission
@@ -18,6 +19,7 @@ blueprint = APIBlueprint("organizations", __name__)
 
 @blueprint.post("/organizations")
 @require_session
+@accept_idempotency_key
 @blueprint.input(OrganizationRequest, arg_name="body")
 @blueprint.output(OrganizationResponse, 201)
 def create_organization(identity: Identity, body: OrganizationRequest) -> Organization:

@@ -69,6 +69,16 @@ def test_repost_moves_unbooked_tonnes_to_a_new_draft():
     assert get_json(booking.shipper.get(path))["remainingT"] == 0
 
 
+def test_retried_repost_returns_the_first_draft():
+    booking, path = book_part_of_order()
+    sail_voyage(booking.voyage_id)
+    headers = {"Idempotency-Key": "key-1"}
+
+    first = get_json(booking.shipper.post(f"{path}/repost", headers=headers))
+
+    assert get_json(booking.shipper.post(f"{path}/repost", headers=headers)) == first
+
+
 def test_parallel_reposts_create_one_draft():
     booking, path = book_part_of_order()
     sail_voyage(booking.voyage_id)

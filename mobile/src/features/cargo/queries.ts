@@ -48,7 +48,8 @@ export function useCargoOrderCommand(
   command: 'open' | 'close' | 'reopen' | 'repost' | 'cancel',
 ): ApiMutation<CargoOrder, string> {
   return useApiMutation(
-    (api, orderId) => api.post(`${ORDER_URL}/${command}`, { path: { cargo_order_id: orderId } }),
+    (api, orderId, idempotencyKey) =>
+      api.post(`${ORDER_URL}/${command}`, { path: { cargo_order_id: orderId }, idempotencyKey }),
     { onSuccess: useCacheCargoOrder(), errorToast: command !== 'cancel' },
   );
 }

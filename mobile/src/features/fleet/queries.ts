@@ -33,9 +33,12 @@ function useCacheVessel(): (vessel: Vessel) => void {
 }
 
 export function useCreateVessel(): ApiMutation<Vessel, Schema<'VesselRequest'>> {
-  return useApiMutation((api, body) => api.post('/api/v1/vessels', { body }), {
-    onSuccess: useCacheVessel(),
-  });
+  return useApiMutation(
+    (api, body, idempotencyKey) => api.post('/api/v1/vessels', { body, idempotencyKey }),
+    {
+      onSuccess: useCacheVessel(),
+    },
+  );
 }
 
 export function useUpdateVessel(vesselId: string): ApiMutation<Vessel, Schema<'VesselPatch'>> {

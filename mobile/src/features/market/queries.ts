@@ -21,7 +21,7 @@ export function useSavedSearches(enabled = true): PagedQuery<'/api/v1/saved-sear
 
 export function useCreateSavedSearch(): ApiMutation<SavedSearch, Schema<'SavedSearchRequest'>> {
   return useApiMutation(
-    (api, body) => api.post('/api/v1/saved-searches', { body }),
+    (api, body, idempotencyKey) => api.post('/api/v1/saved-searches', { body, idempotencyKey }),
     SAVED_SEARCH_SETTINGS,
   );
 }

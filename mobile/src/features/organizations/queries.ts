@@ -8,14 +8,14 @@ import { useApiMutation, useSessionActions, type ApiMutation } from '../session'
 
 /** Activates the organization whose id `sendRequest` returns. */
 function useAddMembership<Body>(
-  sendRequest: (api: ApiClient, body: Body) => Promise<{ id: string }>,
+  sendRequest: (api: ApiClient, body: Body, idempotencyKey: string) => Promise<{ id: string }>,
 ): ApiMutation<void, Body> {
   const { refreshAccount } = useSessionActions();
   // If only the refresh fails, a retry must not create a second organization.
   const organizationId = useRef<string>(undefined);
   return useApiMutation(
-    async (api, body) => {
-      organizationId.current ??= (await sendRequest(api, body)).id;
+    async (api, body, idempotencyKey) => {
+      organizationId.current ??= (await sendRequest(api, body, idempotencyKey)).id;
       await refreshAccount(organizationId.current);
       useLinkedInvitation.setState({ inviteCode: undefined });
     },
@@ -24,7 +24,9 @@ function useAddMembership<Body>(
 }
 
 export function useCreateOrganization(): ApiMutation<void, Schema<'OrganizationRequest'>> {
-  return useAddMembership((api, body) => api.post('/api/v1/organizations', { body }));
+  return useAddMembership((api, body, idempotencyKey) =>
+    api.post('/api/v1/organizations', { body, idempotencyKey }),
+  );
 }
 
 export function useAcceptInvitation(): ApiMutation<void, Schema<'InvitationAcceptanceRequest'>> {
