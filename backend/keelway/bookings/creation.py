@@ -16,8 +16,8 @@ from keelway.core.errors import ConflictError, FieldError, NotFoundError
 from keelway.core.i18n import _
 from keelway.core.money import AMOUNT_LIMIT, Currency
 from keelway.fleet.models import Vessel
+from keelway.market.listings import is_vessel_on_market
 from keelway.organizations.access import Actor
-from keelway.organizations.models import Organization
 from keelway.voyages.access import add_voyage_party, get_visible_voyage
 from keelway.voyages.laytime_terms import LaytimeTerms
 from keelway.voyages.models import DEFAULT_DEPOSIT_PCT, Voyage, VoyageStatus
@@ -100,7 +100,7 @@ def create_vessel_booking(
 
 
 def _check_vessel_visible(actor: Actor, vessel: Vessel) -> None:
-    is_offered = vessel.listed and get_entity(Organization, vessel.org_id).is_verified
+    is_offered = vessel.listed and is_vessel_on_market(vessel.id)
     if not is_offered and vessel.org_id != actor.org_id:
         raise NotFoundError
 

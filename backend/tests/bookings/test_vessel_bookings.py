@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.bookings.factories import (
@@ -10,6 +12,7 @@ from tests.cargo.factories import create_open_cargo_order
 from tests.fleet.factories import create_vessel
 from tests.organizations.factories import create_admin
 from tests.support.client import get_error, get_json
+from tests.voyages.factories import format_date_in
 
 
 def create_vessel_booking():
@@ -64,6 +67,16 @@ def test_invalid_request_names_its_field(fields, expected_field):
 
 def test_unlisted_vessel_is_not_found():
     vessel = create_vessel(create_admin())
+
+    response = send_booking_request(create_shipper(), vesselId=vessel["id"], rate="18.00")
+
+    assert response.status_code == 404
+
+
+def test_vessel_whose_availability_has_passed_is_not_found(clock):
+    window = {"openPort": "BRSSZ", "fromDate": format_date_in(0), "toDate": format_date_in(1)}
+    vessel = create_vessel(create_admin(), listed=True, availability=[window])
+    clock.advance_and_run_jobs(timedelta(days=2))
 
     response = send_booking_request(create_shipper(), vesselId=vessel["id"], rate="18.00")
 
