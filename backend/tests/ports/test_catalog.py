@@ -37,7 +37,7 @@ def test_country_code_na_is_namibia():
         ("BRPNG", "Paranaguá", (-25.5, -48.5), "America/Sao_Paulo"),
         ("CASJF", "St. John's", (47.6, -52.7), "America/St_Johns"),
         ("CNQIN", "Qingdao", (36.1, 120.3), "Asia/Shanghai"),
-        ("CNSHG", "Shanghai Port", (31.4, 121.5), "Asia/Shanghai"),
+        ("CNSHG", "Shanghai", (31.4, 121.5), "Asia/Shanghai"),
         ("KRKAN", "Gwangyang", (34.9, 127.7), "Asia/Seoul"),
         ("USPWM", "Portland, Maine", (43.7, -70.2), "America/New_York"),
         ("VNHPH", "Haiphong", (20.9, 106.7), "Asia/Ho_Chi_Minh"),
