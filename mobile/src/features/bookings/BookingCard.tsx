@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Card, Divider, IconText, RouteLine, Row, Stack, Text, VerifiedName } from '../../ui';
 import { BookingStatusPill } from './BookingStatusPill';
+import { getCounterparty } from './counterparty';
 import type { BookingSummary } from './queries';
 import { useTimeLeft } from './useTimeLeft';
 
@@ -43,7 +44,7 @@ function NextStep({ booking }: { booking: BookingSummary }): ReactNode {
 export function BookingCard({ booking }: { booking: BookingSummary }): ReactNode {
   const format = useFormat();
   const navigation = useNavigation();
-  const counterparty = booking.role === 'shipper' ? booking.carrier : booking.shipper;
+  const counterparty = getCounterparty(booking);
   return (
     <Card gap="md" onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
       <Row align="flex-start">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
 import Package from 'lucide-react-native/icons/package';
 import Ship from 'lucide-react-native/icons/ship';
 import Timer from 'lucide-react-native/icons/timer';
@@ -8,15 +9,17 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../../ui';
 import { DocumentsRow } from '../../documents';
 import { ReportRow } from '../../reports';
+import { getCounterparty } from '../counterparty';
 import type { Booking } from '../queries';
 import { BookingTimelineRow } from './BookingTimelineRow';
 
 const LIVE_STATUSES: Booking['status'][] = ['confirmed', 'deposit_paid', 'active', 'completed'];
 
 export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'organizations']);
   const navigation = useNavigation();
   const { voyageId, cargoOrderId } = booking;
+  const counterparty = getCounterparty(booking);
   return (
     <ListGroup>
       {LIVE_STATUSES.includes(booking.status) && (
@@ -36,14 +39,20 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
           onPress={() => navigation.navigate('Laytime', { bookingId: booking.id })}
         />
       )}
-      {booking.role === 'shipper' && (
-        <ListRow
-          icon={Package}
-          title={t('links.cargoOrder')}
-          subtitle={booking.commodity}
-          onPress={() => navigation.navigate('CargoOrder', { cargoOrderId })}
-        />
-      )}
+      <ListRow
+        icon={Package}
+        title={t('links.cargoOrder')}
+        subtitle={booking.commodity}
+        onPress={() => navigation.navigate('CargoOrder', { cargoOrderId })}
+      />
+      <ListRow
+        icon={Building}
+        title={counterparty.name}
+        subtitle={t(`types.${counterparty.type}`, { ns: 'organizations' })}
+        onPress={() =>
+          navigation.navigate('OrganizationProfile', { organizationId: counterparty.id })
+        }
+      />
       <DocumentsRow scope={{ entityType: 'booking', entityId: booking.id }} />
       <BookingTimelineRow booking={booking} />
     </ListGroup>

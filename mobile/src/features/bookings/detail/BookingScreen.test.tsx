@@ -58,6 +58,26 @@ test('says when the deadline has passed', async () => {
   expect(screen.getByText('The time to pay the deposit has run out.')).toBeOnTheScreen();
 });
 
+test('the carrier opens the cargo order of a request', async () => {
+  const { getCurrentRoute } = await renderBooking(INCOMING_REQUEST);
+
+  fireEvent.press(screen.getByText('Cargo order'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'CargoOrder' });
+});
+
+test('the carrier opens the profile of the shipper', async () => {
+  const { getCurrentRoute } = await renderBooking(INCOMING_REQUEST);
+  const { shipper } = buildBooking();
+
+  fireEvent.press(screen.getByText(shipper.name));
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'OrganizationProfile',
+    params: { organizationId: shipper.id },
+  });
+});
+
 test('pays the deposit with an idempotency key', async () => {
   await renderBooking(buildPayable());
   replyToAction('pay-deposit', PAID);

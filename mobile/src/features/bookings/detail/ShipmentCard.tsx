@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '../../../i18n/useFormat';
 import { Card, RouteLine, Stack, Text, VerifiedName } from '../../../ui';
+import { getCounterparty } from '../counterparty';
 import type { Booking } from '../queries';
 
 export function ShipmentCard({ booking }: { booking: Booking }): ReactNode {
   const format = useFormat();
-  const counterparty = booking.role === 'shipper' ? booking.carrier : booking.shipper;
+  const counterparty = getCounterparty(booking);
   return (
     <Card gap="md">
       <Stack gap="none">

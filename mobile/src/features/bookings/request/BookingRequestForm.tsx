@@ -116,7 +116,7 @@ export function BookingRequestForm({
           isRate
         />
       )}
-      <PriceCard quantityT={quantityT ?? 0} terms={terms} />
+      {(settings.terms ?? proposedRate) && <PriceCard quantityT={quantityT ?? 0} terms={terms} />}
       <LaytimeTermsCard terms={settings.terms?.laytimeTerms} currency={terms.currency} />
       <OtherTermsCard text={settings.terms?.otherTerms} />
       <Notice icon={ShieldCheck} message={t(terms.depositPct ? 'nothingCharged' : 'noDeposit')} />

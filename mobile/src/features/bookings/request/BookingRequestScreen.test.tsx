@@ -128,6 +128,14 @@ test('proposes a rate for a vessel', async () => {
   await waitFor(() => expect(getSentBody()).toMatchObject({ vesselId: 'vessel-1', rate: '18.50' }));
 });
 
+test('shows no price until a rate is proposed', async () => {
+  await renderRequest([{ ...SOYBEANS, targetRate: null }], { vesselId: 'vessel-1' });
+
+  await screen.findByLabelText('Your rate');
+
+  expect(screen.queryByText(/Deposit due/)).toBeNull();
+});
+
 test('prefers the order that loads where the vessel is open', async () => {
   const window = {
     id: 'window-1',
