@@ -32,8 +32,10 @@ export function ListingSummary({ listing }: ListingProps): ReactNode {
   const { t } = useTranslation('market');
   const format = useFormat();
   const isOwn = useOrganization().id === listing.orgId;
-  const { dwt, packaging, laycanStart, laycanEnd } = listing;
-  const dwtLabel = dwt ? t('listing.dwt', { dwt: format.number(dwt) }) : undefined;
+  const { kind, dwt, packaging, laycanStart, laycanEnd } = listing;
+  // An open vessel has its deadweight in the footer, because its pill narrows the header.
+  const dwtLabel =
+    dwt && kind === 'voyage' ? t('listing.dwt', { dwt: format.number(dwt) }) : undefined;
   return (
     <>
       {isOwn && (
@@ -113,7 +115,9 @@ function ListingCapacity({ listing }: ListingProps): ReactNode {
   const tonnes = format.tonnes(availableT);
   const labels = {
     voyage: t('listing.free', { tonnes }),
-    vessel: vesselType && t(`types.${vesselType}`, { ns: 'fleet' }),
+    vessel:
+      vesselType &&
+      `${t(`types.${vesselType}`, { ns: 'fleet' })} · ${t('listing.dwt', { dwt: format.number(totalT) })}`,
     cargo:
       availableT < totalT
         ? t('listing.remaining', { remaining: tonnes, total: format.tonnes(totalT) })
