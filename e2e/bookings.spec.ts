@@ -107,7 +107,7 @@ test('rejecting a request moves it to Past', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Reject', exact: true }).click();
   await page.getByRole('button', { name: 'Reject request' }).click();
   await expect(page.getByText('Request rejected')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByText('No open bookings')).toBeVisible();
   await page.getByText('Past', { exact: true }).click();

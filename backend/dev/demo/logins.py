@@ -51,8 +51,8 @@ REVIEWER_EMAIL = "rita@keelway.example"
 
 DEMO_LOGINS = [
     DemoLogin("ana@granaria.example", "Ana Duarte", "Shipper, admin", {}),
-    DemoLogin("nikos@heron.example", "Nikos Pappas", "Owner, admin", {}),
-    DemoLogin("farid@selat.example", "Farid Rahman", "Operator, admin", {}),
+    DemoLogin("nikos@heron.example", "Nikos Pappas", "Owner, Heron Bulk Lines, admin", {}),
+    DemoLogin("farid@selat.example", "Farid Rahman", "Operator, Selat Marine, admin", {}),
     DemoLogin(
         "clara@fairlead.example",
         "Clara Voss",
@@ -63,6 +63,10 @@ DEMO_LOGINS = [
         "ravi@selat.example", "Ravi Menon", "Aboard, operator role", {"selat": Role.OPERATOR}
     ),
     DemoLogin("vera@granaria.example", "Vera Lima", "Shipper, viewer", {"granaria": Role.VIEWER}),
+    # A newcomer may book any carrier's listing, and needs its login to confirm the booking.
+    DemoLogin("ingrid@meridian.example", "Ingrid Solberg", "Owner, Meridian Ocean, admin", {}),
+    DemoLogin("mads@corvo.example", "Mads Holm", "Owner, Corvo Tankers, admin", {}),
+    DemoLogin("mei@jadebay.example", "Mei Chan", "Owner, Jade Bay Shipping, admin", {}),
     DemoLogin("leo@newwake.example", "Leo Marin", "Owner, not verified", {}),
     DemoLogin(REVIEWER_EMAIL, "Rita Okafor", "Reviewer, on the web at /back-office", {}),
 ]

@@ -7,6 +7,10 @@ import { EnquiryScreen } from './EnquiryScreen';
 
 const URL = '/api/v1/enquiries/enquiry-1';
 
+// FlatList updates its window on a timeout, which only fake timers keep inside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function renderThread(enquiry = buildEnquiry()) {
   const replacedQuote = buildQuote({ id: 'quote-0', status: 'replaced', rate: '31.00' });
   const quoteMessages = [buildQuote(), replacedQuote].map((quote) =>
