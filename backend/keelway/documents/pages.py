@@ -1,5 +1,7 @@
 """The URLs that a token in the path authorizes: share links and previews."""
 
+import math
+
 from apiflask import APIBlueprint
 from babel.dates import format_date
 from babel.units import format_unit
@@ -101,5 +103,5 @@ def _render_inactive_link() -> Response:
 
 def _format_size(size_bytes: int, language: str) -> str:
     if size_bytes < 2**20:
-        return format_unit(max(size_bytes // 2**10, 1), "kilobyte", "short", locale=language)
+        return format_unit(math.ceil(size_bytes / 2**10), "kilobyte", "short", locale=language)
     return format_unit(round(size_bytes / 2**20, 1), "megabyte", "short", locale=language)

@@ -58,8 +58,8 @@ test('saves the name and comma-separated tags', async () => {
   await openDocument();
   await pressButtons('More actions', 'Name and tags');
   await screen.findByLabelText('Tags');
-  fillField('Name', 'B/L 1');
-  fillField('Tags', 'Cargo, 正本，Signed,');
+  await fillField('Name', 'B/L 1');
+  await fillField('Tags', 'Cargo, 正本，Signed,');
   await pressButtons('Save');
   await waitFor(() =>
     expect(fakeApi.getRequests('patch', URL)[0]?.body).toEqual({
