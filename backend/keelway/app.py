@@ -11,6 +11,7 @@ from flask_migrate import Migrate
 from keelway.core.database import db
 from keelway.core.error_handlers import register_error_handlers
 from keelway.core.jobs import init_celery
+from keelway.core.json_provider import PydanticJsonProvider
 from keelway.core.openapi import complete_spec
 from keelway.core.rate_limits import limiter
 from keelway.core.requests import JsonRequest
@@ -31,6 +32,7 @@ SocketMode = Literal["threading", "gevent"]
 
 class TransactionalApp(APIFlask):
     request_class = JsonRequest
+    json_provider_class = PydanticJsonProvider
 
     def dispatch_request(self) -> ResponseReturnValue:
         return run_in_transaction(super().dispatch_request)

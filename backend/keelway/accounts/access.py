@@ -6,7 +6,7 @@ from functools import wraps
 from typing import Any
 
 from flask import g, request
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.accounts.models import UserSession
 from keelway.accounts.sessions import decode_session_id
@@ -15,6 +15,10 @@ from keelway.core.database import db
 from keelway.core.errors import UnauthorizedError
 
 View = Callable[..., Any]
+
+_USER_ID_STATEMENT = select(UserSession.user_id).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now")
+)
 
 
 @dataclass(frozen=True)
@@ -32,11 +36,8 @@ def get_bearer_token() -> str:
 
 def authenticate_token(token: str) -> Identity:
     session_id = decode_session_id(token)
-    user_id = db.session.scalar(
-        select(UserSession.user_id).where(
-            UserSession.id == session_id, UserSession.expires_at > get_now()
-        )
-    )
+    parameters = {"session_id": session_id, "now": get_now()}
+    user_id = db.session.connection().scalar(_USER_ID_STATEMENT, parameters)
     if user_id is None:
         raise UnauthorizedError
     return Identity(user_id, session_id)

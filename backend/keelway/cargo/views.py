@@ -1,8 +1,9 @@
 """Reads cargo orders as one organization may see them."""
 
+from functools import cache
 from typing import TypeVar
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from keelway.cargo.access import get_visible_cargo_order, get_visible_target_rate
@@ -15,7 +16,7 @@ from keelway.cargo.schemas import (
     CargoOrderQuery,
     CargoOrderResponse,
 )
-from keelway.core.pagination import fetch_page
+from keelway.core.pagination import PagedStatement
 from keelway.core.status_events import list_status_events
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
@@ -34,10 +35,7 @@ _CARGO_ORDERS = select(CargoOrder).options(joinedload(CargoOrder.organization, i
 
 def list_cargo_orders(actor: Actor, query: CargoOrderQuery) -> CargoOrderPage:
     """List the organization's orders, newest first."""
-    statement = _CARGO_ORDERS.filter_by(org_id=actor.org_id)
-    if query.group:
-        statement = statement.where(CargoOrder.status.in_(GROUP_STATUSES[query.group]))
-    rows, next_cursor = fetch_page(statement, query, CargoOrder.id)
+    rows, next_cursor = _build_list_statement(query.group).fetch_page(query, org_id=actor.org_id)
     items = [_build_response(CargoOrderListItem, actor, row[0]) for row in rows]
     return CargoOrderPage(items=items, next_cursor=next_cursor)
 
@@ -48,6 +46,14 @@ def get_cargo_order_response(actor: Actor, cargo_order_id: str) -> CargoOrderRes
     if response.is_own:
         response.status_events = list(list_status_events(order.id))
     return response
+
+
+@cache
+def _build_list_statement(group: CargoOrderGroup | None) -> PagedStatement:
+    statement = _CARGO_ORDERS.filter_by(org_id=bindparam("org_id"))
+    if group:
+        statement = statement.where(CargoOrder.status.in_(GROUP_STATUSES[group]))
+    return PagedStatement(statement, CargoOrder.id)
 
 
 def _build_response(model: type[ResponseT], actor: Actor, order: CargoOrder) -> ResponseT:

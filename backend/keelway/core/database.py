@@ -39,6 +39,9 @@ db = SQLAlchemy(
         # Keeps users' values out of exception messages and logs.
         "hide_parameters": True,
         "pool_recycle": 1800,
+        # A session ends its transaction before it returns a connection. The pool's own ROLLBACK
+        # would add a round trip to every request.
+        "pool_reset_on_return": None,
         "connect_args": {"charset": "utf8mb4", "connect_timeout": 2},
     },
     session_options={"expire_on_commit": False},

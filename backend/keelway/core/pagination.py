@@ -2,11 +2,12 @@
 
 import base64
 from collections.abc import Sequence
+from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Row, Select, and_, or_
+from sqlalchemy import ColumnElement, Integer, Row, Select, and_, bindparam, or_
 from sqlalchemy.orm import QueryableAttribute
 
 from keelway.core.database import db
@@ -16,6 +17,10 @@ from keelway.core.schemas import RequestModel, ResponseModel
 
 ItemT = TypeVar("ItemT")
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
+AnySelect = Select[*tuple[Any, ...]]
+Rows = Sequence[Row[*tuple[Any, ...]]]
+
+_ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 
 class PageQuery(RequestModel):
@@ -28,31 +33,45 @@ class Page(ResponseModel, Generic[ItemT]):
     next_cursor: str | None = None
 
 
-def fetch_page(
-    statement: Select[*tuple[Any, ...]],
-    query: PageQuery,
-    *sort_columns: SortColumn,
-    is_descending: bool = True,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return one page of rows and the next cursor.
+class PagedStatement:
+    """A statement and its order. Keeping an instance saves building the SQL for each request.
 
     `sort_columns` must be non-null and unique together. Each row ends with their values.
     """
-    if query.cursor:
-        values = _decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(_build_after_condition(sort_columns, values, is_descending))
-    statement = (
-        statement.add_columns(
-            *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns))
+
+    def __init__(
+        self, statement: AnySelect, *sort_columns: SortColumn, is_descending: bool = True
+    ) -> None:
+        self._sort_columns = sort_columns
+        self._is_descending = is_descending
+        self._statement = (
+            statement.add_columns(
+                *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns))
+            )
+            .order_by(*(column.desc() if is_descending else column for column in sort_columns))
+            .limit(_ROW_LIMIT)
         )
-        .order_by(*(column.desc() if is_descending else column.asc() for column in sort_columns))
-        .limit(query.limit + 1)
-    )
-    rows = db.session.execute(statement).all()
-    if len(rows) <= query.limit:
-        return rows, None
-    last_values = list(rows[query.limit - 1][-len(sort_columns) :])
-    return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_values)).decode()
+
+    def fetch_page(self, query: PageQuery, **parameters: object) -> tuple[Rows, str | None]:
+        """Return one page of rows and the next cursor. `parameters` fill each `bindparam`."""
+        statement, columns = self._statement, self._sort_columns
+        if query.cursor:
+            values = _decode_cursor(query.cursor, columns)
+            statement = statement.where(
+                _build_after_condition(columns, values, self._is_descending)
+            )
+        rows = db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
+        if len(rows) <= query.limit:
+            return rows, None
+        last_values = list(rows[query.limit - 1][-len(columns) :])
+        return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_values)).decode()
+
+
+def fetch_page(
+    statement: AnySelect, query: PageQuery, *sort_columns: SortColumn, is_descending: bool = True
+) -> tuple[Rows, str | None]:
+    """Page a statement that was built for this request."""
+    return PagedStatement(statement, *sort_columns, is_descending=is_descending).fetch_page(query)
 
 
 def _build_after_condition(
@@ -70,10 +89,15 @@ def _build_after_condition(
 def _decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> list[object]:
     try:
         return [
-            TypeAdapter(column.type.python_type).validate_python(value)
+            _get_adapter(column.type.python_type).validate_python(value)
             for column, value in zip(
                 columns, from_json(base64.urlsafe_b64decode(cursor)), strict=True
             )
         ]
     except (ValueError, TypeError) as error:
         raise FieldError("cursor", _("This list has changed. Refresh it.")) from error
+
+
+@cache
+def _get_adapter(python_type: type) -> TypeAdapter[object]:
+    return TypeAdapter(python_type)

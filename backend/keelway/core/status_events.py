@@ -6,7 +6,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Generic, TypeVar
 
-from sqlalchemy import Index, String, select
+from sqlalchemy import Index, String, bindparam, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
@@ -105,11 +105,14 @@ class TransitionTable(Generic[StatusT]):
         enqueue_socket_event(rooms, "status", StatusChangeResponse.model_validate(event))
 
 
+_HISTORY_STATEMENT = (
+    select(StatusEvent.from_status, StatusEvent.to_status, StatusEvent.at)
+    .where(StatusEvent.entity_id == bindparam("entity_id"))
+    .order_by(StatusEvent.id)
+)
+
+
 def list_status_events(entity_id: str) -> Sequence[StatusEventResponse]:
     """Return the history of an entity, oldest first."""
-    rows = db.session.execute(
-        select(StatusEvent.from_status, StatusEvent.to_status, StatusEvent.at)
-        .where(StatusEvent.entity_id == entity_id)
-        .order_by(StatusEvent.id)
-    )
+    rows = db.session.execute(_HISTORY_STATEMENT, {"entity_id": entity_id})
     return [StatusEventResponse.model_validate(row) for row in rows]

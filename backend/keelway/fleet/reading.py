@@ -3,7 +3,7 @@
 from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import JSON, Label, Row, func, or_, select
+from sqlalchemy import JSON, Label, Row, bindparam, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from keelway.core.database import db
@@ -48,11 +48,12 @@ _VESSEL_STATEMENT = select(
         Availability.open_port,
     ),
 ).join(Organization, Organization.id == Vessel.org_id)
+_DETAIL_STATEMENT = _VESSEL_STATEMENT.where(Vessel.id == bindparam("vessel_id"))
 
 
 def get_vessel(actor: Actor, vessel_id: str) -> VesselResponse:
     """Return a vessel that is the actor's, on the Market or shared with it, or raise a 404."""
-    row = db.session.execute(_VESSEL_STATEMENT.where(Vessel.id == vessel_id)).first()
+    row = db.session.execute(_DETAIL_STATEMENT, {"vessel_id": vessel_id}).first()
     if row is None:
         raise NotFoundError
     if row.org_id == actor.org_id or is_vessel_on_market(vessel_id):

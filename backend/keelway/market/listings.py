@@ -13,7 +13,7 @@ from keelway.core.money import AMOUNT_LIMIT, Currency
 from keelway.core.shipping import Packaging, VesselType
 from keelway.market.alerts import enqueue_alerts
 from keelway.market.filters import select_visible_listings
-from keelway.market.models import Listing, ListingKind, MarketTab
+from keelway.market.models import MAX_SEARCH_TEXT_LENGTH, Listing, ListingKind, MarketTab
 from keelway.market.schemas import ListingCard
 from keelway.ports.catalog import get_port
 from keelway.ports.schemas import get_port_summary
@@ -176,7 +176,8 @@ def _calculate_sort_rate(card: ListingCard) -> Decimal:
 
 
 def _build_search_text(card: ListingCard) -> str:
-    names = [card.title]
+    names: list[str] = []
     for port in map(get_port, filter(None, (card.load_port, card.discharge_port))):
         names += [port.code, port.name, *port.aliases]
-    return " " + normalize_name(" ".join(names))
+    # Normalization can expand a character, so a title within its limit can still exceed this one.
+    return f" {normalize_name(' '.join([*names, card.title]))}"[:MAX_SEARCH_TEXT_LENGTH]

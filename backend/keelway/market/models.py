@@ -12,6 +12,19 @@ from keelway.core.database import Entity
 from keelway.core.shipping import Packaging, VesselType
 
 MATCHING_INDEX = "ix_listings_matching"
+# Keeps a search index within InnoDB's 3,072 bytes.
+MAX_SEARCH_TEXT_LENGTH = 500
+FILTERED_COLUMNS = (
+    "sort_date",
+    "end_date",
+    "load_port",
+    "discharge_port",
+    "vessel_type",
+    "packaging",
+    "dwt",
+    "available_t",
+    "search_text",
+)
 
 
 class MarketTab(StrEnum):
@@ -25,6 +38,12 @@ class ListingKind(StrEnum):
     CARGO = "cargo"
 
 
+def _build_search_index(name: str, *leading_columns: str) -> Index:
+    """Append every column that a filter tests, so that a rejected listing costs no row read."""
+    columns = dict.fromkeys(("tab", *leading_columns, "id", *FILTERED_COLUMNS))
+    return Index(f"ix_listings_{name}", *columns)
+
+
 class Listing(Entity):
     """A row of the Market, rewritten in the transaction that changes its source record.
 
@@ -34,11 +53,11 @@ class Listing(Entity):
 
     __tablename__ = "listings"
     __table_args__ = (
-        Index(None, "tab", "sort_date", "id"),
-        Index(None, "tab", "sort_rate", "id"),
-        Index(None, "tab", "listed_at", "id"),
-        Index(None, "tab", "load_port", "sort_date", "id"),
-        Index(None, "tab", "discharge_port", "sort_date", "id"),
+        _build_search_index("laycan", "sort_date"),
+        _build_search_index("rate", "sort_rate"),
+        _build_search_index("newest", "listed_at"),
+        _build_search_index("load_port", "load_port", "sort_date"),
+        _build_search_index("discharge_port", "discharge_port", "sort_date"),
         # Holds every column that matching tests, so a rejected listing costs no row read.
         Index(
             MATCHING_INDEX,
@@ -70,7 +89,7 @@ class Listing(Entity):
     sort_rate: Mapped[Decimal] = mapped_column(Numeric(19, 2))
     listed_at: Mapped[datetime] = mapped_column(default=get_now)
     # Normalized words, each preceded by a space.
-    search_text: Mapped[str] = mapped_column(Text(collation=BINARY_COLLATION))
+    search_text: Mapped[str] = mapped_column(String(MAX_SEARCH_TEXT_LENGTH, BINARY_COLLATION))
     # ListingCard as JSON. Decoding one column is several times faster than decoding twenty.
     card: Mapped[str] = mapped_column(Text)
 

@@ -1,25 +1,34 @@
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from keelway.core.database import db, get_entity
 from keelway.core.errors import NotFoundError
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.notifications.models import Notification
 from keelway.notifications.schemas import NotificationPage
 from keelway.organizations.access import Actor
 
+_LIST_STATEMENT = PagedStatement(
+    select(Notification.__table__).filter_by(
+        user_id=bindparam("user_id"), org_id=bindparam("org_id")
+    ),
+    Notification.id,
+)
+_UNREAD_STATEMENT = (
+    select(Notification.org_id, func.count())
+    .filter_by(user_id=bindparam("user_id"), read=False)
+    .group_by(Notification.org_id)
+)
+
 
 def list_notifications(actor: Actor, query: PageQuery) -> NotificationPage:
-    statement = select(Notification.__table__).filter_by(user_id=actor.user_id, org_id=actor.org_id)
-    rows, next_cursor = fetch_page(statement, query, Notification.id)
-    return NotificationPage(items=rows, next_cursor=next_cursor)
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(
+        query, user_id=actor.user_id, org_id=actor.org_id
+    )
+    return NotificationPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 def count_unread_by_organization(user_id: str) -> dict[str, int]:
-    rows = db.session.execute(
-        select(Notification.org_id, func.count())
-        .filter_by(user_id=user_id, read=False)
-        .group_by(Notification.org_id)
-    )
+    rows = db.session.execute(_UNREAD_STATEMENT, {"user_id": user_id})
     return {org_id: unread_count for org_id, unread_count in rows}  # noqa: C416
 
 

@@ -1,6 +1,6 @@
 """Who may see a voyage. Enquiries and bookings register their parties here."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from keelway.core.database import db, get_entity, lock_entity
@@ -8,6 +8,16 @@ from keelway.core.errors import NotFoundError
 from keelway.core.sockets import enqueue_socket_disconnect, get_follower_room
 from keelway.organizations.access import Actor
 from keelway.voyages.models import Voyage, VoyageParty
+
+_FOLLOWED_VOYAGE_STATEMENT = (
+    select(Voyage)
+    .join(VoyageParty)
+    .where(
+        Voyage.id == bindparam("voyage_id"),
+        VoyageParty.org_id == bindparam("org_id"),
+        VoyageParty.is_following,
+    )
+)
 
 
 def add_voyage_party(voyage_id: str, org_id: str) -> None:
@@ -48,11 +58,8 @@ def lock_own_voyage(actor: Actor, voyage_id: str) -> Voyage:
 
 def get_followed_voyage(actor: Actor, voyage_id: str) -> Voyage:
     """Return a voyage whose operations `actor` may see, or raise a 404."""
-    voyage = db.session.scalar(
-        select(Voyage)
-        .join(VoyageParty)
-        .where(Voyage.id == voyage_id, VoyageParty.org_id == actor.org_id, VoyageParty.is_following)
-    )
+    parameters = {"voyage_id": voyage_id, "org_id": actor.org_id}
+    voyage = db.session.scalar(_FOLLOWED_VOYAGE_STATEMENT, parameters)
     if voyage is None:
         raise NotFoundError
     return voyage

@@ -1,6 +1,7 @@
 """Reads voyages as one organization may see them."""
 
 from collections.abc import Set
+from functools import cache
 from typing import TypeVar
 
 from sqlalchemy import and_, bindparam, select, true
@@ -8,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from keelway.core.database import db
 from keelway.core.errors import NotFoundError
-from keelway.core.pagination import fetch_page
+from keelway.core.pagination import PagedStatement
 from keelway.core.status_events import list_status_events
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
@@ -59,22 +60,8 @@ def list_voyages(actor: Actor, query: VoyageQuery) -> VoyagePage:
 
     Groups of unfinished voyages start with the earliest laycan; other lists are newest first.
     """
-    statement = _VOYAGES.join(VoyageParty).where(
-        VoyageParty.org_id == actor.org_id, VoyageParty.is_following == true()
-    )
-    if query.group:
-        statement = statement.where(Voyage.status.in_(GROUP_STATUSES[query.group]))
-    if query.vessel_id:
-        statement = statement.where(Voyage.vessel_id == query.vessel_id)
-    if query.is_own is not None:
-        is_own = Voyage.org_id == actor.org_id
-        statement = statement.where(is_own if query.is_own else ~is_own)
-    if query.group in (None, VoyageGroup.PAST):
-        rows, next_cursor = fetch_page(statement, query, VoyageParty.voyage_id)
-    else:
-        rows, next_cursor = fetch_page(
-            statement, query, Voyage.laycan_start, Voyage.id, is_descending=False
-        )
+    statement = _build_list_statement(query.group, query.is_own, bool(query.vessel_id))
+    rows, next_cursor = statement.fetch_page(query, org_id=actor.org_id, vessel_id=query.vessel_id)
     items = [_build_response(VoyageListItem, actor, row[0], is_following=True) for row in rows]
     return VoyagePage(items=items, next_cursor=next_cursor)
 
@@ -88,6 +75,25 @@ def get_voyage_response(actor: Actor, voyage_id: str) -> VoyageResponse:
     if response.is_following:
         response.status_events = list(list_status_events(voyage_id))
     return response
+
+
+@cache
+def _build_list_statement(
+    group: VoyageGroup | None, is_own: bool | None, has_vessel_filter: bool
+) -> PagedStatement:
+    statement = _VOYAGES.join(VoyageParty).where(
+        VoyageParty.org_id == bindparam("org_id"), VoyageParty.is_following == true()
+    )
+    if group:
+        statement = statement.where(Voyage.status.in_(GROUP_STATUSES[group]))
+    if has_vessel_filter:
+        statement = statement.where(Voyage.vessel_id == bindparam("vessel_id"))
+    if is_own is not None:
+        is_carrier = Voyage.org_id == bindparam("org_id")
+        statement = statement.where(is_carrier if is_own else ~is_carrier)
+    if group in (None, VoyageGroup.PAST):
+        return PagedStatement(statement, VoyageParty.voyage_id)
+    return PagedStatement(statement, Voyage.laycan_start, Voyage.id, is_descending=False)
 
 
 def _build_response(
