@@ -78,9 +78,63 @@ def upgrade() -> None:
         sa.Column("end_date", sa.Date(), nullable=False),
         sa.Column("sort_rate", sa.Numeric(precision=19, scale=2), nullable=False),
         sa.Column("listed_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("search_text", sa.Text(collation="utf8mb4_bin"), nullable=False),
+        sa.Column("search_text", sa.String(length=500, collation="utf8mb4_bin"), nullable=False),
         sa.Column("card", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_listings_discharge_port",
+        "listings",
+        [
+            "tab",
+            "discharge_port",
+            "sort_date",
+            "id",
+            "end_date",
+            "load_port",
+            "vessel_type",
+            "packaging",
+            "dwt",
+            "available_t",
+            "search_text",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_laycan",
+        "listings",
+        [
+            "tab",
+            "sort_date",
+            "id",
+            "end_date",
+            "load_port",
+            "discharge_port",
+            "vessel_type",
+            "packaging",
+            "dwt",
+            "available_t",
+            "search_text",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_load_port",
+        "listings",
+        [
+            "tab",
+            "load_port",
+            "sort_date",
+            "id",
+            "end_date",
+            "discharge_port",
+            "vessel_type",
+            "packaging",
+            "dwt",
+            "available_t",
+            "search_text",
+        ],
+        unique=False,
     )
     op.create_index(
         "ix_listings_matching",
@@ -97,29 +151,46 @@ def upgrade() -> None:
         ],
         unique=False,
     )
+    op.create_index(
+        "ix_listings_newest",
+        "listings",
+        [
+            "tab",
+            "listed_at",
+            "id",
+            "sort_date",
+            "end_date",
+            "load_port",
+            "discharge_port",
+            "vessel_type",
+            "packaging",
+            "dwt",
+            "available_t",
+            "search_text",
+        ],
+        unique=False,
+    )
     op.create_index(op.f("ix_listings_org_id"), "listings", ["org_id"], unique=False)
+    op.create_index(
+        "ix_listings_rate",
+        "listings",
+        [
+            "tab",
+            "sort_rate",
+            "id",
+            "sort_date",
+            "end_date",
+            "load_port",
+            "discharge_port",
+            "vessel_type",
+            "packaging",
+            "dwt",
+            "available_t",
+            "search_text",
+        ],
+        unique=False,
+    )
     op.create_index(op.f("ix_listings_source_id"), "listings", ["source_id"], unique=False)
-    op.create_index(
-        op.f("ix_listings_tab_discharge_port_sort_date_id"),
-        "listings",
-        ["tab", "discharge_port", "sort_date", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_listings_tab_listed_at_id"), "listings", ["tab", "listed_at", "id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_listings_tab_load_port_sort_date_id"),
-        "listings",
-        ["tab", "load_port", "sort_date", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_listings_tab_sort_date_id"), "listings", ["tab", "sort_date", "id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_listings_tab_sort_rate_id"), "listings", ["tab", "sort_rate", "id"], unique=False
-    )
     op.create_index(op.f("ix_listings_vessel_id"), "listings", ["vessel_id"], unique=False)
     op.create_table(
         "organizations",
