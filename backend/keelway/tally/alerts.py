@@ -67,11 +67,11 @@ def _notify_once(booking: Booking, kind: TallyAlertKind, title: Message, body: M
         return
     db.session.add(TallyAlert(booking_id=booking.id, kind=kind))
     content = NotificationContent(
-        kind=f"booking.tally_{kind}",
+        kind=f"voyage.tally_{kind}",
         entity_type=EntityType.BOOKING,
         entity_id=booking.id,
         title=title,
         body=body,
     )
-    notify_members(booking.shipper_org_id, Permission.TRADE, content)
+    notify_members(booking.shipper_org_id, Permission.OPERATE, content)
     notify_members(booking.carrier_org_id, Permission.OPERATE, content)

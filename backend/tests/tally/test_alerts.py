@@ -15,7 +15,7 @@ def count_alerts(voyage, kind):
     """Return the counts of the carrier, the wheat shipper and the corn shipper."""
     return [
         sum(
-            item["kind"] == f"booking.tally_{kind}"
+            item["kind"] == f"voyage.tally_{kind}"
             for item in get_json(client.get("/notifications"))["items"]
         )
         for client in (voyage.carrier, voyage.wheat.shipper, voyage.corn.shipper)
