@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createBooking } from './support/bookings';
 import { expect, test } from './support/fixtures';
 import { blockApi } from './support/queue';
+import { recordEvent } from './support/sof';
 
 async function addEntry(page: Page, tonnes: string) {
   const field = page.getByLabel('Tonnes', { exact: true });
@@ -11,8 +12,9 @@ async function addEntry(page: Page, tonnes: string) {
   await expect(field).toHaveValue('');
 }
 
-test('an entry made in airplane mode is pending, and syncs on return', async ({ openApp }) => {
+test('acceptance check 9: an offline entry is pending, then syncs', async ({ openApp }) => {
   const { carrier, shipper, voyage } = await createBooking('deposit_paid');
+  await recordEvent(carrier, voyage.id, { type: 'sailed' });
   const page = await openApp(carrier, `/voyages/${voyage.id}/tally`);
   const shipperPage = await openApp(shipper, `/voyages/${voyage.id}/tally`);
   await expect(page.getByText('Nothing tallied yet')).toBeVisible();
@@ -23,7 +25,7 @@ test('an entry made in airplane mode is pending, and syncs on return', async ({ 
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect(shipperPage.getByText('250 t loaded')).toBeVisible();
+  await expect(shipperPage.getByText('250 t discharged')).toBeVisible();
   await expect(page.getByText('Pending', { exact: true })).toBeHidden();
   await expect(page.getByTestId('running-total')).toHaveText('250 t');
 });

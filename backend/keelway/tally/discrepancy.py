@@ -25,10 +25,15 @@ def is_counted_in_pieces(totals: TallyTotals) -> bool:
 
 
 def exceeds_tolerance(totals: TallyTotals) -> bool:
-    """Compare discharge with load: in tonnes, or in pieces if no tonnes were tallied."""
+    """Compare discharge with load: in tonnes, or in pieces if no tonnes were tallied.
+
+    A direction with no tally is unknown, not zero, so it is no discrepancy.
+    """
     loaded, discharged = (
         (Decimal(totals.loaded_pieces), Decimal(totals.discharged_pieces))
         if is_counted_in_pieces(totals)
         else (totals.loaded_t, totals.discharged_t)
     )
+    if not (loaded and discharged):
+        return False
     return abs(discharged - loaded) * 100 > loaded * TOLERANCE_PCT

@@ -71,6 +71,7 @@ def test_notifies_both_parties_of_a_discrepancy_once(voyage):
     voyage.record_tally(1000)
     end_discharge(voyage)
     voyage.record_tally(900, direction="discharge")
+    voyage.record_tally(10, direction="discharge")
 
     assert count_alerts(voyage, "discrepancy") == [1, 1, 0]
 
@@ -78,14 +79,24 @@ def test_notifies_both_parties_of_a_discrepancy_once(voyage):
 def test_notifies_again_if_a_resolved_discrepancy_returns(voyage):
     voyage.record_tally(1000)
     end_discharge(voyage)
-    voyage.record_tally(1000, direction="discharge")
-    voyage.record_tally(100, direction="discharge")
+    for discharged_t in (900, 100, 100):
+        voyage.record_tally(discharged_t, direction="discharge")
 
     assert count_alerts(voyage, "discrepancy") == [2, 2, 0]
 
 
+@pytest.mark.parametrize("direction", ["load", "discharge"])
+def test_flags_nothing_if_only_one_direction_was_tallied(voyage, direction):
+    voyage.record_tally(1000, direction=direction)
+    end_discharge(voyage)
+
+    assert voyage.get_resource("tally")["hasDiscrepancy"] is False
+    assert count_alerts(voyage, "discrepancy") == [0, 0, 0]
+
+
 def test_completion_ends_discharge(voyage):
     voyage.record_tally(1000)
+    voyage.record_tally(900, direction="discharge")
     sail_voyage(voyage.id)
 
     get_json(voyage.carrier.post(f"/voyages/{voyage.id}/complete"))

@@ -67,6 +67,19 @@ test('selects discharge once the vessel has sailed', async () => {
   expect(screen.getByRole('button', { name: 'Discharge' })).toBeOnTheScreen();
 });
 
+test('selects discharge after a sailing that is still queued', async () => {
+  const queue = await renderTally();
+  const item = {
+    id: 's1',
+    kind: 'sof',
+    portCall: 'load',
+    type: 'sailed',
+    at: '2020-01-05T00:00:00Z',
+  } as const;
+  await act(() => queue.enqueue(buildNewEntry({ item })));
+  expect(screen.getByRole('button', { name: 'Discharge' })).toBeOnTheScreen();
+});
+
 test('does not count pending entries that the server stored before a lost response', async () => {
   const queue = await renderTally(buildTally({ recentEntryIds: ['b'] }));
   for (const id of ['a', 'b', 'c']) await act(() => queue.enqueue(buildQueuedTally(id)));
@@ -105,6 +118,12 @@ test('flags a discrepancy that includes pending entries', async () => {
   const queue = await renderTally(buildTally({ hasDischargeEnded: true }));
   await act(() => queue.enqueue(buildQueuedTally('a', { direction: 'discharge', tonnes: 99 })));
   expect(screen.getByText('Soybeans: 1 t short.')).toBeOnTheScreen();
+});
+
+test('reports a missing discharge tally instead of a shortage', async () => {
+  await renderTally(buildTally({ hasDischargeEnded: true }));
+  expect(screen.getByText('Soybeans: no discharge tally to compare with.')).toBeOnTheScreen();
+  expect(screen.queryByText(/short/)).toBeNull();
 });
 
 test('warns before loading an unpaid booking', async () => {

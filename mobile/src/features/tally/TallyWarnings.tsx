@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
 import { Notice } from '../../ui';
-import { findDiscrepancy, sumSubtotals, type Selection, type Tally } from './totals';
+import {
+  findDiscrepancy,
+  findUntalliedDirection,
+  sumSubtotals,
+  type Selection,
+  type Tally,
+} from './totals';
 import { useTallyLabels } from './useTallyLabels';
 
 /** One notice for each flagged booking, and one for the voyage if it has several bookings. */
@@ -17,18 +23,20 @@ export function DiscrepancyNotices({ tally }: { tally: Tally }): ReactNode {
   const scopes = [...options.bookingId, ...(tally.bookings.length > 1 ? [voyageScope] : [])];
   return scopes.map(({ value: bookingId, label: name }) => {
     const totals = sumSubtotals(tally.subtotals, { bookingId });
+    const untalliedDirection = findUntalliedDirection(totals);
+    if (bookingId && untalliedDirection) {
+      const message = t(`discrepancy.untallied.${untalliedDirection}`, { name });
+      return <Notice key={bookingId} tone="warning" message={message} />;
+    }
     const discrepancy = findDiscrepancy(totals, tally.tolerancePct);
     if (!discrepancy) return null;
     const { unit, difference, differencePct } = discrepancy;
     const amount = formatAmount({ [unit]: Math.abs(difference) });
-    const message =
-      differencePct === null
-        ? t('discrepancy.noLoadTally')
-        : t('discrepancy.message', {
-            // Rounded up, so that a flagged difference never reads as equal to the tolerance.
-            share: format.percent(Math.ceil(+(Math.abs(differencePct) * 100).toFixed(6)) / 100),
-            tolerance: format.percent(tally.tolerancePct),
-          });
+    const message = t('discrepancy.message', {
+      // Rounded up, so that a flagged difference never reads as equal to the tolerance.
+      share: format.percent(Math.ceil(+(Math.abs(differencePct) * 100).toFixed(6)) / 100),
+      tolerance: format.percent(tally.tolerancePct),
+    });
     return (
       <Notice
         key={bookingId ?? 'voyage'}

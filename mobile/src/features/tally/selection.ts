@@ -10,8 +10,8 @@ export function getPortTimeZone(voyage: Voyage, direction: Direction): string {
 
 /** Continues from the last entry, except that sailing changes the direction to discharge. */
 export function getDefaultSelection(
-  { sailedAt }: Voyage,
-  { holds, bookings, rows, lastItem = rows[0] }: RunningTally,
+  voyage: Voyage,
+  { holds, bookings, rows, lastItem = rows[0], queuedSailedAt }: RunningTally,
 ): Selection | undefined {
   const hold = holds.find(({ id }) => id === lastItem?.holdId) ?? holds[0];
   const booking =
@@ -19,6 +19,7 @@ export function getDefaultSelection(
     bookings.find(({ status }) => status !== 'cancelled') ??
     bookings[0];
   if (!hold || !booking) return undefined;
+  const sailedAt = queuedSailedAt ?? voyage.sailedAt;
   const hasSailedSince = sailedAt && (!lastItem || Date.parse(lastItem.at) < Date.parse(sailedAt));
   const direction = hasSailedSince ? 'discharge' : (lastItem?.direction ?? 'load');
   return { holdId: hold.id, bookingId: booking.id, direction };

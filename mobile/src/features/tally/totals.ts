@@ -25,8 +25,7 @@ export interface Discrepancy {
   unit: keyof Amount;
   /** Discharged minus loaded. */
   difference: number;
-  /** Null if nothing was loaded. */
-  differencePct: number | null;
+  differencePct: number;
 }
 
 export const DIRECTIONS = ['load', 'discharge'] as const satisfies Direction[];
@@ -77,17 +76,27 @@ export function sumSubtotals(
   return { load: sumDirection('load'), discharge: sumDirection('discharge') };
 }
 
+function getComparedUnit({ load, discharge }: Totals): keyof Amount {
+  return load.tonnes || discharge.tonnes ? 'tonnes' : 'pieces';
+}
+
+/** Returns the direction that has no tally, if the other one has. */
+export function findUntalliedDirection(totals: Totals): Direction | undefined {
+  const unit = getComparedUnit(totals);
+  const directions = DIRECTIONS.filter((direction) => totals[direction][unit] === 0);
+  return directions.length === 1 ? directions[0] : undefined;
+}
+
 /** Applies the server's rule on the device, so that the flag agrees with the running totals. */
-export function findDiscrepancy(
-  { load, discharge }: Totals,
-  tolerancePct: number,
-): Discrepancy | undefined {
-  const unit = load.tonnes || discharge.tonnes ? 'tonnes' : 'pieces';
-  const difference = Big(discharge[unit]).minus(load[unit]);
-  if (difference.abs().times(100).lte(Big(load[unit]).times(tolerancePct))) return undefined;
+export function findDiscrepancy(totals: Totals, tolerancePct: number): Discrepancy | undefined {
+  if (findUntalliedDirection(totals)) return undefined;
+  const unit = getComparedUnit(totals);
+  const loaded = totals.load[unit];
+  const difference = Big(totals.discharge[unit]).minus(loaded);
+  if (difference.abs().times(100).lte(Big(loaded).times(tolerancePct))) return undefined;
   return {
     unit,
     difference: difference.toNumber(),
-    differencePct: load[unit] ? difference.times(100).div(load[unit]).toNumber() : null,
+    differencePct: difference.times(100).div(loaded).toNumber(),
   };
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { EntryItemOf, QueuedEntry } from '../../core/queue/entries';
 import { useQueuedEntries } from '../offline';
 import { getPagedItems } from '../session';
+import { isDeparture } from '../sof/rows';
 import type { useTallyEntries } from './queries';
 import { computeAdjustments, type Subtotal, type Tally, type TallyItem } from './totals';
 
@@ -23,6 +24,8 @@ export interface RunningTally extends Tally {
   rows: TallyRow[];
   /** The last new entry that the user made on this device. */
   lastItem?: TallyItem;
+  /** The time of a sailing that is still in the queue. */
+  queuedSailedAt?: string;
 }
 
 const NO_SERVER_DATA = { query: { dataUpdatedAt: 0 } };
@@ -72,5 +75,6 @@ export function useRunningTally(
     hasDischargeEnded: queuedDischargeEnd ? !queuedDischargeEnd.isVoid : tally.hasDischargeEnded,
     rows,
     lastItem: allItems.findLast(({ replacesId }) => !replacesId),
+    queuedSailedAt: sofItems.findLast(isDeparture)?.at,
   };
 }
