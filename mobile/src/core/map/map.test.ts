@@ -31,6 +31,16 @@ test('a fitted line spans the area within the insets, and its markers meet its e
   expect(projectPosition(VANCOUVER, viewport)[0]).toBeCloseTo(338);
 });
 
+test('a marker more than 180° from the centre stays within the insets', () => {
+  const qingdao: Waypoint = [36.1, 120.3];
+  const viewport = fitViewport([[-25.5, -48.5], [-35, 20], qingdao], SIZE, {
+    ...INSETS,
+    left: 200,
+  });
+
+  expect(projectPosition(qingdao, viewport)[0]).toBeCloseTo(338);
+});
+
 test('a single position is centred at a finite scale', () => {
   expect(projectPosition(YOKOHAMA, fitViewport([YOKOHAMA], SIZE, INSETS))).toEqual([179, 150]);
 });

@@ -20,6 +20,8 @@ export interface Viewport extends Size {
   center: Point;
   /** Screen points per degree of longitude. */
   scale: number;
+  /** Screen points from the centre to the middle of the area within the insets. */
+  contentOffsetX: number;
 }
 
 export const COASTLINE_UNITS_PER_DEGREE = 20;
@@ -54,7 +56,8 @@ function findLongitudeRange(longitudes: number[]): [number, number] {
 
 /** Returns the viewport that shows `positions` within `insets`, or the world if there are none. */
 export function fitViewport(positions: readonly Waypoint[], size: Size, insets: Insets): Viewport {
-  if (positions.length === 0) return { ...size, center: [0, -20], scale: size.width / 360 };
+  const frame = { ...size, contentOffsetX: (insets.left - insets.right) / 2 };
+  if (positions.length === 0) return { ...frame, center: [0, -20], scale: size.width / 360 };
   const [west, east] = findLongitudeRange(positions.map(([, lon]) => lon));
   const ys = positions.map((position) => projectToWorld(position)[1]);
   const [north, south] = [Math.min(...ys), Math.max(...ys)];
@@ -63,17 +66,18 @@ export function fitViewport(positions: readonly Waypoint[], size: Size, insets: 
     Math.max(1, size.height - insets.top - insets.bottom) / (south - north),
     MAX_FITTED_SCALE,
   );
-  const centerX = (west + east + (insets.right - insets.left) / scale) / 2;
+  const centerX = (west + east) / 2 - frame.contentOffsetX / scale;
   const centerY = (north + south + (insets.bottom - insets.top) / scale) / 2;
-  return { ...size, center: [wrapLongitude(centerX), centerY], scale };
+  return { ...frame, center: [wrapLongitude(centerX), centerY], scale };
 }
 
-/** Projects a line with continuous longitudes onto the world copy nearest to the centre. */
+/** Projects a line with continuous longitudes onto the world copy nearest to the content. */
 export function projectLine(line: readonly Waypoint[], viewport: Viewport): Point[] {
-  const { center, scale, width, height } = viewport;
+  const { center, scale, width, height, contentOffsetX } = viewport;
   const longitudes = line.map(([, lon]) => lon);
   const middleLon = (Math.min(...longitudes) + Math.max(...longitudes)) / 2;
-  const offsetX = wrapLongitude(middleLon, center[0]) - middleLon - center[0];
+  const contentLon = center[0] + contentOffsetX / scale;
+  const offsetX = wrapLongitude(middleLon, contentLon) - middleLon - center[0];
   return line
     .map(projectToWorld)
     .map(([x, y]) => [width / 2 + (x + offsetX) * scale, height / 2 + (y - center[1]) * scale]);

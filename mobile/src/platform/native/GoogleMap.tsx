@@ -17,9 +17,10 @@ import {
   unprojectFromWorld,
   type Viewport,
 } from '../../core/map/viewport';
+import { layoutLabels, type LabelAnchor } from '../../ui/map/labelLayout';
 import { useMapColors } from '../../ui/map/mapColors';
 import { MarkerGlyph } from '../../ui/map/MarkerGlyph';
-import { isLabelOnLeft, MarkerLabel } from '../../ui/map/MarkerLabel';
+import { MarkerLabel } from '../../ui/map/MarkerLabel';
 import type { MapMarker, MapSurfaceProps } from '../map';
 import { reportError } from './reportError';
 
@@ -28,6 +29,7 @@ const LINE_STYLES = {
   dotted: { strokeWidth: 2, lineDashPattern: [6, 10] },
   muted: { strokeWidth: 1 },
 };
+const Z_INDEXES = { waypoint: 1, origin: 2, destination: 2, vessel: 3 };
 /** Google draws a marker's view into a bitmap. Redrawing it continuously drains the battery. */
 const MARKER_REDRAW_MS = 500;
 
@@ -45,7 +47,13 @@ function convertToCamera({ center, scale }: Viewport): Camera {
   return { center: convertToLatLng(unprojectFromWorld(center)), zoom, heading: 0, pitch: 0 };
 }
 
-function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }): ReactNode {
+function GoogleMarker({
+  marker,
+  labelAnchor,
+}: {
+  marker: MapMarker;
+  labelAnchor: LabelAnchor | undefined;
+}): ReactNode {
   const appearance = [
     marker.label,
     marker.courseDeg,
@@ -63,12 +71,8 @@ function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewp
   };
   return (
     <>
-      {marker.label !== undefined && (
-        <Marker
-          {...sharedProps}
-          tappable={false}
-          anchor={{ x: isLabelOnLeft(marker, viewport) ? 1 : 0, y: 0.5 }}
-        >
+      {labelAnchor && (
+        <Marker {...sharedProps} tappable={false} anchor={labelAnchor}>
           <MarkerLabel marker={marker} />
         </Marker>
       )}
@@ -76,7 +80,7 @@ function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewp
         {...sharedProps}
         stopPropagation
         anchor={{ x: 0.5, y: 0.5 }}
-        zIndex={marker.variant === 'vessel' ? 2 : 1}
+        zIndex={Z_INDEXES[marker.variant]}
         accessibilityLabel={marker.accessibilityLabel}
         draggable={marker.onDragEnd !== undefined}
         onPress={() => marker.onPress?.()}
@@ -93,6 +97,7 @@ function GoogleMarker({ marker, viewport }: { marker: MapMarker; viewport: Viewp
 export function GoogleMap(props: MapSurfaceProps): ReactNode {
   const { lines, markers, viewport, isFitted, isInteractive, onViewportChange, onPress } = props;
   const colors = useMapColors();
+  const labelAnchors = layoutLabels(props);
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
@@ -142,7 +147,7 @@ export function GoogleMap(props: MapSurfaceProps): ReactNode {
         />
       ))}
       {markers.map((marker) => (
-        <GoogleMarker key={marker.key} marker={marker} viewport={viewport} />
+        <GoogleMarker key={marker.key} marker={marker} labelAnchor={labelAnchors.get(marker.key)} />
       ))}
     </MapView>
   );

@@ -7,6 +7,7 @@ import { panViewport, projectLine, unprojectPoint } from '../../core/map/viewpor
 import type { MapSurfaceProps } from '../../platform/map';
 import { ChartMarker } from './ChartMarker';
 import { Coastlines } from './Coastlines';
+import { layoutLabels } from './labelLayout';
 import { useMapColors } from './mapColors';
 import { useDrag } from './useDrag';
 
@@ -27,6 +28,11 @@ export function ChartMap(props: MapSurfaceProps): ReactNode {
       : undefined,
   });
   const viewport = useMemo(() => panViewport(props.viewport, offset), [props.viewport, offset]);
+  // A drag keeps the layout until it ends.
+  const labelAnchors = useMemo(
+    () => layoutLabels({ lines, markers, viewport: props.viewport }),
+    [lines, markers, props.viewport],
+  );
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.water }]}>
       <View {...handlers} aria-hidden style={styles.canvas}>
@@ -46,7 +52,12 @@ export function ChartMap(props: MapSurfaceProps): ReactNode {
         </Svg>
       </View>
       {markers.map((marker) => (
-        <ChartMarker key={marker.key} marker={marker} viewport={viewport} />
+        <ChartMarker
+          key={marker.key}
+          marker={marker}
+          viewport={viewport}
+          labelAnchor={labelAnchors.get(marker.key)}
+        />
       ))}
     </View>
   );

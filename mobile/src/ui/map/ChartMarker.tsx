@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { projectPosition, unprojectPoint, type Viewport } from '../../core/map/viewport';
 import type { MapMarker } from '../../platform/map';
+import type { LabelAnchor } from './labelLayout';
 import { GLYPH_SIZE, MarkerGlyph } from './MarkerGlyph';
-import { isLabelOnLeft, MarkerLabel, MAX_LABEL_HEIGHT } from './MarkerLabel';
+import { MarkerLabel } from './MarkerLabel';
 import { useDrag } from './useDrag';
 
-export function ChartMarker({
-  marker,
-  viewport,
-}: {
+/** Larger than any label, which is aligned inside it by its anchor. */
+const LABEL_AREA = { width: 300, height: 120 };
+const ALIGNMENTS = { 0: 'flex-start', 0.5: 'center', 1: 'flex-end' } as const;
+
+interface ChartMarkerProps {
   marker: MapMarker;
   viewport: Viewport;
-}): ReactNode {
+  labelAnchor: LabelAnchor | undefined;
+}
+
+export function ChartMarker({ marker, viewport, labelAnchor }: ChartMarkerProps): ReactNode {
   const { onPress, onDragEnd } = marker;
   const [x, y] = projectPosition(marker.position, viewport);
   const { offset, handlers } = useDrag({
@@ -23,11 +28,20 @@ export function ChartMarker({
       (([offsetX, offsetY]) => onDragEnd(unprojectPoint([x + offsetX, y + offsetY], viewport))),
   });
   const top = y - GLYPH_SIZE / 2;
-  const labelAnchor = isLabelOnLeft(marker, viewport) ? { right: viewport.width - x } : { left: x };
   return (
     <>
-      {marker.label !== undefined && (
-        <View style={[styles.label, { top: y - MAX_LABEL_HEIGHT / 2 }, labelAnchor]}>
+      {labelAnchor && (
+        <View
+          style={[
+            styles.label,
+            {
+              left: x - labelAnchor.x * LABEL_AREA.width,
+              top: y - labelAnchor.y * LABEL_AREA.height,
+              alignItems: ALIGNMENTS[labelAnchor.x],
+              justifyContent: ALIGNMENTS[labelAnchor.y],
+            },
+          ]}
+        >
           <MarkerLabel marker={marker} />
         </View>
       )}
@@ -53,10 +67,5 @@ export function ChartMarker({
 const styles = StyleSheet.create({
   glyph: { position: 'absolute', pointerEvents: 'none' },
   activeGlyph: { position: 'absolute', pointerEvents: 'box-only' },
-  label: {
-    position: 'absolute',
-    height: MAX_LABEL_HEIGHT,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  label: { ...LABEL_AREA, position: 'absolute', pointerEvents: 'none' },
 });

@@ -16,6 +16,7 @@ export function MarkerGlyph({ marker }: { marker: MapMarker }): ReactNode {
   const color = isHighlighted ? tones.warning.text : baseColor;
   const isVessel = variant === 'vessel';
   const outline = { stroke: colors.onPrimary, strokeWidth: 2, strokeLinejoin: 'round' } as const;
+  const waypointRing = { r: 4, fill: colors.card, stroke: color };
   return (
     <Svg width={GLYPH_SIZE} height={GLYPH_SIZE} viewBox={VIEW_BOX}>
       {(isVessel || isHighlighted) && <Circle r={20} fill={color} opacity={0.2} />}
@@ -27,7 +28,12 @@ export function MarkerGlyph({ marker }: { marker: MapMarker }): ReactNode {
           transform={`rotate(${courseDeg})`}
         />
       ) : (
-        <Circle {...outline} r={isVessel ? 8 : 5.5} fill={color} />
+        <Circle
+          {...outline}
+          r={isVessel ? 8 : 5.5}
+          fill={color}
+          {...(variant === 'waypoint' && waypointRing)}
+        />
       )}
     </Svg>
   );

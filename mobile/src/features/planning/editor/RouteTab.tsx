@@ -33,7 +33,7 @@ export function RouteTab({ editor }: { editor: RouteEditor }): ReactNode {
         <RouteMap
           variant="editor"
           lines={buildLegLines(route.legs, legIndex)}
-          markers={[...buildPortMarkers(route.legs), ...turnMarkers]}
+          markers={[...turnMarkers, ...buildPortMarkers(route.legs)]}
           onPress={editor.addWaypoint}
           style={styles.fill}
         />
