@@ -12,7 +12,7 @@ import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import type { Membership, Permission } from '../features/session';
+import { isCarrier, type Membership, type Permission } from '../features/session';
 import type { TabScreens } from '../navigation/featureModule';
 import type { RootStackParamList, TabParamList } from '../navigation/routes';
 import { features } from './features';
@@ -49,12 +49,8 @@ const DRAWER_DESTINATIONS = [
 
 export type DrawerRouteName = (typeof DRAWER_DESTINATIONS)[number]['name'];
 
-function isCarrier({ organization }: Membership): boolean {
-  return organization.type === 'owner' || organization.type === 'operator';
-}
-
 export function getTabs(membership: Membership): TabDestination[] {
-  const omittedName = isCarrier(membership) ? 'CargoTab' : 'FleetTab';
+  const omittedName = isCarrier(membership.organization) ? 'CargoTab' : 'FleetTab';
   return TABS.flatMap((tab) => {
     const component = features.map(({ tabs }) => tabs?.[tab.name]).find(Boolean);
     return component && tab.name !== omittedName ? [{ ...tab, component }] : [];
@@ -63,7 +59,7 @@ export function getTabs(membership: Membership): TabDestination[] {
 
 /** Returns the registered screens that the role may open and that have no tab. */
 export function getDrawerDestinations(membership: Membership): Destination<DrawerRouteName>[] {
-  const omittedName = isCarrier(membership) ? 'Fleet' : 'Cargo';
+  const omittedName = isCarrier(membership.organization) ? 'Fleet' : 'Cargo';
   return DRAWER_DESTINATIONS.filter(
     ({ name, permission }: Destination<DrawerRouteName>) =>
       name !== omittedName &&

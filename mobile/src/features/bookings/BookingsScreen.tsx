@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, PagedList, PageTitle, Screen, SegmentedControl } from '../../ui';
 import { useShareDownload } from '../files';
-import { useOrganization, usePermission } from '../session';
+import { isCarrier, useOrganization, usePermission } from '../session';
 import { BookingCard } from './BookingCard';
 import { useBookings, type BookingGroup } from './queries';
 
@@ -16,14 +16,13 @@ function NoBookings({ group }: { group: BookingGroup }): ReactNode {
   const { t } = useTranslation('bookings');
   const navigation = useNavigation();
   const canTrade = usePermission('trade');
-  const { type } = useOrganization();
-  const createAction =
-    type === 'owner' || type === 'operator'
-      ? { label: t('empty.offerVoyage'), onPress: () => navigation.navigate('VoyageForm') }
-      : {
-          label: t('empty.bookVessel'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
-        };
+  const organization = useOrganization();
+  const createAction = isCarrier(organization)
+    ? { label: t('empty.offerVoyage'), onPress: () => navigation.navigate('VoyageForm') }
+    : {
+        label: t('empty.bookVessel'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
+      };
   return (
     <EmptyState
       icon={ClipboardList}

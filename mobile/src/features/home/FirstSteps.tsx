@@ -8,9 +8,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section, Text } from '../../ui';
-import { useMembership } from '../session';
+import { isCarrier, useMembership, useOrganization } from '../session';
 import type { Home } from './queries';
-import { useIsCarrier } from './useIsCarrier';
 
 const STEPS = {
   verify: { icon: BadgeCheck, permission: 'administer', routeName: 'Verification' },
@@ -31,9 +30,9 @@ export function FirstSteps({ home }: { home: Home }): ReactNode {
     cargo: home.hasCargoOrder,
     invite: home.hasTeammate,
   };
-  const names = (['verify', useIsCarrier() ? 'vessel' : 'cargo', 'invite'] as const).filter(
-    (name) => permissions.includes(STEPS[name].permission),
-  );
+  const names = (
+    ['verify', isCarrier(useOrganization()) ? 'vessel' : 'cargo', 'invite'] as const
+  ).filter((name) => permissions.includes(STEPS[name].permission));
   if (names.every((name) => isDone[name] || name === 'invite')) return null;
 
   const doneCount = names.filter((name) => isDone[name]).length;

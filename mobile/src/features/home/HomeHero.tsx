@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { Button, Card, Row, Stack, Text, VesselProfile } from '../../ui';
 import { PortRoute } from '../ports';
+import { isCarrier, useOrganization } from '../session';
 import type { HomeVoyage } from './queries';
-import { useIsCarrier } from './useIsCarrier';
 import { VoyagePager } from './VoyagePager';
 
 export const HERO_HEIGHT = 168;
@@ -38,7 +38,7 @@ function NextVoyageHero({ voyage }: { voyage: HomeVoyage }): ReactNode {
 function MarketHero(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const tab = useIsCarrier() ? 'cargo' : 'vessels';
+  const tab = isCarrier(useOrganization()) ? 'cargo' : 'vessels';
   return (
     <Card variant="hero" style={styles.card}>
       <Stack gap="xs">

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { fakeApi } from '../../../test/fakeApi';
+import { createDeferredReply, fakeApi } from '../../../test/fakeApi';
 import { buildHome, buildHomeAction } from '../../../test/homeFactories';
 import { ROTTERDAM, SANTOS } from '../../../test/ports';
 import { renderScreen, type RenderOptions } from '../../../test/renderScreen';
+import { buildTracking } from '../../../test/trackingFactories';
 import { HomeScreen } from './HomeScreen';
 import type { Home, HomeVoyage } from './queries';
 
@@ -44,6 +46,18 @@ test('shows the live voyage and its ETA before its track has loaded', async () =
   fireEvent.press(screen.getByText('Santos → Rotterdam'));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Voyage', params: { voyageId: 'voyage-1' } });
+});
+
+test('refreshes the track without waiting for the Home response', async () => {
+  const trackingUrl = '/api/v1/voyages/voyage-1/tracking';
+  fakeApi.on('get', trackingUrl, buildTracking());
+  await renderHome({ voyages: [VOYAGE] });
+  await screen.findByText(/12.4 kn/);
+  fakeApi.on('get', '/api/v1/home', createDeferredReply().reply);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await waitFor(() => expect(fakeApi.getRequests('get', trackingUrl)).toHaveLength(2));
 });
 
 test('shows the next shipment when none is at sea', async () => {

@@ -15,7 +15,9 @@ import {
   Stack,
   StatGrid,
 } from '../../ui';
-import { useUser } from '../session';
+import { usePrefetchVoyages } from '../operations';
+import { useApiCache, useMembership, useUser } from '../session';
+import { TRACKING_URL } from '../tracking';
 import { ActionsSection } from './ActionsSection';
 import { FirstSteps } from './FirstSteps';
 import { HERO_HEIGHT, HomeHero } from './HomeHero';
@@ -30,6 +32,9 @@ function HomeContent({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation('home');
   const format = useFormat();
   const navigation = useNavigation();
+  // An operator is aboard, and can lose the signal before opening the voyage.
+  const isOperator = useMembership().role === 'operator';
+  usePrefetchVoyages(home.voyages.filter(({ isOwn }) => isOperator && isOwn).map(({ id }) => id));
   const stats = [
     {
       label: t('counts.openBookings', { count: home.openBookingCount }),
@@ -72,6 +77,13 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const [name] = useUser().displayName.split(' ');
   const query = useHome();
+  const cache = useApiCache();
+
+  function refreshScreen(): Promise<unknown> {
+    cache.invalidate([TRACKING_URL]);
+    return query.refetch();
+  }
+
   const skeleton = (
     <Stack gap="lg">
       <Skeleton height={HERO_HEIGHT} />
@@ -79,7 +91,7 @@ export function HomeScreen(): ReactNode {
     </Stack>
   );
   return (
-    <Screen gap="md" onRefresh={query.refetch}>
+    <Screen gap="md" onRefresh={refreshScreen}>
       <PageTitle title={t(`greeting.${getDayPeriod(new Date().getHours())}`, { name })} />
       <QueryView query={query} skeleton={skeleton}>
         {(home) => <HomeContent home={home} />}

@@ -13,7 +13,6 @@ function VoyageHero({ voyage }: { voyage: HomeVoyage }): ReactNode {
     <ShipmentHero
       voyage={{ ...voyage, vessel: { name: voyage.vesselName } }}
       subtitle={t('hero.route', { from: from.name, to: to.name })}
-      initialEtaAt={voyage.etaAt}
     />
   );
 }

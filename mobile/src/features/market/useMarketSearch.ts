@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { TabScreenProps } from '../../navigation/routes';
-import { getPagedItems, useOrganization } from '../session';
+import { getPagedItems, isCarrier, useOrganization } from '../session';
 import { compactFilters } from './filterGroups';
 import { useSavedSearches } from './queries';
 import type { MarketSearch } from './types';
@@ -19,9 +19,9 @@ export function useMarketSearch({
   navigation,
 }: TabScreenProps<'Market'>): MarketSearchState {
   const { tab, savedSearchId } = route.params ?? {};
-  const { type } = useOrganization();
+  const organization = useOrganization();
   const [editedSearch, setEditedSearch] = useState<MarketSearch>({
-    tab: type === 'owner' || type === 'operator' ? 'cargo' : 'vessels',
+    tab: isCarrier(organization) ? 'cargo' : 'vessels',
     filters: {},
   });
   const savedSearches = useSavedSearches(savedSearchId !== undefined);

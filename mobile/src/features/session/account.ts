@@ -8,6 +8,11 @@ export interface Account {
   memberships: Membership[];
 }
 
+/** Whether the organization's type is one that runs vessels. */
+export function isCarrier({ type }: Membership['organization']): boolean {
+  return type === 'owner' || type === 'operator';
+}
+
 async function fetchMemberships(api: ApiClient, cursor?: string): Promise<Membership[]> {
   const { items, nextCursor } = await api.get('/api/v1/me/memberships', {
     query: { limit: 100, cursor },

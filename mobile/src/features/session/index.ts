@@ -1,4 +1,4 @@
-export type { Account, Membership } from './account';
+export { isCarrier, type Account, type Membership } from './account';
 export { loadSession, type Session } from './storedSession';
 export { useApi } from './useApi';
 export { useApiCache } from './useApiCache';

@@ -4,11 +4,13 @@ import { useMemo } from 'react';
 import type { UntypedOptions } from '../../core/api/client';
 import type { ApiPath, GetParameters, ResponseBody } from '../../core/api/types';
 import { useApi } from './useApi';
-import { createQueryKey } from './useApiQuery';
+import { createQueryKey, type UntypedGet } from './useApiQuery';
 
 export interface ApiCache {
   /** Refetches the queries whose URL starts with one of `urlPrefixes`, or all if it is omitted. */
   invalidate(urlPrefixes?: readonly string[]): void;
+  /** Fetches a response for a later `useApiQuery`, unless a fresh one is cached. */
+  prefetch<Path extends ApiPath<'get'>>(url: Path, parameters: GetParameters<Path>): void;
   /** Replaces the data of the `useApiQuery` that has this URL and these parameters. */
   setData<Path extends ApiPath<'get'>>(
     url: Path,
@@ -20,7 +22,7 @@ export interface ApiCache {
 /** The cached responses of the active user and organization. */
 export function useApiCache(): ApiCache {
   const queryClient = useQueryClient();
-  const { scopeKey } = useApi();
+  const { api, scopeKey } = useApi();
 
   return useMemo(
     () => ({
@@ -33,10 +35,18 @@ export function useApiCache(): ApiCache {
             urlPrefixes?.some((prefix) => String(url).startsWith(prefix)) ?? true,
         });
       },
+      prefetch(url, parameters) {
+        const options = parameters as UntypedOptions;
+        // The promise never rejects. The screen that reads a failed query fetches it again.
+        void queryClient.prefetchQuery({
+          queryKey: createQueryKey(scopeKey, url, options),
+          queryFn: ({ signal }) => (api.get as UntypedGet<unknown>)(url, { ...options, signal }),
+        });
+      },
       setData(url, parameters, data) {
         queryClient.setQueryData(createQueryKey(scopeKey, url, parameters as UntypedOptions), data);
       },
     }),
-    [queryClient, scopeKey],
+    [queryClient, api, scopeKey],
   );
 }

@@ -38,7 +38,7 @@ export type PagedQuery<Path extends PagedPath> = UseInfiniteQueryResult<
   InfiniteData<ResponseBody<'get', Path>>
 >;
 
-type UntypedGet<Data> = (url: string, options: UntypedOptions) => Promise<Data>;
+export type UntypedGet<Data> = (url: string, options: UntypedOptions) => Promise<Data>;
 
 export function createQueryKey(
   scopeKey: ScopeKey,

@@ -17,17 +17,15 @@ interface ShipmentHeroProps {
   voyage: TrackedVoyage;
   /** Replaces the distance to go. */
   subtitle?: string;
-  /** Shown until the tracking has loaded. */
-  initialEtaAt?: string | null;
 }
 
-export function ShipmentHero({ voyage, subtitle, initialEtaAt }: ShipmentHeroProps): ReactNode {
+export function ShipmentHero({ voyage, subtitle }: ShipmentHeroProps): ReactNode {
   const { t } = useTranslation('tracking');
   const format = useFormat();
   const navigation = useNavigation();
-  const live = useLiveTracking(voyage.id);
+  const live = useLiveTracking(voyage);
   const ageLabel = useAgeLabel(live);
-  const { etaAt = initialEtaAt, remainingNm } = live.query.data ?? {};
+  const { etaAt, remainingNm } = live;
   const speedKn = live.isStale || live.isPending ? null : live.position?.speedKn;
   const status =
     typeof speedKn === 'number' ? `${t('atSea')} · ${format.speed(speedKn)}` : ageLabel;

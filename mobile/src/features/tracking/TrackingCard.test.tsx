@@ -23,6 +23,7 @@ async function renderCard(tracking = buildTracking(), adapters = {}) {
     { adapters },
   );
   await screen.findByText('ETA Rotterdam');
+  await screen.findByRole('progressbar');
   fireEvent(screen.getByTestId('route-map'), 'layout', {
     nativeEvent: { layout: { width: 358, height: 300 } },
   });
@@ -36,6 +37,21 @@ test('shows the ETA in port time, the distance to go, the speed and the course',
 
   for (const text of [/19 Jan.*14:00/, 'Port time, UTC+1', '2,520 nm', '12.4 kn', '026°']) {
     expect(screen.getByText(text)).toBeTruthy();
+  }
+});
+
+test('shows the position and ETA of the voyage until its tracking has loaded', async () => {
+  fakeApi.on('get', URL, createDeferredReply().reply);
+  const { latestPosition, etaAt, remainingNm } = buildTracking();
+
+  await renderElement(
+    <TrackingCard
+      voyage={buildVoyage({ status: 'in_progress', latestPosition, etaAt, remainingNm })}
+    />,
+  );
+
+  for (const text of [/19 Jan.*14:00/, '2,520 nm', '12.4 kn']) {
+    expect(await screen.findByText(text)).toBeTruthy();
   }
 });
 
@@ -79,7 +95,7 @@ test('a queued position shows as pending', async () => {
 });
 
 test('says so when there is no position', async () => {
-  await renderCard(buildTracking({ latestPosition: null, etaAt: null, progress: null, track: [] }));
+  await renderCard(buildTracking({ latestPosition: null, etaAt: null, track: [] }));
 
   expect(screen.getByText('No position reported yet')).toBeTruthy();
 });

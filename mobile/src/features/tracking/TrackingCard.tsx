@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n/useFormat';
-import { Card, Notice, QueryView, radius, Skeleton, Stack, StatGrid, Text } from '../../ui';
+import { Card, Notice, radius, Stack, StatGrid, Text } from '../../ui';
 import { RouteMap } from '../maps';
 import { EtaSummary } from './EtaSummary';
 import type { Position, TrackedVoyage } from './queries';
@@ -50,26 +50,25 @@ function PositionDetails({
 /** The map of a voyage that has sailed, with its ETA below. */
 export function TrackingCard({ voyage }: { voyage: TrackedVoyage }): ReactNode {
   const { t } = useTranslation('tracking');
-  const live = useLiveTracking(voyage.id);
+  const live = useLiveTracking(voyage);
+  const tracking = live.query.data;
   const content = useMapContent(voyage, live);
   return (
     <Card padding="none" gap="none" style={styles.card}>
       <RouteMap {...content} style={styles.map} />
       {voyage.status !== 'completed' && (
         <Stack padding="lg">
-          <QueryView query={live.query} skeleton={<Skeleton height={150} />}>
-            {({ etaAt, progress, remainingNm, hasUnconfirmedJump }) => (
-              <Stack>
-                <EtaSummary port={voyage.dischargePortDetails} etaAt={etaAt} progress={progress} />
-                {live.position ? (
-                  <PositionDetails position={live.position} remainingNm={remainingNm} />
-                ) : (
-                  <Text variant="caption">{t('noPosition')}</Text>
-                )}
-                {hasUnconfirmedJump && <Notice tone="warning" message={t('jump')} />}
-              </Stack>
-            )}
-          </QueryView>
+          <EtaSummary
+            port={voyage.dischargePortDetails}
+            etaAt={live.etaAt}
+            progress={tracking?.progress ?? null}
+          />
+          {live.position ? (
+            <PositionDetails position={live.position} remainingNm={live.remainingNm} />
+          ) : (
+            <Text variant="caption">{t('noPosition')}</Text>
+          )}
+          {tracking?.hasUnconfirmedJump && <Notice tone="warning" message={t('jump')} />}
         </Stack>
       )}
     </Card>

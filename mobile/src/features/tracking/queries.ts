@@ -16,8 +16,9 @@ export type Position = Schema<'LatestPositionResponse'>;
 export type TrackingLink = Schema<'TrackingLinkResponse'>;
 export type TrackedVoyage = Pick<
   Schema<'VoyageListItem'>,
-  'id' | 'status' | 'loadPortDetails' | 'dischargePortDetails'
-> & { vessel: { name: string } };
+  'id' | 'status' | 'loadPortDetails' | 'dischargePortDetails' | 'etaAt'
+> &
+  Partial<Pick<Tracking, 'latestPosition' | 'remainingNm'>> & { vessel: { name: string } };
 
 export function useTracking(voyageId: string): ApiQuery<typeof TRACKING_URL> {
   return useApiQuery(TRACKING_URL, { path: { voyage_id: voyageId } });

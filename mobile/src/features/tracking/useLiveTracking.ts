@@ -4,7 +4,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useQueuedEntries } from '../offline';
 import { useSocketEvent, useVoyageRoom } from '../realtime';
 import { useApiCache, useIsForeground, type ApiQuery } from '../session';
-import { TRACKING_URL, useTracking, type Position } from './queries';
+import { TRACKING_URL, useTracking, type Position, type TrackedVoyage } from './queries';
 
 const STALE_AFTER_MS = 6 * 60 * 60 * 1000;
 const CLOCK_TICK_MS = 30_000;
@@ -13,6 +13,8 @@ export interface LiveTracking {
   query: ApiQuery<typeof TRACKING_URL>;
   /** The newest of the server's position and those that this phone has queued. */
   position: Position | null;
+  etaAt: string | null;
+  remainingNm: number | null;
   isPending: boolean;
   isStale: boolean;
   age: string | null;
@@ -36,7 +38,8 @@ function useNow(): number {
 }
 
 /** Follows a voyage's position. Only the calling component renders when it changes. */
-export function useLiveTracking(voyageId: string): LiveTracking {
+export function useLiveTracking(voyage: TrackedVoyage): LiveTracking {
+  const voyageId = voyage.id;
   const format = useFormat();
   const cache = useApiCache();
   const query = useTracking(voyageId);
@@ -52,7 +55,8 @@ export function useLiveTracking(voyageId: string): LiveTracking {
     void query.refetch();
   });
 
-  const serverPosition = query.data?.latestPosition ?? null;
+  // The voyage has a copy of these, so only the lines depend on the tracking response.
+  const { latestPosition: serverPosition = null, etaAt, remainingNm = null } = query.data ?? voyage;
   const newest = useMemo(() => {
     let result = { position: serverPosition, isPending: false };
     for (const { item, state } of queuedEntries) {
@@ -70,6 +74,8 @@ export function useLiveTracking(voyageId: string): LiveTracking {
   return {
     ...newest,
     query,
+    etaAt,
+    remainingNm,
     isStale: reportedAt !== null && now - reportedAt > STALE_AFTER_MS,
     age: reportedAt === null ? null : format.age(reportedAt, now),
   };

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Button, ButtonRow, ConfirmSheet } from '../../ui';
 import { ActionBar, type BarAction } from '../itinerary';
-import { CompleteVoyageSheet } from '../operations';
+import { CompleteVoyageSheet, useIsUnderway } from '../operations';
 import { useVoyageCommand, type Voyage } from './queries';
 
 /** In order of prominence. */
@@ -83,7 +83,7 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
   const actions = CARRIER_ACTIONS.filter((name) => voyage.allowedActions.includes(name)).map(
     (name) => ({ label: t(`actions.${name}`), ...details[name] }),
   );
-  const isReporting = voyage.status === 'in_progress' && voyage.allowedActions.includes('operate');
+  const isReporting = useIsUnderway(voyage) && voyage.allowedActions.includes('operate');
   const reportAction = {
     label: t('actions.reportPosition'),
     onPress: () => navigation.navigate('PositionForm', { voyageId: id }),

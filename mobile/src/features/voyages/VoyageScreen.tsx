@@ -8,7 +8,7 @@ import { DocumentsRow } from '../documents';
 import { ItineraryCard, useRefreshScreen } from '../itinerary';
 import { LaytimeTermsCard } from '../laytime';
 import { MatchesCard } from '../matches';
-import { SectionChips } from '../operations';
+import { SectionChips, useIsUnderway } from '../operations';
 import { OrganizationRow } from '../profiles';
 import { ReportingCard, TrackingCard } from '../tracking';
 import { useVoyage, type Voyage } from './queries';
@@ -21,7 +21,8 @@ import { VoyageVesselCard } from './VoyageVesselCard';
 
 function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
   const { id, isOwn, isFollowing, isOnMarket, status } = voyage;
-  const isTracked = isFollowing && (status === 'in_progress' || status === 'completed');
+  const isUnderway = useIsUnderway(voyage);
+  const isTracked = isFollowing && (isUnderway || status === 'completed');
   const canReport = status === 'in_progress' && voyage.allowedActions.includes('operate');
   return (
     <>
