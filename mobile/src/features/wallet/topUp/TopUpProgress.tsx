@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Screen, ScreenHeader } from '../../../ui';
+import { Button, ButtonRow, Notice, Screen, ScreenHeader } from '../../../ui';
 import { useIsOnline, usePermission } from '../../session';
 import { OfflineNotice } from '../OfflineNotice';
 import type { Transaction } from '../queries';
@@ -52,7 +52,6 @@ export function TopUpProgress({
   const footer = (
     <>
       {checkoutUrl && <OfflineNotice />}
-      {canTryAgain && <Button label={t('topUp.tryAgain')} onPress={onTryAgain} />}
       {checkoutUrl && (
         <Button
           variant="outline"
@@ -61,15 +60,19 @@ export function TopUpProgress({
           onPress={() => setIsCheckoutOpen(true)}
         />
       )}
-      <Button
-        variant={canTryAgain ? 'muted' : 'primary'}
-        label={bookingId ? t('deposit.backToBooking') : t('actions.done', { ns: 'common' })}
-        onPress={() =>
-          bookingId
-            ? navigation.dispatch(StackActions.popTo('Booking', { bookingId }))
-            : navigation.goBack()
-        }
-      />
+      <ButtonRow>
+        <Button
+          fill={!canTryAgain}
+          variant={canTryAgain ? 'muted' : 'primary'}
+          label={bookingId ? t('deposit.backToBooking') : t('actions.done', { ns: 'common' })}
+          onPress={() =>
+            bookingId
+              ? navigation.dispatch(StackActions.popTo('Booking', { bookingId }))
+              : navigation.goBack()
+          }
+        />
+        {canTryAgain && <Button fill label={t('topUp.tryAgain')} onPress={onTryAgain} />}
+      </ButtonRow>
     </>
   );
   return (
