@@ -46,7 +46,7 @@ export function Chip({
       <Touchable
         role={role}
         aria-checked={isCheckable ? selected === true : undefined}
-        aria-selected={isCheckable ? undefined : selected}
+        accessibilityState={isCheckable ? undefined : { selected }}
         disabled={disabled}
         onPress={() => onPress()}
         testID={testID}

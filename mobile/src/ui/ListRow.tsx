@@ -67,7 +67,7 @@ export function ListRow({
   return (
     <Touchable
       {...containerProps}
-      aria-selected={selected}
+      accessibilityState={{ selected }}
       disabled={disabled}
       onPress={() => onPress()}
     >

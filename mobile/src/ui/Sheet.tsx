@@ -64,7 +64,6 @@ function PresentedSheet({
   dismissible = true,
 }: Omit<SheetProps, 'visible'>): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -131,7 +130,7 @@ function PresentedSheet({
       onDismiss={handleDismiss}
       backdropComponent={dismissible ? ClosingBackdrop : StaticBackdrop}
       backgroundComponent={SheetBackground}
-      handleIndicatorStyle={{ width: 36, backgroundColor: colors.inputBorder }}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
       {scroll ? (
@@ -145,6 +144,11 @@ function PresentedSheet({
 
 function SheetBackground(): ReactNode {
   return <View style={[styles.background, { backgroundColor: useTheme().colors.card }]} />;
+}
+
+/** The library's handle is announced, in English, as a slider. Screen readers use Close instead. */
+function SheetHandle(): ReactNode {
+  return <View style={[styles.handle, { backgroundColor: useTheme().colors.inputBorder }]} />;
 }
 
 function ClosingBackdrop(props: BottomSheetBackdropProps & { pressBehavior?: number }): ReactNode {
@@ -161,6 +165,7 @@ function StaticBackdrop(props: BottomSheetBackdropProps): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginVertical: 10 },
   background: {
     ...StyleSheet.absoluteFill,
     borderTopLeftRadius: spacing.xl,

@@ -7,6 +7,12 @@ import { ListRow } from './ListRow';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
 
+const DECORATIVE_PROPS = {
+  'aria-hidden': true,
+  inert: true,
+  style: { pointerEvents: 'none' },
+} as const;
+
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
@@ -36,7 +42,7 @@ export function SwitchRow({
       <ListRow
         {...rowProps}
         trailing={
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
+          <View {...DECORATIVE_PROPS}>
             <Switch value={value} color={colors.primary} />
           </View>
         }
