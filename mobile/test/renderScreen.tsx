@@ -52,8 +52,8 @@ export async function createProviderProps({
   return { adapters, queryClient, sessionStore: createSessionStore(adapters) };
 }
 
-/** Renders `Screen` above the tabs in a real stack, where every other route is an empty screen. */
-export async function renderScreen<Props>(
+/** Places `Screen` above the tabs in a real stack, where every other route is an empty screen. */
+export async function createScreenTree<Props>(
   Screen: ComponentType<Props>,
   { params, ...options }: RenderOptions & { params?: object } = {},
 ) {
@@ -61,7 +61,7 @@ export async function renderScreen<Props>(
   await providerProps.sessionStore.getState().actions.restoreSession();
   const navigation = createNavigationContainerRef();
 
-  render(
+  const tree = (
     <AppProviders {...providerProps}>
       <NavigationContainer
         ref={navigation}
@@ -76,11 +76,19 @@ export async function renderScreen<Props>(
           </Stack.Navigator>
         </UiProvider>
       </NavigationContainer>
-    </AppProviders>,
+    </AppProviders>
   );
-  await act(async () => {});
+  return { tree, ...providerProps, getCurrentRoute: () => navigation.getCurrentRoute() };
+}
 
-  return { ...providerProps, getCurrentRoute: () => navigation.getCurrentRoute() };
+export async function renderScreen<Props>(
+  Screen: ComponentType<Props>,
+  options?: RenderOptions & { params?: object },
+) {
+  const { tree, ...context } = await createScreenTree(Screen, options);
+  render(tree);
+  await act(async () => {});
+  return context;
 }
 
 /** Renders a component that is not a screen, with the same providers. */
