@@ -1,14 +1,26 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from './theme';
 
+interface ChipRowProps {
+  children: ReactNode;
+  wrap?: boolean;
+  /** Starts scrolled to the last chip. */
+  startsAtEnd?: boolean;
+}
+
 /** Chips in one line that scrolls to the screen's edges, or in several lines if `wrap` is set. */
-export function ChipRow({ children, wrap }: { children: ReactNode; wrap?: boolean }): ReactNode {
+export function ChipRow({ children, wrap, startsAtEnd }: ChipRowProps): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
   if (wrap) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
+      onContentSizeChange={() => {
+        if (startsAtEnd) scrollView.current?.scrollToEnd({ animated: false });
+      }}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

@@ -22,7 +22,7 @@ export function SectionChips({ voyage, selected }: SectionChipsProps): ReactNode
 
   return (
     <>
-      <ChipRow>
+      <ChipRow startsAtEnd={selected === names.at(-1)}>
         {names.map((section) => (
           <Chip
             key={section}
