@@ -21,7 +21,7 @@ test('acceptance check 11: a position 7 h old is stale', async ({ openApp }) => 
 
   const page = await openApp(shipper, url);
 
-  await expect(page.getByText('Stale · 7 h ago')).toBeVisible();
+  await expect(page.getByText('Stale · 7 h ago').filter({ visible: true })).toBeVisible();
 });
 
 test('the shipper’s marker moves without a refresh', async ({ openApp }) => {
@@ -39,11 +39,11 @@ test('the shipper’s marker moves without a refresh', async ({ openApp }) => {
 test('a position entered offline is pending until the connection returns', async ({ openApp }) => {
   const { carrier, url } = await createVoyageAtSea(7);
   const page = await openApp(carrier, url);
-  await expect(page.getByText('Stale · 7 h ago')).toBeVisible();
+  await expect(page.getByText('Stale · 7 h ago').filter({ visible: true })).toBeVisible();
   await page.context().setOffline(true);
 
   await reportPosition(page, '16, -21.5');
-  await expect(page.getByText(/^Pending ·/)).toBeVisible();
+  await expect(page.getByText(/^Pending ·/).filter({ visible: true })).toBeVisible();
   await page.context().setOffline(false);
 
   await expect(page.getByText(/^Pending ·/)).toHaveCount(0);
