@@ -1,18 +1,19 @@
 """Reads bookings for one of their parties, as columns rather than entities for speed."""
 
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Bundle, aliased
 
 from keelway.bookings.actions import get_booking_role, list_allowed_actions
-from keelway.bookings.models import Booking, BookingParty
+from keelway.bookings.models import Booking, BookingGroup, BookingParty
 from keelway.bookings.pricing import calculate_freight
 from keelway.bookings.schemas import BookingPage, BookingQuery, BookingResponse, BookingSummary
 from keelway.cargo.models import CargoOrder
 from keelway.core.database import db
 from keelway.core.errors import NotFoundError
-from keelway.core.pagination import fetch_page
+from keelway.core.pagination import PagedStatement
 from keelway.core.status_events import list_status_events
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
@@ -65,7 +66,10 @@ _DETAIL_STATEMENT = (
 def list_bookings(actor: Actor, query: BookingQuery) -> BookingPage:
     """List the bookings in which the organization is shipper or carrier, newest first."""
     # The page is chosen before the joins, which would make MySQL sort all matching bookings.
-    id_rows, next_cursor = fetch_page(_select_ids(actor, query), query, BookingParty.booking_id)
+    statement = _build_id_statement(query.group, bool(query.voyage_id), bool(query.cargo_order_id))
+    id_rows, next_cursor = statement.fetch_page(
+        query, org_id=actor.org_id, voyage_id=query.voyage_id, cargo_order_id=query.cargo_order_id
+    )
     rows = db.session.execute(_PAGE_STATEMENT, {"booking_ids": [row[0] for row in id_rows]})
     items = [BookingSummary.model_validate(_build_fields(actor, row)) for row in rows]
     return BookingPage(items=items, next_cursor=next_cursor)
@@ -79,17 +83,20 @@ def get_booking_response(actor: Actor, booking_id: str) -> BookingResponse:
     return BookingResponse.model_validate({**_build_fields(actor, row), "timeline": timeline})
 
 
-def _select_ids(actor: Actor, query: BookingQuery) -> Select[str]:
-    statement = select(BookingParty.booking_id).where(BookingParty.org_id == actor.org_id)
-    if query.group:
-        statement = statement.where(BookingParty.status_group == query.group)
-    if query.voyage_id or query.cargo_order_id:
+@cache
+def _build_id_statement(
+    group: BookingGroup | None, has_voyage_filter: bool, has_order_filter: bool
+) -> PagedStatement:
+    statement = select(BookingParty.booking_id).where(BookingParty.org_id == bindparam("org_id"))
+    if group:
+        statement = statement.where(BookingParty.status_group == group)
+    if has_voyage_filter or has_order_filter:
         statement = statement.join(Booking, Booking.id == BookingParty.booking_id)
-    if query.voyage_id:
-        statement = statement.where(Booking.voyage_id == query.voyage_id)
-    if query.cargo_order_id:
-        statement = statement.where(Booking.cargo_order_id == query.cargo_order_id)
-    return statement
+    if has_voyage_filter:
+        statement = statement.where(Booking.voyage_id == bindparam("voyage_id"))
+    if has_order_filter:
+        statement = statement.where(Booking.cargo_order_id == bindparam("cargo_order_id"))
+    return PagedStatement(statement, BookingParty.booking_id)
 
 
 def _build_fields(actor: Actor, row: Row[*tuple[Any, ...]]) -> dict[str, object]:

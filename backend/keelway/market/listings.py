@@ -14,9 +14,8 @@ from keelway.core.shipping import Packaging, VesselType
 from keelway.market.alerts import enqueue_alerts
 from keelway.market.filters import select_visible_listings
 from keelway.market.models import MAX_SEARCH_TEXT_LENGTH, Listing, ListingKind, MarketTab
-from keelway.market.schemas import ListingCard
+from keelway.market.schemas import ListingCard, ListingPort
 from keelway.ports.catalog import get_port
-from keelway.ports.schemas import get_port_summary
 from keelway.ports.search import normalize_name
 
 
@@ -147,10 +146,8 @@ def _replace_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
 
 
 def write_listing_columns(listing: Listing, card: ListingCard) -> None:
-    card.load_port_details = get_port_summary(card.load_port) if card.load_port else None
-    card.discharge_port_details = (
-        get_port_summary(card.discharge_port) if card.discharge_port else None
-    )
+    card.load_port_details = _describe_port(card.load_port)
+    card.discharge_port_details = _describe_port(card.discharge_port)
     listing.tab = MarketTab.CARGO if card.kind == ListingKind.CARGO else MarketTab.VESSELS
     listing.org_id = card.org_id
     listing.vessel_id = card.vessel_id
@@ -165,6 +162,10 @@ def write_listing_columns(listing: Listing, card: ListingCard) -> None:
     listing.sort_rate = _calculate_sort_rate(card)
     listing.search_text = _build_search_text(card)
     listing.card = card.model_dump_json(by_alias=True)
+
+
+def _describe_port(code: str | None) -> ListingPort | None:
+    return ListingPort.model_validate(get_port(code)) if code else None
 
 
 def _calculate_sort_rate(card: ListingCard) -> Decimal:

@@ -1,9 +1,9 @@
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import JSON, ForeignKey, Index, Numeric, String, Text
+from sqlalchemy import JSON, BigInteger, ForeignKey, Index, Numeric, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
@@ -55,7 +55,7 @@ class Listing(Entity):
     __table_args__ = (
         _build_search_index("laycan", "sort_date"),
         _build_search_index("rate", "sort_rate"),
-        _build_search_index("newest", "listed_at"),
+        _build_search_index("newest", "sort_recency"),
         _build_search_index("load_port", "load_port", "sort_date"),
         _build_search_index("discharge_port", "discharge_port", "sort_date"),
         # Holds every column that matching tests, so a rejected listing costs no row read.
@@ -87,7 +87,11 @@ class Listing(Entity):
     sort_date: Mapped[date]
     end_date: Mapped[date]
     sort_rate: Mapped[Decimal] = mapped_column(Numeric(19, 2))
-    listed_at: Mapped[datetime] = mapped_column(default=get_now)
+    # The negated time of listing, in microseconds. MySQL tests a filter in the index only when it
+    # scans forwards.
+    sort_recency: Mapped[int] = mapped_column(
+        BigInteger, default=lambda: -round(get_now().timestamp() * 1_000_000)
+    )
     # Normalized words, each preceded by a space.
     search_text: Mapped[str] = mapped_column(String(MAX_SEARCH_TEXT_LENGTH, BINARY_COLLATION))
     # ListingCard as JSON. Decoding one column is several times faster than decoding twenty.

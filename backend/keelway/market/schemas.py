@@ -58,6 +58,14 @@ class MarketQuery(MarketFilters, PageQuery):
     pass
 
 
+class ListingPort(ResponseModel):
+    """Has no coordinates or time zone, which would take a page over 4 KB."""
+
+    code: str
+    name: str
+    country: str
+
+
 class ListingCard(ResponseModel):
     id: str
     kind: ListingKind
@@ -70,9 +78,9 @@ class ListingCard(ResponseModel):
     dwt: DecimalNumber | None = None
     packaging: Packaging | None = None
     load_port: str | None = Field(default=None, description="For a vessel, its open port.")
-    load_port_details: PortSummary | None = None
+    load_port_details: ListingPort | None = None
     discharge_port: str | None = None
-    discharge_port_details: PortSummary | None = None
+    discharge_port_details: ListingPort | None = None
     distance_nm: float | None = None
     laycan_start: date | None = None
     laycan_end: date | None = None

@@ -11,7 +11,7 @@ from keelway.organizations.models import Organization
 SORT_COLUMNS = {
     MarketSort.LAYCAN: Listing.sort_date,
     MarketSort.RATE: Listing.sort_rate,
-    MarketSort.NEWEST: Listing.listed_at,
+    MarketSort.NEWEST: Listing.sort_recency,
 }
 
 
@@ -21,11 +21,7 @@ def search_listings(tab: MarketTab, query: MarketQuery) -> bytes:
         *build_conditions(tab, query)
     )
     rows, next_cursor = fetch_page(
-        statement,
-        query,
-        SORT_COLUMNS[query.sort],
-        Listing.id,
-        is_descending=query.sort == MarketSort.NEWEST,
+        statement, query, SORT_COLUMNS[query.sort], Listing.id, is_descending=False
     )
     items = [build_listing_item(row.card, row.name) for row in rows]
     return to_json({"items": items, "nextCursor": next_cursor})

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.core.database import db
 from keelway.planning.models import IfsPlan, StoredLeg
@@ -13,6 +13,8 @@ from keelway.sea_routes.service import get_sea_route
 from keelway.voyages.models import Voyage
 
 DEFAULT_SPEED_KN = 12.0
+
+_PLAN_STATEMENT = select(IfsPlan).filter_by(voyage_id=bindparam("voyage_id"))
 
 
 @dataclass(frozen=True)
@@ -23,7 +25,7 @@ class PlannedRoute:
 
 
 def find_plan(voyage: Voyage) -> IfsPlan | None:
-    return db.session.scalar(select(IfsPlan).filter_by(voyage_id=voyage.id))
+    return db.session.scalar(_PLAN_STATEMENT, {"voyage_id": voyage.id})
 
 
 def get_legs(voyage: Voyage, plan: IfsPlan | None) -> list[StoredLeg]:

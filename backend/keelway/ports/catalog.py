@@ -64,6 +64,8 @@ def find_ports_within(code: str, radius_nm: float) -> tuple[Port, ...]:
     distances = {
         port.code: calculate_great_circle_nm(center, port.position)
         for port in load_ports().values()
+        # A degree of latitude is just over 60 nm, so the other ports are out of range.
+        if abs(port.lat - center[0]) * 60 <= radius_nm
     }
     codes = [other for other, distance in distances.items() if distance <= radius_nm]
     codes.sort(key=lambda other: (distances[other], other != code))

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from keelway.core.database import db
@@ -15,6 +15,10 @@ __all__ = ["SeaRoute", "get_sea_route"]
 
 # Increment after a change to the calculation, the land mask or port positions.
 METHOD_VERSION = 1
+
+_ROUTE_STATEMENT = select(StoredSeaRoute.waypoints, StoredSeaRoute.inland_nm).where(
+    *(column == bindparam(column.name) for column in StoredSeaRoute.__table__.primary_key)
+)
 
 
 def get_sea_route(
@@ -32,7 +36,7 @@ def get_sea_route(
         "avoid_panama": avoid_panama,
         "method_version": METHOD_VERSION,
     }
-    stored = db.session.scalar(select(StoredSeaRoute).filter_by(**key))
+    stored = db.session.execute(_ROUTE_STATEMENT, key).first()
     if stored is not None:
         return SeaRoute(tuple((lat, lon) for lat, lon in stored.waypoints), stored.inland_nm)
 

@@ -2,19 +2,25 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 
 from keelway.core.database import db
 from keelway.tracking.models import PositionReport
 
 MAX_TRACK_POINT_COUNT = 240
 
+_POINTS_STATEMENT = select(PositionReport).filter_by(
+    voyage_id=bindparam("voyage_id"), is_track_point=True
+)
+_POINT_COUNT_STATEMENT = _POINTS_STATEMENT.with_only_columns(func.count())
+
 
 def extend_track(voyage_id: str, trusted_reports: Sequence[PositionReport]) -> None:
     """Add `trusted_reports`, then keep one point per interval, doubling it until they fit."""
-    stored_points = db.session.scalars(
-        select(PositionReport).filter_by(voyage_id=voyage_id, is_track_point=True)
-    )
+    parameters = {"voyage_id": voyage_id}
+    stored_count = db.session.execute(_POINT_COUNT_STATEMENT, parameters).scalar_one()
+    has_room = stored_count + len(trusted_reports) <= MAX_TRACK_POINT_COUNT
+    stored_points = [] if has_room else db.session.scalars(_POINTS_STATEMENT, parameters).all()
     candidates = sorted([*stored_points, *trusted_reports], key=lambda point: point.reported_at)
     points, interval_seconds = candidates, 60
     while len(points) > MAX_TRACK_POINT_COUNT:
