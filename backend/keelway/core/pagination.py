@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor holds the sort key of the previous page's last row."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from functools import cache
 from typing import Any, Generic, TypeVar
 
@@ -21,6 +21,7 @@ AnySelect = Select[*tuple[Any, ...]]
 Rows = Sequence[Row[*tuple[Any, ...]]]
 
 _ROW_LIMIT = bindparam("row_limit", type_=Integer)
+_get_adapter: Callable[[type], TypeAdapter[object]] = cache(TypeAdapter)
 
 
 class PageQuery(RequestModel):
@@ -96,8 +97,3 @@ def _decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> list[object]:
         ]
     except (ValueError, TypeError) as error:
         raise FieldError("cursor", _("This list has changed. Refresh it.")) from error
-
-
-@cache
-def _get_adapter(python_type: type) -> TypeAdapter[object]:
-    return TypeAdapter(python_type)
