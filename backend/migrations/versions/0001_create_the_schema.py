@@ -77,7 +77,7 @@ def upgrade() -> None:
         sa.Column("sort_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
         sa.Column("sort_rate", sa.Numeric(precision=19, scale=2), nullable=False),
-        sa.Column("listed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("sort_recency", sa.BigInteger(), nullable=False),
         sa.Column("search_text", sa.String(length=500, collation="utf8mb4_bin"), nullable=False),
         sa.Column("card", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
@@ -156,7 +156,7 @@ def upgrade() -> None:
         "listings",
         [
             "tab",
-            "listed_at",
+            "sort_recency",
             "id",
             "sort_date",
             "end_date",
