@@ -3,7 +3,7 @@
 import base64
 from collections.abc import Callable, Sequence
 from functools import cache
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
@@ -90,7 +90,7 @@ def _build_after_condition(
 def _decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> list[object]:
     try:
         return [
-            _get_adapter(column.type.python_type).validate_python(value)
+            _get_adapter(cast(type, column.type.python_type)).validate_python(value)
             for column, value in zip(
                 columns, from_json(base64.urlsafe_b64decode(cursor)), strict=True
             )
