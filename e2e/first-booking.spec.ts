@@ -9,8 +9,9 @@ test('a new, unverified user books a demo voyage and pays the deposit', async ({
   await signUpAsShipper(page);
 
   await page.getByRole('tab', { name: 'Market' }).click();
+  await page.getByRole('searchbox').fill('Baltic Heron');
   await page
-    .getByRole('button', { name: /Heron Bulk Lines/ })
+    .getByRole('button', { name: /^Baltic Heron/ })
     .filter({ hasText: /\$\d/ })
     .first()
     .click();
