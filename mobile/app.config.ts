@@ -18,6 +18,12 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: {
+    es: './src/i18n/permissions/es.json',
+    id: './src/i18n/permissions/id.json',
+    pt: './src/i18n/permissions/pt.json',
+    'zh-Hans': './src/i18n/permissions/zh.json',
+  },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
