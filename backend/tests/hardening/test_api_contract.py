@@ -3,6 +3,7 @@
 The examples are the same on every run. Raise FUZZ_EXAMPLE_COUNT for a longer search.
 """
 
+import json
 import os
 from pathlib import Path
 
@@ -30,7 +31,17 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
-SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
+
+
+def replace_tuple_schema(node):
+    """Schemathesis rewrites a response's `prefixItems` into a form that it then rejects."""
+    if "prefixItems" in node:
+        node["items"] = {"anyOf": node.pop("prefixItems")}
+    return node
+
+
+OPENAPI_BYTES = (Path(__file__).parents[2] / "openapi.json").read_bytes()
+SCHEMA = schemathesis.openapi.from_dict(json.loads(OPENAPI_BYTES, object_hook=replace_tuple_schema))
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
