@@ -34,10 +34,10 @@ test('shows events in port time', async () => {
   expect(screen.getByText('Port time, UTC−3')).toBeOnTheScreen();
 });
 
-test('offers no actions to a reader', async () => {
+test('offers a reader only the PDF', async () => {
   await renderSection(buildSof([ARRIVED]), false);
 
-  expect(screen.queryAllByRole('button')).toEqual([]);
+  expect(screen.getByRole('button')).toHaveTextContent(/^Statement of Facts.*PDF/);
 });
 
 test('queues the likely next event in two taps while offline', async () => {
