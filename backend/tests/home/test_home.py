@@ -8,7 +8,7 @@ from tests.organizations.factories import create_admin, create_member
 from tests.settlement.factories import create_statement
 from tests.support.application import record_statements
 from tests.support.client import get_json
-from tests.tracking.factories import build_report, create_sailed_voyage
+from tests.tracking.factories import NOW, build_report, create_sailed_voyage
 from tests.voyages.factories import create_published_voyage, format_date_in
 from tests.wallet.factories import fund_wallet
 
@@ -125,7 +125,8 @@ def test_actions_depend_on_the_role(role, expected_kinds):
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_kinds"), [(359, []), (361, ["report_position"])])
-def test_stale_position_awaits_a_report(age_minutes, expected_kinds):
+def test_stale_position_awaits_a_report(clock, age_minutes, expected_kinds):
+    clock.set_now(NOW)
     carrier = create_admin()
     path = f"/voyages/{create_sailed_voyage(carrier)}/entries"
     get_json(carrier.post(path, {"items": [build_report(5, age_minutes)]}))
