@@ -20,9 +20,9 @@ test('sof in port', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'Stopped', exact: true }).click();
   await page.getByRole('radio', { name: 'Weather' }).click();
   await capture(page, 'sof-stoppage');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: 'Resumed', exact: true }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Pending', { exact: true })).toHaveCount(2);
   await capture(page, 'sof-offline');
 });
@@ -39,7 +39,7 @@ test('sof after sign-off', async ({ openApp, capture }) => {
   await page.getByLabel('Remark').click();
   await page.getByLabel('Remark').fill('Tendered by e-mail, not by VHF');
   await capture(page, 'sof-correction');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Corrected')).toBeVisible();
   await capture(page, 'sof-signed-off');
 });

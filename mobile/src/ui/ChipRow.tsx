@@ -8,15 +8,22 @@ interface ChipRowProps {
   wrap?: boolean;
   /** Starts scrolled to the last chip. */
   startsAtEnd?: boolean;
+  role?: 'tablist';
 }
 
 /** Chips in one line that scrolls to the screen's edges, or in several lines if `wrap` is set. */
-export function ChipRow({ children, wrap, startsAtEnd }: ChipRowProps): ReactNode {
+export function ChipRow({ children, wrap, startsAtEnd, role }: ChipRowProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
-  if (wrap) return <View style={styles.wrapping}>{children}</View>;
+  if (wrap)
+    return (
+      <View role={role} style={styles.wrapping}>
+        {children}
+      </View>
+    );
   return (
     <ScrollView
       ref={scrollView}
+      role={role}
       horizontal
       onContentSizeChange={() => {
         if (startsAtEnd) scrollView.current?.scrollToEnd({ animated: false });

@@ -22,7 +22,7 @@ export function SectionChips({ voyage, selected }: SectionChipsProps): ReactNode
 
   return (
     <>
-      <ChipRow startsAtEnd={selected === names.at(-1)}>
+      <ChipRow role={selected && 'tablist'} startsAtEnd={selected === names.at(-1)}>
         {names.map((section) => (
           <Chip
             key={section}

@@ -36,6 +36,7 @@ export function SignatureForm({ disabled, loading, onSubmit }: SignatureFormProp
         action={{ label: t('common:actions.clear'), onPress: clearSignature }}
       />
       <View
+        role="group"
         aria-label={t('signOff.signature')}
         style={[styles.pad, { borderColor: colors.inputBorder, backgroundColor: colors.card }]}
       >
