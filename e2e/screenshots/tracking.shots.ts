@@ -18,7 +18,7 @@ test('voyage at sea', async ({ openApp, capture }) => {
 test('stale voyage', async ({ openApp, capture }) => {
   const owner = await signIn('nikos@heron.example');
   const page = await openApp(owner, `/voyages/${(await findVoyageAtSea(owner)).id}`);
-  await expect(page.getByTestId('route-map')).toBeVisible();
+  await expect(page.getByText(/^Stale/).last()).toBeVisible();
   await capture(page, 'voyage-stale');
 });
 
