@@ -11,6 +11,7 @@ from keelway.core.schemas import build_error_body
 from keelway.operations.schemas import EntryRequest, EntryResult, EntryStatus, InvalidEntry
 from keelway.operations.voyage_progress import record_departure
 from keelway.organizations.access import Actor
+from keelway.sof.messages import notify_corrected
 from keelway.sof.models import SofEntry
 from keelway.sof.recording import record_sof_entry
 from keelway.sof.schemas import SofEntryRequest
@@ -36,6 +37,7 @@ def apply_entries(
     previous_sailed_at = voyage.sailed_at
     results = []
     new_reports = []
+    corrected_port_calls = set()
     for item in items:
         if voyage_ids_by_entry_id.get(item.id) == voyage.id:
             results.append(EntryResult(id=item.id, status=EntryStatus.DUPLICATE))
@@ -52,6 +54,10 @@ def apply_entries(
             results.append(EntryResult(id=item.id, status=EntryStatus.CREATED))
             if isinstance(entry, PositionReport):
                 new_reports.append(entry)
+            elif isinstance(entry, SofEntry) and entry.is_correction:
+                corrected_port_calls.add(entry.port_call)
+    for port_call in corrected_port_calls:
+        notify_corrected(voyage, port_call)
     if new_reports:
         apply_new_reports(voyage, new_reports)
     elif voyage.sailed_at != previous_sailed_at:

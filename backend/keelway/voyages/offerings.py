@@ -16,6 +16,7 @@ from keelway.ports.itinerary import (
 )
 from keelway.sea_routes.service import get_sea_route
 from keelway.voyages.access import get_own_voyage, lock_own_voyage, set_voyage_following
+from keelway.voyages.announcements import notify_laycan_changed
 from keelway.voyages.laytime_terms import LaytimeTerms
 from keelway.voyages.lifecycle import VOYAGE_TRANSITIONS, change_voyage_status
 from keelway.voyages.listing import sync_voyage_listing
@@ -87,6 +88,8 @@ def update_voyage(actor: Actor, voyage_id: str, patch: VoyagePatch) -> Voyage:
     if changes.keys() & {"load_port", "discharge_port"}:
         _set_distance(voyage)
         run_port_change_handlers(voyage)
+    if changes.keys() & {"laycan_start", "laycan_end"}:
+        notify_laycan_changed(voyage)
     sync_voyage_listing(voyage)
     return voyage
 

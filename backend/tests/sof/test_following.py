@@ -80,6 +80,15 @@ def test_sign_off_notifies_the_shipper(booking):
     assert list_voyage_notifications(booking.shipper) == ["voyage.sof_signed_off"]
 
 
+def test_batch_of_corrections_notifies_the_shipper_once(booking):
+    record_entries(booking.carrier, booking.voyage_id, build_sof_entry("berthed"))
+    sign_off(booking.carrier, booking.voyage_id)
+
+    record_entries(booking.carrier, booking.voyage_id, *(build_sof_entry("other") for _ in "ab"))
+
+    assert list_voyage_notifications(booking.shipper).count("voyage.sof_corrected") == 1
+
+
 def test_statement_count_does_not_grow_with_entries(carrier, voyage_id):
     with record_statements() as statements_when_empty:
         get_sof(carrier, voyage_id)
