@@ -36,7 +36,6 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.shots.ts',
       timeout: 300_000,
-      use: { deviceScaleFactor: 2 },
     },
   ],
   webServer: [

@@ -12,6 +12,7 @@ test('a new, unverified user books a demo voyage and pays the deposit', async ({
   await page.getByRole('searchbox').fill('Baltic Heron');
   await page
     .getByRole('button', { name: /^Baltic Heron/ })
+    .filter({ hasText: 'Heron Bulk Lines' })
     .filter({ hasText: /\$\d/ })
     .first()
     .click();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { App } from '../../mobile/src/app/App';
 import { previewAdapters } from './adapters';
+import { followFontScale } from './followFontScale';
 import { MailboxLink } from './MailboxLink';
 
 function Preview(): ReactNode {
@@ -14,4 +15,5 @@ function Preview(): ReactNode {
   );
 }
 
+followFontScale();
 registerRootComponent(Preview);

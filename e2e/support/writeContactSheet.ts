@@ -2,10 +2,11 @@
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { SCREENSHOT_DIRECTORY, VARIANTS } from './capture';
+import { SCREENSHOT_DIRECTORY } from './capture';
+import { VARIANTS } from './variants';
 
 function renderFigure(fileName: string): string {
-  const images = VARIANTS.map((variant) => `${variant}/${fileName}`)
+  const images = VARIANTS.map(({ name }) => `${name}/${fileName}`)
     .filter((source) => existsSync(path.join(SCREENSHOT_DIRECTORY, source)))
     .map((source) => `<a href="${source}"><img src="${source}" alt="${source}"></a>`);
   return `<figure><figcaption>${path.parse(fileName).name}</figcaption>${images.join('')}</figure>`;
