@@ -40,6 +40,8 @@
   stroke-width: 3;
   stroke-linejoin: round;
   paint-order: stroke;
+  text-anchor: middle;
+  dominant-baseline: central;
   font-size: 15px;
   font-weight: 600;
 }

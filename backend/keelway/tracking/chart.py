@@ -7,6 +7,7 @@ import numpy as np
 
 from keelway.ports.distance import Position
 from keelway.sea_routes.geometry import Floats, convert_to_degrees, convert_to_vectors, densify_path
+from keelway.tracking.chart_labels import Box, Point, lay_out_labels
 from keelway.tracking.schemas import TrackingResponse
 
 WIDTH, HEIGHT, MARGIN = 480, 360, 40
@@ -17,20 +18,27 @@ STEP_NM = 100
 
 
 @dataclass(frozen=True)
+class ChartPort:
+    name: str
+    point: Point
+    label: Box
+
+
+@dataclass(frozen=True)
 class Chart:
     """Coordinates are in the chart's view box."""
 
     land_transforms: list[str]
     track_points: str
     remaining_points: str
-    origin: tuple[float, float]
-    destination: tuple[float, float]
-    vessel: tuple[float, float] | None
+    origin: ChartPort
+    destination: ChartPort
+    vessel: Point | None
     width: int = WIDTH
     height: int = HEIGHT
 
 
-def build_chart(tracking: TrackingResponse) -> Chart:
+def build_chart(tracking: TrackingResponse, origin_name: str, destination_name: str) -> Chart:
     latest = tracking.latest_position
     vessel = [(latest.lat, latest.lon)] if latest else []
     route = _project_line(tracking.route, tracking.route[0][1])
@@ -47,6 +55,9 @@ def build_chart(tracking: TrackingResponse) -> Chart:
     route_points, track_points, remaining_points, vessel_points = (
         [(x, y) for x, y in (line * scale + offset).round(1).tolist()] for line in (route, *lines)
     )
+    vessel_point = vessel_points[0] if vessel_points else None
+    ports = [(origin_name, route_points[0]), (destination_name, route_points[-1])]
+    labels = lay_out_labels(ports, [track_points, remaining_points], vessel_point, (WIDTH, HEIGHT))
     return Chart(
         land_transforms=[
             f"translate({offset[0] + world_lon * scale:.2f} {offset[1]:.2f})"
@@ -55,9 +66,9 @@ def build_chart(tracking: TrackingResponse) -> Chart:
         ],
         track_points=_format_points(track_points),
         remaining_points=_format_points(remaining_points),
-        origin=route_points[0],
-        destination=route_points[-1],
-        vessel=vessel_points[0] if vessel_points else None,
+        origin=ChartPort(*ports[0], labels[0]),
+        destination=ChartPort(*ports[1], labels[1]),
+        vessel=vessel_point,
     )
 
 
@@ -72,5 +83,5 @@ def _project_line(waypoints: Sequence[Position], reference_lon: float) -> Floats
     return np.column_stack([xs, ys])
 
 
-def _format_points(points: Sequence[tuple[float, float]]) -> str:
+def _format_points(points: Sequence[Point]) -> str:
     return " ".join(f"{x},{y}" for x, y in points)

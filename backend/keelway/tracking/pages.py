@@ -63,12 +63,10 @@ def show_tracking_page(token: str) -> Response:
         "tracking/voyage.html",
         labels=labels | {"eta": _("ETA {port}", port=destination.name).render(language)},
         vessel_name=voyage.vessel.name,
-        origin_name=get_port(voyage.load_port).name,
-        destination_name=destination.name,
         status=status.render(language),
         status_tone=status_tone,
         is_completed=is_completed,
-        chart=build_chart(tracking),
+        chart=build_chart(tracking, get_port(voyage.load_port).name, destination.name),
         eta=_describe_eta(tracking, ZoneInfo(destination.time_zone), language),
         position=_describe_position(latest, language) if latest else None,
     )

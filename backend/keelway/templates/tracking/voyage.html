@@ -1,11 +1,8 @@
 {% extends "base.html" %}
 
-{% macro port(point, name, kind) %}
-{% set is_label_on_left = point[0] > chart.width * 0.7 %}
-<g transform="translate({{ point[0] }} {{ point[1] }})">
-  <circle class="marker {{ kind }}" r="6"/>
-  <text x="{{ -11 if is_label_on_left else 11 }}" y="5" text-anchor="{{ 'end' if is_label_on_left else 'start' }}">{{ name }}</text>
-</g>
+{% macro draw_port(port, kind) %}
+<circle class="marker {{ kind }}" cx="{{ port.point[0] }}" cy="{{ port.point[1] }}" r="6"/>
+<text x="{{ port.label.x }}" y="{{ port.label.y }}">{{ port.name }}</text>
 {% endmacro %}
 
 {% block title %}{{ vessel_name }}{% endblock %}
@@ -14,7 +11,7 @@
 <div class="row">
   <div>
     <h1>{{ vessel_name }}</h1>
-    <p class="muted">{{ origin_name }} → {{ destination_name }}</p>
+    <p class="muted">{{ chart.origin.name }} → {{ chart.destination.name }}</p>
   </div>
   <span class="pill {{ status_tone }}">{{ status }}</span>
 </div>
@@ -26,8 +23,8 @@
     {% endfor %}
     <polyline class="remaining" points="{{ chart.remaining_points }}"/>
     <polyline points="{{ chart.track_points }}"/>
-    {{ port(chart.origin, origin_name, "origin") }}
-    {{ port(chart.destination, destination_name, "destination") }}
+    {{ draw_port(chart.origin, "origin") }}
+    {{ draw_port(chart.destination, "destination") }}
     {% if position %}
     <g class="vessel {{ 'stale' if position.is_stale }}" transform="translate({{ chart.vessel[0] }} {{ chart.vessel[1] }})">
       <circle r="20" opacity="0.2"/>
