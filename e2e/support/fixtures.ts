@@ -11,7 +11,11 @@ const HANDLED_FAILURE = /status of 4\d\d|ERR_INTERNET_DISCONNECTED/;
 
 interface Fixtures {
   /** Opens `url` on a device of its own, signed in as `actor`, or signed out if it is null. */
-  openApp(actor: Actor | null, url?: string): Promise<Page>;
+  openApp(
+    actor: Actor | null,
+    url?: string,
+    beforeLoad?: (page: Page) => Promise<unknown>,
+  ): Promise<Page>;
   /** Writes the screenshots of `page` once it has stopped loading. */
   capture(page: Page, name: string): Promise<void>;
 }
@@ -32,7 +36,7 @@ export const test = base.extend<Fixtures>({
     const pages: Page[] = [];
     const consoleErrors: string[] = [];
 
-    await provide(async (actor, url = '/') => {
+    await provide(async (actor, url = '/', beforeLoad) => {
       const origins = [{ origin: PREVIEW_URL, localStorage: await createLocalStorage(actor) }];
       const context = await browser.newContext({ storageState: { cookies: [], origins } });
       const page = await context.newPage();
@@ -43,6 +47,7 @@ export const test = base.extend<Fixtures>({
           consoleErrors.push(message.text());
         }
       });
+      await beforeLoad?.(page);
       await page.goto(url);
       return page;
     });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 interface ReactFiber {
   return: ReactFiber | null;
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
 /** Scales the text on screen by `fontScale`, up to each text's `maxFontSizeMultiplier`. */
@@ -19,14 +19,17 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
   await page.evaluate(addScaledTextRules, fontScale);
 }
 
-/** Runs in the page. The multiplier never reaches the DOM, so it is read from React's props. */
+/** Runs in the page. The limits never reach the DOM, so they are read from React's props. */
 function addScaledTextRules(fontScale: number): void {
   const texts = document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea');
   const rules = [...texts].map((element, index) => {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
     let fiber = fiberEntry?.[1] as ReactFiber | null | undefined;
-    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-    const scale = Math.min(fontScale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? fontScale);
+    let scale = fontScale;
+    for (; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      scale = allowFontScaling === false ? 1 : Math.min(scale, maxFontSizeMultiplier ?? scale);
+    }
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.textIndex = String(index);
     return `[data-text-index="${index}"] {

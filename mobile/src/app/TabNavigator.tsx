@@ -29,6 +29,8 @@ export function TabNavigator(): ReactNode {
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: colors.secondaryText,
+          // Five labels cannot grow in one bar. iOS enlarges a tab on a long press instead.
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: {
             fontFamily: fonts.semibold,
