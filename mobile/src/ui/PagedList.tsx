@@ -14,7 +14,7 @@ import { Stack } from './Stack';
 import { spacing } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
-interface PagedQueryState<Item> extends QueryState<{
+export interface PagedQueryState<Item> extends QueryState<{
   pages: readonly { items: readonly Item[] }[];
 }> {
   hasNextPage: boolean;

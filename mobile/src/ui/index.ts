@@ -28,6 +28,7 @@ export * from './ListRow';
 export * from './Logo';
 export * from './Notice';
 export * from './PagedList';
+export * from './PagedRows';
 export * from './PageTitle';
 export * from './Price';
 export * from './ProgressBar';

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Stack } from '../../ui';
+import { PagedRows, Stack } from '../../ui';
 import { usePermission } from '../session';
 import { DocumentListRow } from './DocumentListRow';
-import { PagedRows } from './PagedRows';
 import { useDocuments, type DocumentScope } from './queries';
 import { AddDocumentButton } from './uploads/AddDocumentButton';
 import { UploadCards } from './uploads/UploadCards';

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../../core/api/types';
-import { Button, Section, Sheet, SwitchRow } from '../../../ui';
-import { PagedRows } from '../PagedRows';
+import { Button, PagedRows, Section, Sheet, SwitchRow } from '../../../ui';
 import { useSetShare, useShareLinks, useShares, type StoredDocument } from '../queries';
 import { CreateShareLinkSheet } from './CreateShareLinkSheet';
 import { ShareLinkRow } from './ShareLinkRow';

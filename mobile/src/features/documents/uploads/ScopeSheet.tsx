@@ -2,10 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../../core/api/types';
-import { ListRow, SegmentedControl, Sheet } from '../../../ui';
+import { ListRow, PagedRows, SegmentedControl, Sheet } from '../../../ui';
 import { usePagedQuery } from '../../session';
 import { ENTITY_ICONS } from '../entityIcons';
-import { PagedRows } from '../PagedRows';
 import type { DocumentScope } from '../queries';
 
 const ENTITY_TYPES = ['booking', 'voyage', 'vessel', 'cargo_order'] as const;
