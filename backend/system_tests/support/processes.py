@@ -46,6 +46,13 @@ class Process:
         if self.port:
             wait_until(lambda: is_port_open(self.port))
 
+    def terminate(self):
+        """Send SIGTERM, and wait for the process to exit."""
+        if self._popen:
+            self._popen.terminate()
+            self._popen.wait()
+            self._popen = None
+
     def kill(self):
         if not self._popen:
             return
