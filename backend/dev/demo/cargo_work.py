@@ -11,8 +11,8 @@ from keelway.core.clock import get_now
 from keelway.operations.entries import apply_entries
 from keelway.operations.schemas import EntryStatus
 from keelway.stowage.editing import replace_stowage
-from keelway.stowage.reading import get_suggestion_response
 from keelway.stowage.schemas import StowageLineRequest
+from keelway.stowage.views import get_suggestion_response
 from keelway.tally.models import TallyDirection
 from keelway.tally.schemas import TallyEntryRequest
 

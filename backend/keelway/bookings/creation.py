@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
+from keelway.bookings.limits import check_freight_limit, check_order_quantity, check_vessel_capacity
 from keelway.bookings.messages import notify_requested
 from keelway.bookings.models import Booking, BookingNumber, BookingParty
-from keelway.bookings.pricing import calculate_deposit, calculate_freight
+from keelway.bookings.pricing import calculate_deposit
 from keelway.bookings.schemas import BookingRequest
 from keelway.bookings.transitions import BOOKING_TRANSITIONS
 from keelway.cargo.access import add_cargo_order_party, get_own_cargo_order, lock_own_cargo_order
@@ -14,8 +15,9 @@ from keelway.core.clock import get_today
 from keelway.core.database import db, get_entity, insert_entity, lock_entity
 from keelway.core.errors import ConflictError, FieldError, NotFoundError
 from keelway.core.i18n import _
-from keelway.core.money import AMOUNT_LIMIT, Currency
+from keelway.core.money import Currency
 from keelway.fleet.models import Vessel
+from keelway.market.filters import is_listing_visible
 from keelway.market.listings import is_vessel_on_market
 from keelway.organizations.access import Actor
 from keelway.voyages.access import add_voyage_party, get_visible_voyage
@@ -62,14 +64,14 @@ def create_voyage_booking(
     voyage = lock_entity(Voyage, voyage_id)
     _check_voyage_bookable(actor, voyage)
     order = _lock_bookable_order(actor, cargo_order_id, quantity_t)
-    _check_quantity_fits(quantity_t, voyage.free_t)
+    check_vessel_capacity(quantity_t, voyage.free_t)
     terms = quoted_terms or BookingTerms(
         rate=voyage.rate_per_t,
         currency=voyage.currency,
         deposit_pct=voyage.deposit_pct,
         laytime_terms=voyage.laytime_terms,
     )
-    _check_freight_limit(quantity_t, terms)
+    check_freight_limit(quantity_t, terms.rate)
     return _insert_booking(actor, voyage, order, quantity_t, terms)
 
 
@@ -84,8 +86,8 @@ def create_vessel_booking(
     order = _lock_bookable_order(actor, cargo_order_id, quantity_t)
     if order.has_laycan_passed:
         raise FieldError("cargoOrderId", _("This order’s laycan has passed. Update its dates."))
-    _check_quantity_fits(quantity_t, vessel.dwt)
-    _check_freight_limit(quantity_t, terms)
+    check_vessel_capacity(quantity_t, vessel.dwt)
+    check_freight_limit(quantity_t, terms.rate)
     voyage = create_voyage_for_booking(
         vessel,
         order,
@@ -113,11 +115,8 @@ def _check_not_own_listing(actor: Actor, carrier_org_id: str) -> None:
 def _check_voyage_bookable(actor: Actor, voyage: Voyage) -> None:
     _check_not_own_listing(actor, voyage.org_id)
     # Unlike `is_on_market`, this admits a full voyage, so that the error names the quantity.
-    if (
-        voyage.status != VoyageStatus.PUBLISHED
-        or voyage.has_laycan_passed
-        or not voyage.organization.is_verified
-    ):
+    is_published = voyage.status == VoyageStatus.PUBLISHED
+    if not (is_published and is_listing_visible(voyage.organization, voyage.laycan_end)):
         get_visible_voyage(actor, voyage.id)
         raise ConflictError("voyage_unavailable", _("This voyage no longer takes bookings."))
 
@@ -126,24 +125,8 @@ def _lock_bookable_order(actor: Actor, cargo_order_id: str, quantity_t: Decimal)
     order = lock_own_cargo_order(actor, cargo_order_id)
     if order.status != CargoOrderStatus.OPEN:
         raise FieldError("cargoOrderId", _("Only an open cargo order can be booked."))
-    if quantity_t > order.remaining_t:
-        raise FieldError(
-            "quantityT",
-            _("Only {quantity} t of this order are left to book.", quantity=order.remaining_t),
-        )
+    check_order_quantity(quantity_t, order)
     return order
-
-
-def _check_quantity_fits(quantity_t: Decimal, free_t: Decimal) -> None:
-    if quantity_t > free_t:
-        raise FieldError("quantityT", _("Only {free} t are free on this vessel.", free=free_t))
-
-
-def _check_freight_limit(quantity_t: Decimal, terms: BookingTerms) -> None:
-    if calculate_freight(quantity_t, terms.rate) >= AMOUNT_LIMIT:
-        raise FieldError(
-            "rate", _("Rate times quantity must be less than {limit}.", limit=AMOUNT_LIMIT)
-        )
 
 
 def _insert_booking(

@@ -1,10 +1,10 @@
-from keelway.cargo.models import CargoOrder, CargoOrderStatus, CargoVisibility
+from keelway.cargo.models import CargoOrder
 from keelway.market import listings
 
 
 def sync_cargo_listing(order: CargoOrder) -> None:
     """Write or remove the Market row of a locked order. Call it after every change."""
-    if order.status != CargoOrderStatus.OPEN or order.visibility != CargoVisibility.MARKET:
+    if not order.has_listing:
         listings.remove_listing(order.id)
         return
     shipment = listings.ListedShipment(

@@ -10,6 +10,7 @@ from keelway.core.columns import MONEY, NAME, TONNES
 from keelway.core.database import Base, Entity
 from keelway.core.money import Currency
 from keelway.core.shipping import Packaging
+from keelway.market.filters import is_listing_visible
 from keelway.organizations.models import Organization
 from keelway.ports.itinerary import Itinerary
 
@@ -73,13 +74,13 @@ class CargoOrder(Itinerary, Entity):
         return has_sailed and self.remaining_t > 0
 
     @property
+    def has_listing(self) -> bool:
+        is_open = self.status == CargoOrderStatus.OPEN and self.remaining_t > 0
+        return is_open and self.visibility == CargoVisibility.MARKET
+
+    @property
     def is_on_market(self) -> bool:
-        return (
-            self.status == CargoOrderStatus.OPEN
-            and self.visibility == CargoVisibility.MARKET
-            and not self.has_laycan_passed
-            and self.organization.is_verified
-        )
+        return self.has_listing and is_listing_visible(self.organization, self.laycan_end)
 
 
 class CargoOrderParty(Base):

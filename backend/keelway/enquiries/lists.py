@@ -2,12 +2,11 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.orm import Bundle
 
 from keelway.cargo.models import CargoOrder
 from keelway.core.clock import get_now
-from keelway.core.database import db
 from keelway.core.pagination import fetch_page
 from keelway.enquiries.models import (
     Enquiry,
@@ -60,28 +59,13 @@ _SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = (
 
 def list_enquiries(actor: Actor, query: EnquiryQuery) -> EnquiryPage:
     """List one box, with the most recent message first."""
-    statement = _select_summaries(actor).where(EnquiryParty.box == query.box)
+    is_awaiting_answer = func.coalesce(EnquiryParty.answer_due_at > get_now(), False)
+    is_own_count = and_(UNREAD_JOIN_CONDITION, EnquiryUnreadCount.user_id == actor.user_id)
+    statement = (
+        _SUMMARY_STATEMENT.add_columns(is_awaiting_answer.label("is_awaiting_answer"))
+        .outerjoin(EnquiryUnreadCount, is_own_count)
+        .where(EnquiryParty.org_id == actor.org_id, EnquiryParty.box == query.box)
+    )
     rows, next_cursor = fetch_page(statement, query, EnquiryParty.last_message_id)
     items = [EnquirySummary.model_validate(row._asdict()) for row in rows]
     return EnquiryPage(items=items, next_cursor=next_cursor)
-
-
-def list_quotes_awaiting_answer(actor: Actor, limit: int) -> list[EnquirySummary]:
-    """List the enquiries with an unexpired quote of the counterparty, earliest expiry first."""
-    statement = _select_summaries(actor).where(_build_awaiting_condition())
-    rows = db.session.execute(statement.order_by(EnquiryParty.answer_due_at).limit(limit))
-    return [EnquirySummary.model_validate(row._asdict()) for row in rows]
-
-
-def _select_summaries(actor: Actor) -> Select[*tuple[Any, ...]]:
-    is_awaiting_answer = func.coalesce(_build_awaiting_condition(), False)
-    is_own_count = and_(UNREAD_JOIN_CONDITION, EnquiryUnreadCount.user_id == actor.user_id)
-    return (
-        _SUMMARY_STATEMENT.add_columns(is_awaiting_answer.label("is_awaiting_answer"))
-        .outerjoin(EnquiryUnreadCount, is_own_count)
-        .where(EnquiryParty.org_id == actor.org_id)
-    )
-
-
-def _build_awaiting_condition() -> ColumnElement[bool]:
-    return EnquiryParty.answer_due_at > get_now()

@@ -4,14 +4,13 @@ from dataclasses import replace
 from datetime import timedelta
 
 from keelway.bookings.creation import BookingTerms, create_vessel_booking, create_voyage_booking
+from keelway.bookings.limits import check_freight_limit, check_order_quantity, check_vessel_capacity
 from keelway.bookings.models import Booking
-from keelway.bookings.pricing import calculate_freight
 from keelway.cargo.models import CargoOrder
 from keelway.core.clock import get_now
 from keelway.core.database import get_entity, insert_entity, lock_entity
 from keelway.core.errors import ConflictError, FieldError, ForbiddenError
 from keelway.core.i18n import _
-from keelway.core.money import AMOUNT_LIMIT
 from keelway.enquiries.access import EnquiryAction, lock_enquiry_for_action, lock_visible_enquiry
 from keelway.enquiries.messages import append_message
 from keelway.enquiries.models import Enquiry, EnquiryMessageKind, EnquiryStatus, Quote
@@ -38,7 +37,7 @@ _CONFLICT_MESSAGES = {
 def send_quote(actor: Actor, enquiry_id: str, body: QuoteRequest) -> Quote:
     """Send a quote, which replaces the previous one of either side."""
     enquiry = lock_enquiry_for_action(actor, enquiry_id, EnquiryAction.QUOTE)
-    _check_quantity(enquiry, body)
+    _check_limits(enquiry, body)
     if not get_now() < body.expires_at <= get_now() + MAX_VALIDITY:
         raise FieldError(
             "expiresAt", _("Choose a time within the next {days} days.", days=MAX_VALIDITY.days)
@@ -113,17 +112,9 @@ def _create_booking(shipper: Actor, enquiry: Enquiry, order: CargoOrder, quote: 
     return create_vessel_booking(shipper, enquiry.vessel_id, order.id, quote.quantity_t, terms)
 
 
-def _check_quantity(enquiry: Enquiry, body: QuoteRequest) -> None:
+def _check_limits(enquiry: Enquiry, body: QuoteRequest) -> None:
     free_t = enquiry.voyage.free_t if enquiry.voyage else enquiry.vessel.dwt
-    if body.quantity_t > free_t:
-        raise FieldError("quantityT", _("Only {free} t are free on this vessel.", free=free_t))
-    order = enquiry.cargo_order
-    if order and body.quantity_t > order.remaining_t:
-        raise FieldError(
-            "quantityT",
-            _("Only {quantity} t of this order are left to book.", quantity=order.remaining_t),
-        )
-    if calculate_freight(body.quantity_t, body.rate) >= AMOUNT_LIMIT:
-        raise FieldError(
-            "rate", _("Rate times quantity must be less than {limit}.", limit=AMOUNT_LIMIT)
-        )
+    check_vessel_capacity(body.quantity_t, free_t)
+    if enquiry.cargo_order:
+        check_order_quantity(body.quantity_t, enquiry.cargo_order)
+    check_freight_limit(body.quantity_t, body.rate)

@@ -16,7 +16,7 @@ from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
 from keelway.organizations.permissions import Permission
 from keelway.settlement.models import FreightStatement, StatementStatus
-from keelway.tracking.pages import STALE_AFTER
+from keelway.tracking.staleness import is_position_stale
 from keelway.voyages.models import VoyageStatus
 
 MAX_ACTION_COUNT = 50
@@ -135,4 +135,4 @@ def _is_position_due(voyage: HomeVoyage) -> bool:
     if not voyage.is_own or voyage.status != VoyageStatus.IN_PROGRESS:
         return False
     reported_at = voyage.position_reported_at
-    return reported_at is None or get_now() - reported_at > STALE_AFTER
+    return reported_at is None or is_position_stale(reported_at)

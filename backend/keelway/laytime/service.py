@@ -16,7 +16,7 @@ from keelway.laytime.facts import PortCallFacts, build_port_call_facts
 from keelway.laytime.models import LaytimeState
 from keelway.ports.catalog import get_port
 from keelway.sof.models import PortCall
-from keelway.sof.reading import list_current_entries
+from keelway.sof.views import list_current_entries
 from keelway.voyages.models import Voyage
 
 _EMPTY_RESULT = LaytimeResult([], Decimal("0.00"), Decimal("0.00"))

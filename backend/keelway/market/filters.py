@@ -18,6 +18,11 @@ from keelway.ports.search import normalize_name
 Condition = ColumnElement[bool]
 
 
+def is_listing_visible(organization: Organization, end_date: date) -> bool:
+    """The condition of `select_visible_listings`, for a record that is already loaded."""
+    return organization.is_verified and end_date >= get_today()
+
+
 def select_visible_listings(*columns: SortColumn) -> Select[*tuple[Any, ...]]:
     return (
         select(*columns)

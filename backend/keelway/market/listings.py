@@ -105,12 +105,6 @@ def remove_listing(source_id: str) -> None:
     db.session.execute(delete(Listing).where(Listing.source_id == source_id))
 
 
-def is_on_market(source_id: str) -> bool:
-    """Return whether other organizations can find this voyage, vessel or cargo order now."""
-    statement = select_visible_listings(Listing.id).where(Listing.source_id == source_id)
-    return db.session.scalar(statement.limit(1)) is not None
-
-
 def is_vessel_on_market(vessel_id: str) -> bool:
     """Return whether the vessel or one of its voyages is on the Market."""
     statement = select_visible_listings(Listing.id).where(Listing.vessel_id == vessel_id)

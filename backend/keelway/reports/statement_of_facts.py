@@ -8,8 +8,8 @@ from keelway.reports.labels import EVENT_LABELS, PORT_CALL_LABELS, STOPPAGE_LABE
 from keelway.reports.layout import Column, Report, Row
 from keelway.reports.parties import create_voyage_report
 from keelway.sof.models import PortCall
-from keelway.sof.reading import get_sof_response
 from keelway.sof.schemas import SofEntryResponse, SofPortCallResponse, SofSignOffResponse
+from keelway.sof.views import get_sof_response
 from keelway.voyages.views import get_voyage_response
 
 COLUMNS = (Column(_("Port time"), 30), Column(_("Event"), 24), Column(_("Remark"), 46))

@@ -6,8 +6,8 @@ from keelway.reports import theme
 from keelway.reports.formats import format_number, format_percentage, format_tonnes, join_text
 from keelway.reports.layout import Column, Report, Row
 from keelway.reports.parties import add_scope_note, create_voyage_report
-from keelway.stowage.reading import get_stowage_response
 from keelway.stowage.schemas import StowageHoldResponse, StowageLineResponse, StowageResponse
+from keelway.stowage.views import get_stowage_response
 from keelway.voyages.views import get_voyage_response
 
 BOOKING_COLUMNS = (

@@ -9,13 +9,13 @@ from keelway.reports.formats import Text, format_number, format_percentage, form
 from keelway.reports.layout import Column, Report, Row
 from keelway.reports.parties import add_scope_note, create_voyage_report
 from keelway.tally.models import TallyDirection
-from keelway.tally.reading import get_tally_response, list_tally_entries
 from keelway.tally.schemas import (
     TallyBookingResponse,
     TallyEntryResponse,
     TallyResponse,
     TallyTotals,
 )
+from keelway.tally.views import get_tally_response, list_tally_entries
 from keelway.voyages.schemas import VoyageResponse
 from keelway.voyages.views import get_voyage_response
 

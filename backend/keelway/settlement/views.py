@@ -66,14 +66,11 @@ def list_statement_events(statement_id: str) -> list[StatementEventResponse]:
     return [StatementEventResponse.model_validate(row) for row in rows]
 
 
-def list_statements_awaiting(org_id: str, query: PageQuery) -> StatementPage:
-    """List the statements on which `org_id` must act next, oldest first."""
-    return _fetch_summaries(FreightStatement.awaited_org_id == org_id, query)
-
-
 def list_referred_disputes(query: PageQuery) -> StatementPage:
     """List the statements that await the back office, oldest first."""
-    return _fetch_summaries(FreightStatement.status == StatementStatus.REFERRED, query)
+    statement = _SUMMARY_QUERY.where(FreightStatement.status == StatementStatus.REFERRED)
+    rows, next_cursor = fetch_page(statement, query, FreightStatement.id, is_descending=False)
+    return StatementPage(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
 
 
 def _fetch_row(booking_id: str, *conditions: ColumnElement[bool]) -> Row[*tuple[Any, ...]]:
@@ -81,13 +78,6 @@ def _fetch_row(booking_id: str, *conditions: ColumnElement[bool]) -> Row[*tuple[
     if row is None:
         raise NotFoundError
     return row
-
-
-def _fetch_summaries(condition: ColumnElement[bool], query: PageQuery) -> StatementPage:
-    rows, next_cursor = fetch_page(
-        _SUMMARY_QUERY.where(condition), query, FreightStatement.id, is_descending=False
-    )
-    return StatementPage(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
 
 
 def _build_summary(row: Row[*tuple[Any, ...]]) -> StatementSummary:

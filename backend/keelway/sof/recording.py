@@ -7,8 +7,8 @@ from keelway.core.i18n import _
 from keelway.organizations.access import Actor
 from keelway.sof.messages import notify_arrived
 from keelway.sof.models import PortCall, SofEntry, SofEventType, SofSignOff
-from keelway.sof.reading import IS_CURRENT
 from keelway.sof.schemas import SofEntryRequest
+from keelway.sof.views import IS_CURRENT
 from keelway.voyages.entries import add_revision, find_newest_revision, get_replaced_entry
 from keelway.voyages.models import Voyage
 

@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from keelway.core.idempotency import accept_idempotency_key
 from keelway.organizations.access import Actor, require_permission
 from keelway.organizations.permissions import Permission
-from keelway.sof import reading, sign_off
+from keelway.sof import sign_off, views
 from keelway.sof.schemas import SofEntryPage, SofEntryQuery, SofResponse, SofSignOffRequest
 
 blueprint = APIBlueprint("sof", __name__)
@@ -14,14 +14,14 @@ blueprint = APIBlueprint("sof", __name__)
 @blueprint.input(SofEntryQuery, "query", arg_name="query")
 @blueprint.output(SofEntryPage)
 def list_sof_entries(actor: Actor, voyage_id: str, query: SofEntryQuery) -> SofEntryPage:
-    return reading.list_sof_entries(actor, voyage_id, query)
+    return views.list_sof_entries(actor, voyage_id, query)
 
 
 @blueprint.get("/voyages/<voyage_id>/sof")
 @require_permission(Permission.READ)
 @blueprint.output(SofResponse)
 def get_sof(actor: Actor, voyage_id: str) -> SofResponse:
-    return reading.get_sof_response(actor, voyage_id)
+    return views.get_sof_response(actor, voyage_id)
 
 
 @blueprint.post("/voyages/<voyage_id>/sof/sign-offs")
@@ -31,4 +31,4 @@ def get_sof(actor: Actor, voyage_id: str) -> SofResponse:
 @blueprint.output(SofResponse, 201)
 def sign_off_port_call(actor: Actor, voyage_id: str, body: SofSignOffRequest) -> SofResponse:
     sign_off.sign_off_port_call(actor, voyage_id, body)
-    return reading.get_sof_response(actor, voyage_id)
+    return views.get_sof_response(actor, voyage_id)

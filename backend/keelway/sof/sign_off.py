@@ -4,9 +4,9 @@ from keelway.core.i18n import _
 from keelway.organizations.access import Actor
 from keelway.sof.messages import notify_signed_off
 from keelway.sof.models import SofSignOff
-from keelway.sof.reading import list_current_entries
 from keelway.sof.recording import find_sign_off
 from keelway.sof.schemas import SofSignOffRequest
+from keelway.sof.views import list_current_entries
 from keelway.voyages.access import lock_own_voyage
 from keelway.voyages.announcements import announce_voyage_change
 from keelway.voyages.models import VoyageStatus

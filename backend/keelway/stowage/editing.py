@@ -14,8 +14,8 @@ from keelway.fleet.change_checks import register_vessel_check
 from keelway.fleet.models import Hold, Vessel
 from keelway.organizations.access import Actor
 from keelway.stowage.models import StowageLine
-from keelway.stowage.reading import list_stowable_bookings
 from keelway.stowage.schemas import StowageLineRequest
+from keelway.stowage.views import list_stowable_bookings
 from keelway.voyages.access import get_own_voyage, lock_own_voyage
 from keelway.voyages.announcements import announce_voyage_change
 from keelway.voyages.models import ACTIVE_STATUSES, Voyage

@@ -4,7 +4,7 @@ from sqlalchemy import exists, select
 
 from keelway.core.database import db
 from keelway.sof.models import SofEntry, SofEventType
-from keelway.sof.reading import IS_CURRENT
+from keelway.sof.views import IS_CURRENT
 from keelway.tally.schemas import TallyTotals
 from keelway.voyages.models import Voyage, VoyageStatus
 

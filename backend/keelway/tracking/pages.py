@@ -16,13 +16,13 @@ from keelway.ports.catalog import get_port
 from keelway.tracking.chart import build_chart
 from keelway.tracking.links import find_linked_voyage
 from keelway.tracking.schemas import TrackingResponse
+from keelway.tracking.staleness import is_position_stale
 from keelway.tracking.views import build_tracking
 from keelway.voyages.models import VoyageStatus
 from keelway.voyages.schemas import LatestPositionResponse
 
 blueprint = APIBlueprint("tracking_pages", __name__, enable_openapi=False)
 
-STALE_AFTER = timedelta(hours=6)
 STATUS_PILLS = {
     VoyageStatus.IN_PROGRESS: (_("In progress"), "info"),
     VoyageStatus.COMPLETED: (_("Completed"), "success"),
@@ -95,7 +95,7 @@ def _describe_position(position: LatestPositionResponse, language: str) -> dict[
     return {
         "coordinates": f"{lat} {lon}",
         "age": format_timedelta(-age, add_direction=True, locale=language),
-        "is_stale": age > STALE_AFTER,
+        "is_stale": is_position_stale(position.reported_at),
         "speed": None if speed_kn is None else f"{format_decimal(speed_kn, '0.0', language)} kn",
         "course_deg": None if course_deg is None else round(course_deg) % 360,
     }

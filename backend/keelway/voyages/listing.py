@@ -1,11 +1,11 @@
 from keelway.fleet.listing import build_listed_vessel
 from keelway.market import listings
-from keelway.voyages.models import Voyage, VoyageStatus
+from keelway.voyages.models import Voyage
 
 
 def sync_voyage_listing(voyage: Voyage) -> None:
     """Write or remove the Market row of a locked voyage. Call it after every change."""
-    if voyage.status != VoyageStatus.PUBLISHED:
+    if not voyage.has_listing:
         listings.remove_listing(voyage.id)
         return
     shipment = listings.ListedShipment(

@@ -11,6 +11,7 @@ from keelway.core.columns import MONEY, TONNES
 from keelway.core.database import Base, Entity
 from keelway.core.money import Currency
 from keelway.fleet.models import Vessel
+from keelway.market.filters import is_listing_visible
 from keelway.organizations.models import Organization
 from keelway.ports.itinerary import Itinerary
 from keelway.voyages.laytime_terms import LaytimeTerms, LaytimeTermsJson
@@ -94,13 +95,12 @@ class Voyage(Itinerary, Entity):
         return self.booked_t > 0 or self.is_created_for_booking
 
     @property
+    def has_listing(self) -> bool:
+        return self.status == VoyageStatus.PUBLISHED and self.free_t > 0
+
+    @property
     def is_on_market(self) -> bool:
-        return (
-            self.status == VoyageStatus.PUBLISHED
-            and self.free_t > 0
-            and not self.has_laycan_passed
-            and self.organization.is_verified
-        )
+        return self.has_listing and is_listing_visible(self.organization, self.laycan_end)
 
     @property
     def latest_position(self) -> LatestPosition | None:

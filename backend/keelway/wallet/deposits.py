@@ -56,10 +56,6 @@ def hold_deposit(booking: BookingParties, amount: Decimal) -> None:
     )
 
 
-def get_held_amount(booking_id: str) -> Decimal:
-    return db.session.scalar(select(Deposit.held_amount).filter_by(booking_id=booking_id)) or ZERO
-
-
 def refund_deposit(booking_id: str, amount: Decimal | None = None) -> Decimal:
     """Return `amount` (default: all that is held) to the shipper. Return the amount moved."""
     deduction = _deduct_from_deposit(booking_id, amount)

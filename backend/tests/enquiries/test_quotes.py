@@ -3,11 +3,9 @@ from functools import partial
 
 import pytest
 
-from keelway.enquiries.lists import list_quotes_awaiting_answer
 from tests.cargo.factories import create_open_cargo_order
 from tests.enquiries.factories import create_enquiry, format_instant_in, post_acceptance
 from tests.fleet.factories import create_vessel
-from tests.support.application import call_service
 from tests.support.client import get_error, get_json
 from tests.support.concurrency import run_in_parallel
 from tests.voyages.factories import build_laytime_terms, format_date_in
@@ -19,7 +17,7 @@ def add_cargo_order(enquiry, **overrides):
 
 
 def count_awaiting(client):
-    return len(call_service(list_quotes_awaiting_answer, client.actor, 5))
+    return len(get_json(client.get("/home"))["actions"])
 
 
 @pytest.mark.parametrize("listing", ["voyage", "vessel"])

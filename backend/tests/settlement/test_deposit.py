@@ -4,7 +4,7 @@ import pytest
 
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.pagination import PageQuery
-from keelway.settlement.views import list_referred_disputes, list_statements_awaiting
+from keelway.settlement.views import list_referred_disputes
 from tests.settlement.factories import (
     create_statement,
     decide_refund,
@@ -19,11 +19,6 @@ from tests.support.client import get_error, get_json
 
 HELD = ("0.00", "2000.00", "0.00")
 RELEASED = ("0.00", "0.00", "2000.00")
-
-
-def list_booking_ids(list_statements, *arguments):
-    page = call_service(list_statements, *arguments, PageQuery())
-    return [item.booking_id for item in page.items]
 
 
 def test_deposit_is_released_once_after_7_days(clock):
@@ -148,7 +143,9 @@ def test_back_office_lists_only_referred_disputes():
     create_statement("disputed")
     referred = create_statement("referred")
 
-    assert list_booking_ids(list_referred_disputes) == [referred.id]
+    page = call_service(list_referred_disputes, PageQuery())
+
+    assert [item.booking_id for item in page.items] == [referred.id]
 
 
 @pytest.mark.parametrize(
@@ -158,6 +155,5 @@ def test_statement_awaits_the_party_that_acts_next(status, expected):
     booking = create_statement(status)
 
     assert [
-        len(list_booking_ids(list_statements_awaiting, party.org_id))
-        for party in (booking.shipper, booking.carrier)
+        len(get_json(party.get("/home"))["actions"]) for party in (booking.shipper, booking.carrier)
     ] == expected

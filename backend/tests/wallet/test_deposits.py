@@ -2,17 +2,18 @@ from decimal import Decimal
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
 from keelway.core.errors import ConflictError
 from keelway.wallet.deposits import (
-    get_held_amount,
     hold_deposit,
     pay_counterparty,
     refund_deposit,
     release_deposit,
 )
+from keelway.wallet.models import Deposit
 from tests.organizations.factories import create_admin
-from tests.support.application import call_service
+from tests.support.application import call_service, fetch_all
 from tests.support.concurrency import run_in_parallel
 from tests.wallet.factories import (
     assert_ledger_is_consistent,
@@ -78,7 +79,7 @@ class TestHeldDeposit:
         code = get_conflict_code(release_deposit, BOOKING_ID, Decimal("2000.01"))
 
         assert code == "deposit_exceeded"
-        assert call_service(get_held_amount, BOOKING_ID) == 2000
+        assert fetch_all(select(Deposit.held_amount)) == [2000]
 
     def test_parallel_refunds_and_releases_move_it_once(self):
         operations = [
