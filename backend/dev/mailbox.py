@@ -7,6 +7,7 @@ class ReceivedMail:
     recipient: str
     subject: str
     text: str
+    html: str
 
 
 class Mailbox:
@@ -15,8 +16,8 @@ class Mailbox:
     def __init__(self) -> None:
         self.messages: deque[ReceivedMail] = deque(maxlen=1000)
 
-    def send_mail(self, recipient: str, subject: str, text: str) -> None:
-        self.messages.appendleft(ReceivedMail(recipient, subject, text))
+    def send_mail(self, recipient: str, subject: str, text: str, html: str) -> None:
+        self.messages.appendleft(ReceivedMail(recipient, subject, text, html))
 
     def list_messages(self, recipient: str | None = None) -> list[ReceivedMail]:
         """Return the messages to `recipient`, or all of them, newest first."""

@@ -7,6 +7,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from keelway.core.errors import ApiError, NotFoundError, UnavailableError, ValidationFailedError
+from keelway.core.html_pages import render_message_page
 from keelway.core.i18n import Message, _, get_request_language
 from keelway.core.schemas import build_error_body
 from keelway.core.validation_messages import get_field_messages
@@ -54,6 +55,16 @@ def _describe_status(status_code: int) -> tuple[str, Message]:
 
 
 def _build_response(error: ApiError, status_code: int) -> Response:
+    if _is_page_request():
+        title = _("Page not found") if status_code == 404 else _("That didn’t work")
+        return render_message_page(status_code, title, error.message)
     response = jsonify(build_error_body(error, get_request_language()).model_dump())
     response.status_code = status_code
     return response
+
+
+def _is_page_request() -> bool:
+    """Return whether a browser is navigating to a URL outside the API."""
+    accepted_types = request.accept_mimetypes
+    prefers_html = accepted_types["text/html"] > accepted_types["application/json"]
+    return prefers_html and not request.path.startswith("/api/")

@@ -2,7 +2,7 @@
 
 from flask import Response, make_response, render_template
 
-from keelway.core.i18n import get_request_language
+from keelway.core.i18n import Message, get_request_language
 
 PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
@@ -16,3 +16,10 @@ PAGE_HEADERS = {
 def render_page(template: str, /, status_code: int = 200, **context: object) -> Response:
     html = render_template(template, language=get_request_language(), **context)
     return make_response(html, status_code, PAGE_HEADERS)
+
+
+def render_message_page(status_code: int, title: Message, message: Message) -> Response:
+    language = get_request_language()
+    return render_page(
+        "message.html", status_code, title=title.render(language), message=message.render(language)
+    )

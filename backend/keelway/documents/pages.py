@@ -10,7 +10,7 @@ from flask import Response
 from keelway.accounts.access import allow_anonymous
 from keelway.core.database import get_entity
 from keelway.core.errors import NotFoundError
-from keelway.core.html_pages import render_page
+from keelway.core.html_pages import render_message_page, render_page
 from keelway.core.i18n import _, get_request_language
 from keelway.documents import files
 from keelway.documents.links import LINK_PREFIX, find_active_link
@@ -51,6 +51,7 @@ def show_shared_document(token: str) -> Response:
             time=f"{link.expires_at:%H:%M}",
         ),
         "download": _("Download"),
+        "page_failed": _("This page couldn’t be shown. Download the file to read it."),
     }
     if document.preview_error:
         messages["notice"] = files.PREVIEW_ERROR_MESSAGES[document.preview_error]
@@ -92,12 +93,10 @@ def show_shared_page(token: str, page_number: int) -> Response:
 
 
 def _render_inactive_link() -> Response:
-    language = get_request_language()
-    return render_page(
-        "documents/inactive_link.html",
+    return render_message_page(
         404,
-        title=_("This link no longer works").render(language),
-        message=_("It has expired or was revoked. Ask the sender for a new link.").render(language),
+        _("This link no longer works"),
+        _("It has expired or was revoked. Ask the sender for a new link."),
     )
 
 

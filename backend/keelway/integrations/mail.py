@@ -11,14 +11,14 @@ mail = Mail()
 
 
 class MailSender(Protocol):
-    def send_mail(self, recipient: str, subject: str, text: str) -> None:
-        """Send a plain-text message, or raise so that the outbox retries it."""
+    def send_mail(self, recipient: str, subject: str, text: str, html: str) -> None:
+        """Send `text` and `html` as alternative parts, or raise so that the outbox retries it."""
 
 
 class SmtpMailSender:
-    def send_mail(self, recipient: str, subject: str, text: str) -> None:
+    def send_mail(self, recipient: str, subject: str, text: str, html: str) -> None:
         with _VerifiedConnection(current_app.extensions["mail"]) as connection:
-            connection.send(Message(subject=subject, recipients=[recipient], body=text))
+            connection.send(Message(subject=subject, recipients=[recipient], body=text, html=html))
 
 
 class _VerifiedConnection(Connection):

@@ -19,10 +19,6 @@ blockquote {
   background: var(--muted-surface);
   white-space: pre-line;
 }
-:focus-visible {
-  outline: 2px solid var(--text);
-  outline-offset: 2px;
-}
 
 .stack {
   display: grid;
@@ -41,8 +37,7 @@ blockquote {
   width: min(100%, 400px);
   margin: 12vh auto 0;
 }
-.empty-state {
-  justify-items: center;
+.card.empty-state {
   padding-block: 72px;
 }
 
@@ -82,34 +77,6 @@ blockquote {
   color: var(--background);
 }
 
-.button {
-  min-height: 44px;
-  padding: 11px 20px;
-  border: 0;
-  border-radius: 999px;
-  background: var(--primary);
-  color: #fff;
-  font: inherit;
-  font-weight: 600;
-  text-align: center;
-  white-space: nowrap;
-  cursor: pointer;
-}
-.button.secondary {
-  background: var(--muted-surface);
-  color: var(--text);
-}
-.button.danger {
-  background: var(--error-tint);
-  color: var(--error);
-}
-.button:hover {
-  filter: brightness(0.94);
-}
-.button:active {
-  filter: brightness(0.86);
-}
-
 .field {
   display: grid;
   gap: 6px;
@@ -131,6 +98,9 @@ blockquote {
   font: inherit;
   font-size: 16px;
   resize: vertical;
+}
+.field > :focus-visible {
+  outline-offset: -1px;
 }
 .field > [aria-invalid='true'] {
   border-color: var(--error);
@@ -164,21 +134,6 @@ blockquote {
   gap: 8px;
 }
 
-.notice {
-  padding: 12px 16px;
-  border-radius: 12px;
-  background: var(--info-tint);
-  color: var(--info);
-}
-.notice.success {
-  background: var(--success-tint);
-  color: var(--success);
-}
-.notice.warning {
-  background: var(--warning-tint);
-  color: var(--warning);
-}
-
 .tiles {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
@@ -189,8 +144,12 @@ blockquote {
   gap: 4px;
 }
 .count {
+  color: var(--secondary-text);
   font-size: 34px;
   font-weight: 700;
+}
+.count.waiting {
+  color: var(--primary-text);
 }
 
 .list {
@@ -207,6 +166,21 @@ blockquote {
   gap: 8px 16px;
   padding: 14px 16px;
   outline-offset: -3px;
+}
+a.item {
+  position: relative;
+  padding-inline-end: 44px;
+}
+a.item::after {
+  position: absolute;
+  top: calc(50% - 4px);
+  right: 20px;
+  width: 8px;
+  height: 8px;
+  border: solid var(--secondary-text);
+  border-width: 2px 2px 0 0;
+  rotate: 45deg;
+  content: '';
 }
 a.item:hover,
 .tile:hover {
@@ -231,23 +205,24 @@ a.item:hover,
 }
 .facts dt {
   flex: none;
+  max-width: 60%;
   color: var(--secondary-text);
 }
 .facts dd {
   font-weight: 600;
+  font-variant-numeric: tabular-nums;
   text-align: end;
+}
+.facts.calculation > :last-child {
+  margin-top: 6px;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+  font-size: 18px;
 }
 .previews {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
   gap: 12px;
-}
-.previews img {
-  display: block;
-  width: 100%;
-  aspect-ratio: auto 210 / 297;
-  border: 1px solid var(--border);
-  border-radius: 8px;
 }
 
 @media (width < 560px) {

@@ -87,6 +87,11 @@ h1 {
   letter-spacing: -0.02em;
 }
 
+:focus-visible {
+  outline: 2px solid var(--text);
+  outline-offset: 2px;
+}
+
 .site-header,
 .row {
   display: flex;
@@ -195,9 +200,111 @@ h1 {
   color: var(--error);
 }
 
+.button {
+  min-height: 44px;
+  padding: 11px 24px;
+  border: 0;
+  border-radius: 999px;
+  background: var(--primary);
+  color: #fff;
+  font: inherit;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+  overflow-wrap: normal;
+  cursor: pointer;
+}
+.button.secondary {
+  background: var(--muted-surface);
+  color: var(--text);
+}
+.button.danger {
+  background: var(--error-tint);
+  color: var(--error);
+}
+.button:hover {
+  filter: brightness(0.94);
+}
+.button:active {
+  filter: brightness(0.86);
+}
+
+.notice {
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: var(--info-tint);
+  color: var(--info);
+}
+.notice.success {
+  background: var(--success-tint);
+  color: var(--success);
+}
+.notice.warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
+
 .empty-state {
   display: grid;
-  gap: 8px;
-  padding: 20vh 16px;
+  justify-items: center;
+  gap: 12px;
+  padding: 14vh 16px;
   text-align: center;
+}
+
+.empty-state .button {
+  margin-block: 8px;
+}
+
+.icon-tile {
+  box-sizing: content-box;
+  width: 28px;
+  height: 28px;
+  margin-bottom: 4px;
+  padding: 18px;
+  border-radius: 20px;
+  background: var(--muted-surface);
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.invite-code {
+  padding: 12px 20px;
+  border-radius: 12px;
+  background: var(--muted-surface);
+  letter-spacing: 0.12em;
+  user-select: all;
+}
+
+.document-page {
+  display: grid;
+  align-content: start;
+  gap: 8px;
+  text-align: center;
+}
+
+/* The A4 ratio applies until the image loads, so that lazy loading can skip distant pages. */
+.document-page img {
+  display: block;
+  width: 100%;
+  aspect-ratio: auto 210 / 297;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--muted-surface);
+}
+
+.document-page .failure,
+.document-page.failed > a {
+  display: none;
+}
+
+.document-page.failed .failure {
+  display: block;
+  padding: 48px 24px;
+  border-radius: 12px;
+  background: var(--muted-surface);
+  color: var(--secondary-text);
 }

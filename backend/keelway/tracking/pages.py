@@ -10,7 +10,7 @@ from flask import Response
 
 from keelway.accounts.access import allow_anonymous
 from keelway.core.clock import get_now
-from keelway.core.html_pages import render_page
+from keelway.core.html_pages import render_message_page, render_page
 from keelway.core.i18n import _, get_request_language
 from keelway.ports.catalog import get_port
 from keelway.tracking.chart import build_chart
@@ -37,8 +37,6 @@ LABELS = {
     "speed": _("Speed"),
     "course": _("Course"),
     "footer": _("Shared by the carrier. The ETA is an estimate. Not for navigation."),
-    "gone_title": _("This tracking link no longer works"),
-    "gone_message": _("It has expired or was revoked. Ask the carrier for a new link."),
 }
 
 
@@ -49,7 +47,11 @@ def show_tracking_page(token: str) -> Response:
     labels = {key: message.render(language) for key, message in LABELS.items()}
     voyage = find_linked_voyage(token)
     if voyage is None:
-        return render_page("tracking/gone.html", 404, labels=labels)
+        return render_message_page(
+            404,
+            _("This tracking link no longer works"),
+            _("It has expired or was revoked. Ask the carrier for a new link."),
+        )
 
     tracking = build_tracking(voyage, is_public=True)
     destination = get_port(voyage.discharge_port)

@@ -20,7 +20,7 @@
         "Less despatch": statement.despatch_amount | format_money(currency),
         "Less deposit": statement.deposit_amount | format_money(currency),
         "Total": statement.total_amount | format_money(currency),
-      }) }}
+      }, has_total=true) }}
     </section>
     <section class="card card-body">
       <h2>History</h2>

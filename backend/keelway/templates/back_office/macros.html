@@ -12,9 +12,9 @@
 </form>
 {% endmacro %}
 
-{% macro render_field(field, hint=none) %}
+{% macro render_field(field, hint=none, label=none) %}
 <div class="field">
-  {{ field.label }}
+  {{ field.label(label) }}
   {{ field(aria_describedby=field.id ~ "-help", aria_invalid="true" if field.errors else "false", **kwargs) }}
   <div id="{{ field.id }}-help">
     {{ render_errors(field) }}
@@ -27,9 +27,9 @@
 {% if field.errors %}<p class="field-error" role="alert">{{ field.errors[-1] }}</p>{% endif %}
 {% endmacro %}
 
-{% macro render_reason_form(form, action, button_label, hint) %}
+{% macro render_reason_form(form, action, reason_label, button_label, hint) %}
 {% call render_form(action) %}
-{{ render_field(form.reason, hint, rows=3) }}
+{{ render_field(form.reason, hint, reason_label, rows=3) }}
 <button class="button danger">{{ button_label }}</button>
 {% endcall %}
 {% endmacro %}
@@ -45,8 +45,8 @@
 </section>
 {% endmacro %}
 
-{% macro render_facts(facts) %}
-<dl class="facts">
+{% macro render_facts(facts, has_total=false) %}
+<dl class="facts {{ 'calculation' if has_total }}">
   {% for label, value in facts.items() if value %}
   <div><dt>{{ label }}</dt><dd>{{ value }}</dd></div>
   {% endfor %}

@@ -16,7 +16,7 @@
   {% for key, count in counts.items() %}
   <a class="card card-body tile" href="{{ sections[key][1] }}">
     <span class="label">{{ sections[key][0] }}</span>
-    <span class="count">{{ count }}</span>
+    <span class="count {{ 'waiting' if count }}">{{ count }}</span>
     <span class="muted">{{ descriptions[key] }}</span>
   </a>
   {% endfor %}

@@ -1,5 +1,6 @@
 {% extends "back_office/layout.html" %}
 {% import "back_office/macros.html" as ui %}
+{% from "macros.html" import render_document_page %}
 {% set section = "verification" %}
 {% set organization = submission.organization %}
 {% set max_page_count = 12 %}
@@ -9,6 +10,7 @@
 {% else %}<span class="pill success">Verified</span>{% endif %}
 {% endmacro %}
 {% block title %}{{ organization.name }}{% endblock %}
+{% block head %}{{ super() }}<script src="{{ url_for('static', filename='document-pages.js') }}"></script>{% endblock %}
 {% block page %}
 {{ ui.render_heading(organization.name, organization.type | format_enum ~ " · " ~ organization.country | format_country) }}
 <div class="detail">
@@ -36,8 +38,12 @@
       {% else %}
       <div class="previews">
         {% for page_number in range(1, [document.page_count, max_page_count] | min + 1) %}
-        {% set url = url_for(".show_document_page", document_id=document.id, page_number=page_number) %}
-        <a href="{{ url }}"><img src="{{ url }}" alt="{{ document.name }}, page {{ page_number }}" loading="lazy"></a>
+        {{ render_document_page(
+          url_for(".show_document_page", document_id=document.id, page_number=page_number),
+          document.name ~ ", page " ~ page_number,
+          "Page " ~ page_number ~ " couldn’t be shown. Download the file to read it.",
+          show_caption=false,
+        ) }}
         {% endfor %}
       </div>
       {% endif %}
@@ -68,12 +74,12 @@
   <button class="button">Approve</button>
   {% endcall %}
   <hr>
-  {{ ui.render_reason_form(form, url_for(".reject_submission", submission_id=submission.id), "Reject", "Their admins see this. Say what to correct.") }}
+  {{ ui.render_reason_form(form, url_for(".reject_submission", submission_id=submission.id), "Reason for rejecting", "Reject", "Their admins see this. Say what to correct.") }}
   {% elif submission.rejection_reason %}
   <blockquote>{{ submission.rejection_reason }}</blockquote>
   {% else %}
   <p class="muted">Revoking takes this organization’s listings off the Market and stops it from confirming bookings.</p>
-  {{ ui.render_reason_form(form, url_for(".revoke_submission", submission_id=submission.id), "Revoke verification", "Their admins see this.") }}
+  {{ ui.render_reason_form(form, url_for(".revoke_submission", submission_id=submission.id), "Reason for revoking", "Revoke verification", "Their admins see this.") }}
   {% endif %}
   {% endcall %}
 </div>

@@ -29,6 +29,7 @@
   {{ ui.render_reason_form(
     form,
     url_for(".reject_transfer", section=section, transaction_id=transfer.id),
+    "Reason for rejecting",
     "Reject",
     "The organization sees this." ~ (" The amount returns to its wallet." if is_withdrawal else ""),
   ) }}

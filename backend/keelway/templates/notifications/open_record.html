@@ -1,10 +1,11 @@
 {% extends "base.html" %}
+{% from "macros.html" import render_icon_tile %}
 {% block title %}{{ labels.title }}{% endblock %}
-{% block head %}<link rel="stylesheet" href="{{ url_for('static', filename='open_app.css') }}">{% endblock %}
 {% block content %}
 <section class="empty-state">
+  {{ render_icon_tile("phone") }}
   <h1>{{ labels.title }}</h1>
   <p class="muted">{{ labels.message }}</p>
-  <a class="open-app" href="{{ deep_link }}">{{ labels.open }}</a>
+  <a class="button" href="{{ deep_link }}">{{ labels.open }}</a>
 </section>
 {% endblock %}
