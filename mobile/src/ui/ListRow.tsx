@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -9,6 +9,10 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
 import { Touchable } from './Touchable';
+
+/** The window width, in points at normal text size, that fits `value` beside the title. */
+const MIN_INLINE_VALUE_WIDTH = 350;
+const CHECK_SIZE = 20;
 
 export interface ListRowProps {
   title: string;
@@ -19,9 +23,12 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
+  /** An amount or a status pill. It moves below the text on a narrow window or at large text. */
+  value?: ReactNode;
+  /** A control or an icon, which always stays at the end of the row. */
   trailing?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without `trailing` or `selected`. */
+  /** Defaults to true for a pressable row without `value`, `trailing` or `selected`. */
   chevron?: boolean;
   selected?: boolean;
   destructive?: boolean;
@@ -37,15 +44,18 @@ export function ListRow({
   icon,
   tone,
   leading,
+  value,
   trailing,
   onPress,
   selected,
-  chevron = Boolean(onPress) && !trailing && selected === undefined,
+  chevron = Boolean(onPress) && !value && !trailing && selected === undefined,
   destructive,
   disabled,
   accessibilityLabel,
   testID,
 }: ListRowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width / fontScale >= MIN_INLINE_VALUE_WIDTH;
   const destructiveTone = destructive ? 'error' : undefined;
   const containerProps = { testID, 'aria-label': accessibilityLabel, style: styles.row };
   const content = (
@@ -57,9 +67,15 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {value && !isValueInline ? <View style={styles.stackedValue}>{value}</View> : null}
       </Stack>
+      {value && isValueInline ? <View style={styles.trailing}>{value}</View> : null}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {selected && <Icon icon={Check} tone="brand" />}
+      {selected !== undefined && (
+        <View style={styles.check}>
+          {selected && <Icon icon={Check} tone="brand" size={CHECK_SIZE} />}
+        </View>
+      )}
       {chevron && <Icon icon={ChevronRight} tone="secondary" size={18} />}
     </>
   );
@@ -79,4 +95,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+  stackedValue: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  check: { width: CHECK_SIZE },
 });
