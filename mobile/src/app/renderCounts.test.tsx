@@ -78,6 +78,8 @@ test('a live position renders no other card of the voyage', async () => {
     VOYAGE_URL,
     buildVoyage({ status: 'in_progress', isOwn: false, isOnMarket: false, allowedActions: [] }),
   );
+  fakeApi.on('get', `${VOYAGE_URL}/matches`, { items: [] });
+  fakeApi.on('get', `${VOYAGE_URL}/reporting-device`, { isThisDevice: false });
   fakeApi.on('get', '/api/v1/bookings', createPage([]));
   fakeApi.on('get', '/api/v1/organizations/org-1/profile', { completedVoyageCount: 14 });
   const LiveVoyageScreen: typeof VoyageScreen = (props) => (

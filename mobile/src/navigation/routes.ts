@@ -46,7 +46,8 @@ export type RootStackParamList = {
     | { cargoOrderId?: string; duplicateOfId?: string; voyageId?: string; vesselId?: string }
     | undefined;
 
-  Voyage: { voyageId: string };
+  /** `isListing` marks a voyage opened from the Market, which the user probably does not follow. */
+  Voyage: { voyageId: string; isListing?: boolean };
   VoyageForm: { voyageId?: string; duplicateOfId?: string; vesselId?: string } | undefined;
   VoyageOperations: { voyageId: string; section: VoyageSection; failedEntryId?: string };
   PositionForm: { voyageId: string; failedEntryId?: string };

@@ -25,6 +25,9 @@ import { formatCourse, formatPosition } from './position';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
+/** Shown instead of a figure that is unknown. */
+export const MISSING_VALUE = '–';
+
 const ONE_DECIMAL: NumberOptions = { minDecimals: 1, maxDecimals: 1 };
 
 /**

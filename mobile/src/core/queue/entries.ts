@@ -38,6 +38,16 @@ export type QueuedEntry<Item extends EntryItem = EntryItem> = NewEntry<Item> & {
   state: EntryState;
 };
 
+/** `entry` is undefined for a row that came from the server. */
+export function isFailed(entry: QueuedEntry | undefined): boolean {
+  return entry?.state.status === 'failed';
+}
+
+/** Whether `entry` is pending or failed. */
+export function isUnsent(entry: QueuedEntry | undefined): boolean {
+  return entry !== undefined && entry.state.status !== 'synced';
+}
+
 const MAX_SYNCED_COUNT = 1000;
 const SYNCED_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 

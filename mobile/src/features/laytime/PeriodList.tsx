@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schema } from '../../core/api/types';
 import { useFormat } from '../../i18n/useFormat';
-import { ListGroup, ListRow, Section, Text } from '../../ui';
+import { ListGroup, Row, Section, spacing, Stack, Text } from '../../ui';
 import { useExactDuration } from './useExactDuration';
 
 type Period = Schema<'LaytimePeriodResponse'>;
@@ -23,17 +24,9 @@ function PeriodRow({ period, timeZone }: { period: Period; timeZone: string }): 
   const isSameDay = format.day(startsAt, timeZone) === format.day(endsAt, timeZone);
   const countedTone = isOnDemurrage ? 'error' : undefined;
   return (
-    <ListRow
-      overline={t('period.range', {
-        start: format.dateTime(startsAt, timeZone),
-        end: isSameDay ? format.time(endsAt, timeZone) : format.dateTime(endsAt, timeZone),
-      })}
-      title={t(`reasons.${period.reason}`)}
-      subtitle={t(isOnDemurrage ? `period.${kind}OnDemurrage` : `period.${kind}`, {
-        percent: format.percent(period.countedPct),
-        duration,
-      })}
-      trailing={
+    <Stack accessible gap="none" style={styles.row}>
+      <Row justify="space-between" wrap style={styles.title}>
+        <Text variant="bodyStrong">{t(`reasons.${period.reason}`)}</Text>
         <Text
           variant="bodySmall"
           weight="semibold"
@@ -43,8 +36,20 @@ function PeriodRow({ period, timeZone }: { period: Period; timeZone: string }): 
         >
           {kind === 'none' ? duration : formatDuration(period.countedSeconds)}
         </Text>
-      }
-    />
+      </Row>
+      <Text variant="caption">
+        {t('period.range', {
+          start: format.dateTime(startsAt, timeZone),
+          end: isSameDay ? format.time(endsAt, timeZone) : format.dateTime(endsAt, timeZone),
+        })}
+      </Text>
+      <Text variant="caption">
+        {t(isOnDemurrage ? `period.${kind}OnDemurrage` : `period.${kind}`, {
+          percent: format.percent(period.countedPct),
+          duration,
+        })}
+      </Text>
+    </Stack>
   );
 }
 
@@ -74,3 +79,5 @@ export function PeriodList({ call }: { call: Schema<'LaytimePortCallResponse'> }
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, title: { rowGap: 0 } });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
-import { ActionSheet, Card, getVisibleData, Text } from '../../ui';
+import { ActionSheet, Card, getVisibleData, Icon, Row, Stack, Text } from '../../ui';
 import { BalanceBar } from './BalanceBar';
 import { useVoyageLaytime } from './queries';
 import { useEventNames } from './useEventNames';
@@ -49,7 +50,12 @@ function GroupCard({
   return (
     <>
       <Card onPress={actions.length > 1 ? () => setIsChoosing(true) : actions[0]?.onPress}>
-        <BalanceBar call={call} isReversible={isReversible} />
+        <Row>
+          <Stack gap="sm" fill>
+            <BalanceBar call={call} isReversible={isReversible} />
+          </Stack>
+          <Icon icon={ChevronRight} tone="secondary" size={18} />
+        </Row>
         {call.missingEvents.length > 0 && (
           <Text variant="caption" tone="warning">
             {t('missing', { events: formatEvents(call.missingEvents) })}

@@ -74,3 +74,12 @@ test('Google Maps gets a Pacific camera and valid longitudes for a Pacific cross
   expect(Math.abs(initialCamera.center.longitude)).toBeGreaterThan(170);
   expect(coordinates.filter(({ longitude }) => Math.abs(longitude) > 180)).toEqual([]);
 });
+
+test('offers the whole route only after the camera has left it', async () => {
+  await renderMap([PACIFIC_LINE], []);
+  expect(screen.queryByLabelText('Show the whole route')).toBeNull();
+
+  fireEvent.press(screen.getByLabelText('Zoom in'));
+
+  expect(screen.getByLabelText('Show the whole route')).toBeOnTheScreen();
+});

@@ -52,14 +52,22 @@ export function RouteMap(props: RouteMapProps): ReactNode {
   const Surface = OnlineMap && isOnline && variant !== 'backdrop' ? OnlineMap : ChartMap;
   const zoomBy = (factor: number) => () =>
     setUserViewport(viewport && zoomViewport(viewport, factor));
+  // The chart has no pinch gesture.
+  const hasZoomButtons = Surface === ChartMap;
   const controls = [
-    { icon: LocateFixed, label: t('recenter'), onPress: () => setUserViewport(null) },
-    // The chart has no pinch gesture.
-    ...(Surface === ChartMap ? [{ icon: Plus, label: t('zoomIn'), onPress: zoomBy(2) }] : []),
-    ...(Surface === ChartMap && (userViewport || variant === 'editor')
-      ? [{ icon: Minus, label: t('zoomOut'), onPress: zoomBy(0.5) }]
-      : []),
-  ];
+    hasZoomButtons && { icon: Plus, label: t('zoomIn'), onPress: zoomBy(2) },
+    hasZoomButtons &&
+      (userViewport !== null || variant === 'editor') && {
+        icon: Minus,
+        label: t('zoomOut'),
+        onPress: zoomBy(0.5),
+      },
+    userViewport !== null && {
+      icon: LocateFixed,
+      label: t('recenter'),
+      onPress: () => setUserViewport(null),
+    },
+  ].filter((control) => control !== false);
   return (
     <View
       testID="route-map"

@@ -1,4 +1,4 @@
-export type { EntryItemOf, QueuedEntry } from '../../core/queue/entries';
-export { QueuedEntryRow } from './QueuedEntryRow';
+export { FailureNotice } from './FailureNotice';
+export { QueueBadge } from './QueueBadge';
 export { UnsentEntriesNotice } from './UnsentEntriesNotice';
-export { useEditableEntry, useEntryActions, useQueuedEntries } from './useQueue';
+export { useEditableEntry, useEntryActions, useQueuedEntries, useUnsentEntries } from './useQueue';

@@ -7,7 +7,7 @@ import { acceptEntries, buildNewEntry, rejectEntries } from '../../../test/queue
 import { renderElement, renderScreen } from '../../../test/renderScreen';
 import { buildSession, buildUser } from '../../../test/sessionFactories';
 import { getEntryQueue } from '../../core/queue/entryQueue';
-import type { ScreenProps } from '../../navigation/routes';
+
 import { Text } from '../../ui';
 import { SignOutSheet } from '../accounts/SignOutSheet';
 import { useApiQuery } from '../session';
@@ -35,11 +35,11 @@ function SyncedBanner() {
   );
 }
 
-function SyncedList(props: ScreenProps<'UnsentEntries'>) {
+function SyncedList() {
   return (
     <>
       <SyncService />
-      <UnsentEntriesScreen {...props} />
+      <UnsentEntriesScreen />
     </>
   );
 }

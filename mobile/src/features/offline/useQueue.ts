@@ -2,6 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import {
   isInSnapshot,
+  isUnsent,
   type EntryItem,
   type EntryItemOf,
   type EntryKind,
@@ -24,7 +25,7 @@ function useAllEntries(): readonly QueuedEntry[] {
 /** The user's pending and failed entries, oldest first. */
 export function useUnsentEntries(): QueuedEntry[] {
   const entries = useAllEntries();
-  return useMemo(() => entries.filter(({ state }) => state.status !== 'synced'), [entries]);
+  return useMemo(() => entries.filter(isUnsent), [entries]);
 }
 
 interface ServerData {
@@ -34,11 +35,13 @@ interface ServerData {
   items?: readonly { id: string }[];
 }
 
-/** The entries of a voyage that the server's data does not include yet, oldest first. */
+const NO_SERVER_DATA: ServerData = { query: { dataUpdatedAt: 0 } };
+
+/** The entries of a voyage, oldest first, except those that the server's data includes. */
 export function useQueuedEntries<Kind extends EntryKind>(
   voyageId: string,
   kind: Kind,
-  { query: { dataUpdatedAt }, items }: ServerData,
+  { query: { dataUpdatedAt }, items }: ServerData = NO_SERVER_DATA,
 ): QueuedEntry<EntryItemOf<Kind>>[] {
   const entries = useAllEntries();
   const organizationId = useOrganization().id;
@@ -72,11 +75,9 @@ type WithoutId<Item> = Item extends unknown ? Omit<Item, 'id'> : never;
 
 /** Each action resolves once storage has the change. `label` names the entry in Unsent entries. */
 export interface EntryActions {
-  /** Resolves to the id of the new entry. */
-  enqueue(item: WithoutId<EntryItem>, label: string): Promise<string>;
+  enqueue(item: WithoutId<EntryItem>, label: string): Promise<void>;
   /** Replaces the content of a failed entry and sends it again, with the same id. */
   replace(entryId: string, item: WithoutId<EntryItem>, label: string): Promise<void>;
-  discard(entryId: string): Promise<void>;
 }
 
 export function useEntryActions(voyageId: string): EntryActions {
@@ -85,13 +86,9 @@ export function useEntryActions(voyageId: string): EntryActions {
   const { createId } = usePlatform();
   return useMemo(
     () => ({
-      async enqueue(item, label) {
-        const id = createId();
-        await queue.enqueue({ organizationId, voyageId, item: { ...item, id }, label });
-        return id;
-      },
+      enqueue: (item, label) =>
+        queue.enqueue({ organizationId, voyageId, item: { ...item, id: createId() }, label }),
       replace: (id, item, label) => queue.replace({ ...item, id }, label),
-      discard: (id) => queue.discard([id]),
     }),
     [queue, organizationId, voyageId, createId],
   );

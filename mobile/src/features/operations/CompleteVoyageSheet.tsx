@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
 import { ConfirmSheet, Notice, showToast } from '../../ui';
-import { useUnsentEntries } from '../offline/useQueue';
+import { useUnsentEntries } from '../offline';
 import { useIsOnline } from '../session';
 import { useSof } from '../sof/queries';
 import { isCurrent } from '../sof/rows';

@@ -16,6 +16,7 @@ import {
 import { useVoyageRoom } from '../realtime';
 import { useVoyage } from '../voyages/queries';
 import { SectionChips } from './SectionChips';
+import { SectionPrefetch } from './SectionPrefetch';
 import { SECTIONS } from './sections';
 
 export function VoyageOperationsScreen({ route }: ScreenProps<'VoyageOperations'>): ReactNode {
@@ -41,11 +42,11 @@ interface SectionScreenProps {
 function SectionScreen({ voyage, section, failedEntryId }: SectionScreenProps): ReactNode {
   const { t } = useTranslation('operations');
   const banner = useContext(ScreenBannerContext);
-  const Content = SECTIONS[section]?.Content;
+  const { Content } = SECTIONS[section];
   const header = (
     <ScreenHeader title={voyage.vessel.name} subtitle={t(`sections.${section}.title`)} />
   );
-  if (!Content || !voyage.isFollowing) {
+  if (!voyage.isFollowing) {
     return (
       <Screen header={header}>
         <ErrorState kind="notFound" />
@@ -63,6 +64,7 @@ function SectionScreen({ voyage, section, failedEntryId }: SectionScreenProps): 
   );
   return (
     <ScreenBannerContext value={bannerAndChips}>
+      <SectionPrefetch voyage={voyage} />
       <Content key={voyage.id} voyage={voyage} header={header} failedEntryId={failedEntryId} />
     </ScreenBannerContext>
   );

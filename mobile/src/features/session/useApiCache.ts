@@ -2,15 +2,17 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { UntypedOptions } from '../../core/api/client';
-import type { ApiPath, GetParameters, ResponseBody } from '../../core/api/types';
+import type { ApiPath, GetParameters, PagedPath, ResponseBody } from '../../core/api/types';
 import { useApi } from './useApi';
-import { createQueryKey, type UntypedGet } from './useApiQuery';
+import { createPagedQueryOptions, createQueryKey, type UntypedGet } from './useApiQuery';
 
 export interface ApiCache {
   /** Refetches the queries whose URL starts with one of `urlPrefixes`, or all if it is omitted. */
   invalidate(urlPrefixes?: readonly string[]): void;
   /** Fetches a response for a later `useApiQuery`, unless a fresh one is cached. */
   prefetch<Path extends ApiPath<'get'>>(url: Path, parameters: GetParameters<Path>): void;
+  /** Like `prefetch`, for the first page of a later `usePagedQuery`. */
+  prefetchPage<Path extends PagedPath>(url: Path, parameters: GetParameters<Path>): void;
   /** Replaces the data of the `useApiQuery` that has this URL and these parameters. */
   setData<Path extends ApiPath<'get'>>(
     url: Path,
@@ -42,6 +44,11 @@ export function useApiCache(): ApiCache {
           queryKey: createQueryKey(scopeKey, url, options),
           queryFn: ({ signal }) => (api.get as UntypedGet<unknown>)(url, { ...options, signal }),
         });
+      },
+      prefetchPage(url, parameters) {
+        void queryClient.prefetchInfiniteQuery(
+          createPagedQueryOptions({ api, scopeKey }, url, parameters as UntypedOptions),
+        );
       },
       setData(url, parameters, data) {
         queryClient.setQueryData(createQueryKey(scopeKey, url, parameters as UntypedOptions), data);

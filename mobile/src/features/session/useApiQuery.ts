@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -17,7 +18,7 @@ import type {
   PagedPath,
   ResponseBody,
 } from '../../core/api/types';
-import { useApi, type ScopeKey } from './useApi';
+import { useApi, type ApiScope, type ScopeKey } from './useApi';
 
 type QuerySettings<Data> = Pick<
   UseQueryOptions<Data>,
@@ -46,6 +47,21 @@ export function createQueryKey(
   { path, query }: UntypedOptions = {},
 ): QueryKey {
   return [...scopeKey, url, { path, query }];
+}
+
+export function createPagedQueryOptions(
+  { api, scopeKey }: ApiScope,
+  url: string,
+  { path, query }: UntypedOptions,
+) {
+  const fetchPage = api.get as UntypedGet<Page<unknown>>;
+  return infiniteQueryOptions({
+    queryKey: [...createQueryKey(scopeKey, url, { path, query }), 'pages'],
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage(url, { path, query: { ...query, cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
 }
 
 export function isInScope(queryKey: QueryKey, [userId, organizationId]: ScopeKey): boolean {
@@ -89,14 +105,9 @@ export function usePagedQuery(
   { path, query, keepPreviousData, ...settings }: UntypedOptions & PagedQuerySettings = {},
 ): UseInfiniteQueryResult<InfiniteData<unknown>> {
   const { api, scopeKey } = useApi();
-  const fetchPage = api.get as UntypedGet<Page<unknown>>;
   return useInfiniteQuery({
     ...settings,
-    queryKey: [...createQueryKey(scopeKey, url, { path, query }), 'pages'],
-    queryFn: ({ pageParam, signal }) =>
-      fetchPage(url, { path, query: { ...query, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...createPagedQueryOptions({ api, scopeKey }, url, { path, query }),
     placeholderData: keepPreviousData ? keepDataInScope(scopeKey) : undefined,
   });
 }

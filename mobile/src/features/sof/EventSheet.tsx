@@ -2,14 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { STOPPAGE_REASONS } from '../../core/portCall';
+import { isFailed } from '../../core/queue/entries';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Button, ButtonRow, ErrorNotice, Sheet } from '../../ui';
+import { Sheet } from '../../ui';
 import { ChoiceChipsField, DateTimeField, TextField, useFormSubmit } from '../../ui/form';
+import { EntrySheetButtons } from '../operations/EntrySheetButtons';
 import { SailingConfirmation, WithdrawalConfirmation } from './Confirmations';
-import { isDeparture, isFailed } from './rows';
+import { isDeparture } from './rows';
 import { listEventTypes } from './sequence';
 import { useEventActions } from './useEventActions';
-import { STOPPAGE_REASONS, useEventForm, type EventTarget } from './useEventForm';
+import { useEventForm, type EventTarget } from './useEventForm';
 import type { Statement } from './useStatements';
 import { EventWarnings } from './Warnings';
 
@@ -21,7 +24,7 @@ interface EventSheetProps {
 
 /** Adds, edits, corrects or withdraws one event. Open while it is mounted. */
 export function EventSheet({ statement, target, onClose }: EventSheetProps): ReactNode {
-  const { t } = useTranslation(['sof', 'common']);
+  const { t } = useTranslation('sof');
   const { haptics } = usePlatform();
   const { portCall, port, events, signOff, departure } = statement;
   const { row } = target;
@@ -46,6 +49,7 @@ export function EventSheet({ statement, target, onClose }: EventSheetProps): Rea
   const openConfirmation = (name: typeof confirmation): void =>
     void form.handleSubmit(() => setConfirmation(name))();
   const startsVoyage = portCall === 'load' && type === 'sailed' && !departure;
+  const canWithdraw = row && !isFailed(row.queued) && !isDeparture(row);
 
   return (
     <>
@@ -88,27 +92,16 @@ export function EventSheet({ statement, target, onClose }: EventSheetProps): Rea
           multiline
         />
         <EventWarnings statement={statement} target={target} control={control} />
-        <ErrorNotice error={saving.error} />
-        {row && !isFailed(row) && !isDeparture(row) && (
-          <Button
-            variant="link"
-            label={t('withdraw.action')}
-            onPress={() => openConfirmation('withdrawal')}
-          />
-        )}
-        <ButtonRow>
-          <Button
-            variant="muted"
-            label={t(isDirty ? 'common:actions.discard' : 'common:actions.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            fill
-            label={t('common:actions.save')}
-            loading={saving.isSubmitting}
-            onPress={startsVoyage ? () => openConfirmation('sailing') : saving.submit}
-          />
-        </ButtonRow>
+        <EntrySheetButtons
+          isDirty={isDirty}
+          saving={startsVoyage ? { ...saving, submit: () => openConfirmation('sailing') } : saving}
+          withdrawal={
+            canWithdraw
+              ? { label: t('withdraw.action'), onPress: () => openConfirmation('withdrawal') }
+              : undefined
+          }
+          onClose={onClose}
+        />
       </Sheet>
       {confirmation === 'sailing' && (
         <SailingConfirmation

@@ -2,6 +2,8 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
+import type { PortCall } from '../../core/portCall';
+import { isUnsent } from '../../core/queue/entries';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   ErrorNotice,
@@ -16,7 +18,6 @@ import {
 import { useIsOnline } from '../session';
 import { useVoyage } from '../voyages/queries';
 import { useSignOff, useSof } from './queries';
-import { isUnsent, type PortCall } from './rows';
 import { findOpenStoppage } from './sequence';
 import { normalizeSignature } from './signature';
 import { SignatureForm } from './SignatureForm';
@@ -68,7 +69,7 @@ function getBlocker(
   isOnline: boolean,
 ): 'offline' | 'unsent' | 'empty' | null {
   if (!isOnline) return 'offline';
-  if (rows.some(isUnsent)) return 'unsent';
+  if (rows.some(({ queued }) => isUnsent(queued))) return 'unsent';
   return events.length === 0 ? 'empty' : null;
 }
 
@@ -116,15 +117,19 @@ function SignOffContent({ voyage, portCall, sof, onSignedOff }: SignOffContentPr
       />
     </>
   );
-  return (
-    <Screen header={header} footer={footer}>
+  const listHeader = (
+    <>
       <Text tone="secondary">{t('signOff.explanation', { count: events.length })}</Text>
       <OrderWarning statement={statement} />
       {findOpenStoppage(events) && <Notice tone="warning" message={t('signOff.openStoppage')} />}
       {!events.some((event) => event.type === 'sailed') && (
         <Notice message={t('signOff.notSailed')} />
       )}
-      <SofTimeline rows={rows} timeZone={port.timeZone} />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer} scroll={false}>
+      <SofTimeline rows={rows} timeZone={port.timeZone} header={listHeader} />
     </Screen>
   );
 }

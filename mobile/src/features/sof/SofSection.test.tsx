@@ -12,10 +12,10 @@ import { sofSection } from './SofSection';
 
 const ARRIVED = buildSofEntry('arrived', '06:10');
 
-async function renderSection(sof = buildSof([ARRIVED]), canOperate = true) {
+async function renderSection(sof = buildSof([ARRIVED]), canOperate = true, overrides = {}) {
   fakeApi.on('get', '/api/v1/voyages/voyage-1/sof', sof);
   fakeApi.on('get', '/api/v1/voyages/voyage-1/laytime', { bookings: [] });
-  const voyage = buildVoyage({ allowedActions: canOperate ? ['operate'] : [] });
+  const voyage = buildVoyage({ allowedActions: canOperate ? ['operate'] : [], ...overrides });
   const { adapters } = await renderElement(<sofSection.Content voyage={voyage} header={null} />);
   await screen.findByText('Santos');
   const queue = getEntryQueue(adapters.storage, 'user-1');
@@ -181,4 +181,26 @@ test('sends an edited rejected event again under its id', async () => {
   expect(queue.getEntries()).toMatchObject([
     { item: { id, remark: 'Berth 38', replacesId: null }, state: { status: 'pending' } },
   ]);
+});
+
+test('renders only the first rows of a long statement', async () => {
+  const entries = Array.from({ length: 500 }, (_, index) => ({
+    ...buildSofEntry('other', '08:00'),
+    id: `entry-${index}`,
+    remark: `Remark ${index}`,
+  }));
+
+  await renderSection(buildSof(entries));
+
+  expect(screen.getAllByText(/^Remark/).length).toBeLessThan(50);
+});
+
+test('offers to complete the voyage once discharge has ended', async () => {
+  const sof = buildSof();
+  sof.discharge.entries = [{ ...buildSofEntry('discharge_end', '08:00'), portCall: 'discharge' }];
+  await renderSection(sof, true, { allowedActions: ['operate', 'complete'] });
+
+  await pressText('Complete voyage');
+
+  expect(await screen.findByText('Complete this voyage?')).toBeOnTheScreen();
 });

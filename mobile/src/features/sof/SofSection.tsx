@@ -1,22 +1,24 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { PORT_CALLS, type PortCall } from '../../core/portCall';
+import { isFailed, isUnsent } from '../../core/queue/entries';
 import {
   EmptyState,
   getVisibleData,
   ListGroup,
-  QueryView,
+  QueryFallback,
   Screen,
   SegmentedControl,
 } from '../../ui';
+import { RetryNotice } from '../../ui/RetryNotice';
 import { useVoyageLaytime, VoyageLaytimeCards } from '../laytime';
 import type { OperationsSection, SectionProps } from '../operations/section';
 import { ReportRow } from '../reports';
+import { CompletionPrompt } from './CompletionPrompt';
 import { EventSheet } from './EventSheet';
 import { useSof } from './queries';
-import { isFailed, isUnsent, type PortCall } from './rows';
 import { SignOffCard } from './SignOffCard';
 import { SofFooter } from './SofFooter';
 import { SofTimeline } from './SofTimeline';
@@ -24,15 +26,13 @@ import type { EventTarget } from './useEventForm';
 import { useStatements, type LoadedSof } from './useStatements';
 import { OrderWarning } from './Warnings';
 
-const PORT_CALLS: PortCall[] = ['load', 'discharge'];
-
 function SofSection(props: SectionProps): ReactNode {
   const query = useSof(props.voyage.id);
   const data = getVisibleData(query);
   if (data === undefined) {
     return (
       <Screen header={props.header}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryFallback query={query} />
       </Screen>
     );
   }
@@ -57,9 +57,8 @@ function StatementScreen({
   const statements = useStatements(voyage, sof);
   const { load, discharge } = statements;
   const canOperate = voyage.allowedActions.includes('operate');
-  const failedRow = [...load.rows, ...discharge.rows].find(
-    (row) => row.id === failedEntryId && isFailed(row),
-  );
+  const allRows = [...load.rows, ...discharge.rows];
+  const failedRow = allRows.find((row) => row.id === failedEntryId && isFailed(row.queued));
   const isLoadPortDone = canOperate && load.signOff && load.departure;
   const [portCall, setPortCall] = useState<PortCall>(
     failedRow?.portCall ?? (discharge.rows.length > 0 || isLoadPortDone ? 'discharge' : 'load'),
@@ -70,58 +69,53 @@ function StatementScreen({
   const statement = statements[portCall];
   const { port, rows, signOff } = statement;
 
-  // A new event is appended, which on a long statement is below the visible area.
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const unsentLastId = rows.slice(-1).find(isUnsent)?.id;
-  useEffect(() => {
-    if (!unsentLastId) return undefined;
-    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frameId);
-  }, [unsentLastId]);
-
-  return (
-    <Screen
-      header={header}
-      scrollRef={scrollRef}
-      onRefresh={query.refetch}
-      footer={canOperate && <SofFooter statement={statement} onAdd={setTarget} />}
-    >
+  const listHeader = (
+    <>
       <SegmentedControl
         options={PORT_CALLS.map((value) => ({ value, label: statements[value].port.name }))}
         value={portCall}
         onChange={setPortCall}
       />
-      <QueryView query={query}>
-        {() => (
-          <>
-            <VoyageLaytimeCards voyageId={voyage.id} portCall={portCall} />
-            {signOff && <SignOffCard signOff={signOff} timeZone={port.timeZone} />}
-            {canOperate && <OrderWarning statement={statement} />}
-            {rows.length === 0 && (
-              <EmptyState
-                icon={ClipboardList}
-                title={t('empty.title', { port: port.name })}
-                message={t(canOperate ? 'empty.operator' : 'empty.reader')}
-              />
-            )}
-            <SofTimeline
-              rows={rows}
-              timeZone={port.timeZone}
-              onEdit={canOperate ? (row) => setTarget({ type: row.type, row }) : undefined}
-            />
-            {rows.length > 0 && (
-              <ListGroup>
-                <ReportRow
-                  kind="sof"
-                  recordId={voyage.id}
-                  subject={voyage.vessel.name}
-                  hasUnsentEntries={[...load.rows, ...discharge.rows].some(isUnsent)}
-                />
-              </ListGroup>
-            )}
-          </>
-        )}
-      </QueryView>
+      {query.error && <RetryNotice reason="refreshFailed" onRetry={query.refetch} />}
+      <VoyageLaytimeCards voyageId={voyage.id} portCall={portCall} />
+      {signOff && <SignOffCard signOff={signOff} timeZone={port.timeZone} />}
+      {canOperate && <OrderWarning statement={statement} />}
+      {rows.length === 0 && (
+        <EmptyState
+          icon={ClipboardList}
+          title={t('empty.title', { port: port.name })}
+          message={t(canOperate ? 'empty.operator' : 'empty.reader')}
+        />
+      )}
+    </>
+  );
+  const listFooter = rows.length > 0 && (
+    <>
+      <CompletionPrompt voyage={voyage} statement={statement} />
+      <ListGroup>
+        <ReportRow
+          kind="sof"
+          recordId={voyage.id}
+          subject={voyage.vessel.name}
+          hasUnsentEntries={allRows.some(({ queued }) => isUnsent(queued))}
+        />
+      </ListGroup>
+    </>
+  );
+  return (
+    <Screen
+      header={header}
+      scroll={false}
+      footer={canOperate && <SofFooter statement={statement} onAdd={setTarget} />}
+    >
+      <SofTimeline
+        rows={rows}
+        timeZone={port.timeZone}
+        header={listHeader}
+        footer={listFooter}
+        onEdit={canOperate ? (row) => setTarget({ type: row.type, row }) : undefined}
+        onRefresh={query.refetch}
+      />
       {target && (
         <EventSheet statement={statement} target={target} onClose={() => setTarget(undefined)} />
       )}

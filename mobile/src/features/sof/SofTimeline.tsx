@@ -1,97 +1,100 @@
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { isUnsent } from '../../core/queue/entries';
 import { convertToCalendarDate } from '../../core/timeZone';
 import { useFormat } from '../../i18n/useFormat';
-import { Section, Stack, StatusPill, Text, TimelineRow } from '../../ui';
-import { QueuedEntryRow } from '../offline';
-import { isCurrent, isFailed, isUnsent, type SofRow } from './rows';
-import { useEventLabels } from './useEventLabels';
+import { SectionTitle, spacing, Stack, Text } from '../../ui';
+import { usePullToRefresh } from '../../ui/usePullToRefresh';
+import { EventRow } from './EventRow';
+import type { SofRow } from './rows';
 
 interface SofTimelineProps {
   rows: readonly SofRow[];
   timeZone: string;
+  /** Scrolls with the list, as does `footer`. */
+  header: ReactNode;
+  footer?: ReactNode;
   /** Omit it for a read-only timeline. */
   onEdit?: (row: SofRow) => void;
+  onRefresh?: () => Promise<unknown>;
 }
 
-interface DayGroup {
-  key: string;
-  at: string;
-  utcOffset: string;
-  rows: SofRow[];
-}
-
-/** Events by port day. A change of UTC offset starts a new group. */
-export function SofTimeline({ rows, timeZone, onEdit }: SofTimelineProps): ReactNode {
+/** A virtualized list of events by port day. A change of UTC offset starts a new heading. */
+export function SofTimeline({
+  rows,
+  timeZone,
+  header,
+  footer,
+  onEdit,
+  onRefresh,
+}: SofTimelineProps): ReactNode {
   const { t } = useTranslation('sof');
   const format = useFormat();
-  const groups: DayGroup[] = [];
-  for (const row of rows) {
-    const utcOffset = format.utcOffset(row.at, timeZone);
-    const key = `${convertToCalendarDate(row.at, timeZone)} ${utcOffset}`;
-    const group = groups.at(-1);
-    if (group?.key === key) group.rows.push(row);
-    else groups.push({ key, at: row.at, utcOffset, rows: [row] });
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  // A new event is appended, which on a long statement is below the visible area.
+  const listRef = useRef<FlashListRef<SofRow>>(null);
+  const lastRow = rows.at(-1);
+  const unsentLastId = isUnsent(lastRow?.queued) ? lastRow?.id : undefined;
+  useEffect(() => {
+    if (!unsentLastId) return undefined;
+    const frameId = requestAnimationFrame(() => listRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [unsentLastId]);
+
+  const getOffset = (row?: SofRow) => row && format.utcOffset(row.at, timeZone);
+  const getDayKey = (row?: SofRow) =>
+    row && `${convertToCalendarDate(row.at, timeZone)} ${getOffset(row)}`;
+
+  function renderRow({ item: row, index }: { item: SofRow; index: number }) {
+    const previousRow = rows[index - 1];
+    const offset = getOffset(row);
+    const dayKey = getDayKey(row);
+    return (
+      <>
+        {dayKey !== getDayKey(previousRow) && (
+          <View style={styles.heading}>
+            <SectionTitle
+              variant="label"
+              title={format.day(row.at, timeZone, { showWeekday: true })}
+              trailing={
+                offset !== getOffset(previousRow) && (
+                  <Text variant="footnote">{t('portTime', { offset })}</Text>
+                )
+              }
+            />
+          </View>
+        )}
+        <EventRow
+          row={row}
+          time={format.time(row.at, timeZone)}
+          isLast={dayKey !== getDayKey(rows[index + 1])}
+          onEdit={onEdit && (() => onEdit(row))}
+        />
+      </>
+    );
   }
 
-  return groups.map(({ key, at, utcOffset, rows: dayRows }, groupIndex) => (
-    <Section
-      key={key}
-      variant="label"
-      title={format.day(at, timeZone, { showWeekday: true })}
-      trailing={
-        utcOffset !== groups[groupIndex - 1]?.utcOffset && (
-          <Text variant="footnote">{t('portTime', { offset: utcOffset })}</Text>
-        )
-      }
-    >
-      <Stack gap="none">
-        {dayRows.map((row) => (
-          <EventRow
-            key={row.id}
-            row={row}
-            time={format.time(row.at, timeZone)}
-            isLast={row === dayRows.at(-1)}
-            onEdit={onEdit && (() => onEdit(row))}
-          />
-        ))}
-      </Stack>
-    </Section>
-  ));
-}
-
-interface EventRowProps {
-  row: SofRow;
-  time: string;
-  isLast: boolean;
-  onEdit?: () => void;
-}
-
-function getStatus(row: SofRow): 'replaced' | 'withdrawn' | 'correction' | undefined {
-  if (isFailed(row)) return undefined;
-  if (row.isReplaced) return 'replaced';
-  if (row.isVoid) return 'withdrawn';
-  return row.isCorrection ? 'correction' : undefined;
-}
-
-function EventRow({ row, time, isLast, onEdit }: EventRowProps): ReactNode {
-  const { t } = useTranslation('sof');
-  const { getTitle } = useEventLabels();
-  const status = getStatus(row);
-  const tone = status === 'correction' ? 'info' : 'neutral';
   return (
-    <QueuedEntryRow entry={row.queued} onEdit={onEdit}>
-      <TimelineRow
-        time={time}
-        title={getTitle(row)}
-        subtitle={row.remark}
-        pending={isUnsent(row)}
-        strikethrough={row.isReplaced || row.isVoid}
-        trailing={status && <StatusPill label={t(`statuses.${status}`)} tone={tone} />}
-        isLast={isLast}
-        onPress={isCurrent(row) ? onEdit : undefined}
-      />
-    </QueuedEntryRow>
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ id }) => id}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<Stack>{header}</Stack>}
+      ListFooterComponent={<Stack style={styles.footer}>{footer}</Stack>}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.lg },
+});

@@ -1,24 +1,15 @@
 import type { Schema } from '../../core/api/types';
-import type { EntryItemOf, QueuedEntry } from '../../core/queue/entries';
+import { isFailed, isUnsent, type EntryItemOf, type QueuedEntry } from '../../core/queue/entries';
 
-export type PortCall = Schema<'PortCall'>;
 export type EventType = Schema<'SofEventType'>;
 export type QueuedSofEntry = QueuedEntry<EntryItemOf<'sof'>>;
 
 /** An entry from the server, or a queued one as the server will store it. */
 export type SofRow = Omit<Schema<'SofEntryResponse'>, 'voyageId'> & { queued?: QueuedSofEntry };
 
-export function isFailed(row: SofRow): boolean {
-  return row.queued?.state.status === 'failed';
-}
-
-export function isUnsent(row: SofRow): boolean {
-  return row.queued !== undefined && row.queued.state.status !== 'synced';
-}
-
 /** Whether the row states a fact as it now stands. */
 export function isCurrent(row: SofRow): boolean {
-  return !row.isReplaced && !row.isVoid && !isFailed(row);
+  return !row.isReplaced && !row.isVoid && !isFailed(row.queued);
 }
 
 /** Whether this is the event that starts the voyage. */
@@ -27,8 +18,8 @@ export function isDeparture({ portCall, type }: Pick<SofRow, 'portCall' | 'type'
 }
 
 function isVisible(row: SofRow): boolean {
-  if (row.signedOff || row.isCorrection || isFailed(row)) return true;
-  return !row.isReplaced && (!row.isVoid || isUnsent(row));
+  if (row.signedOff || row.isCorrection || isFailed(row.queued)) return true;
+  return !row.isReplaced && (!row.isVoid || isUnsent(row.queued));
 }
 
 function appendQueuedEntry(
@@ -58,7 +49,7 @@ function appendQueuedEntry(
   };
   const markReplaced = (row: SofRow): SofRow =>
     row.originalId === newRow.originalId ? { ...row, isReplaced: true } : row;
-  return [...(isFailed(newRow) ? rows : rows.map(markReplaced)), newRow];
+  return [...(isFailed(newRow.queued) ? rows : rows.map(markReplaced)), newRow];
 }
 
 /** Applies `queuedEntries` to `sof`, and returns the visible rows of both ports by event time. */

@@ -1,4 +1,5 @@
-import { isDeparture, type EventType, type PortCall, type SofRow } from './rows';
+import type { PortCall } from '../../core/portCall';
+import { isDeparture, type EventType, type SofRow } from './rows';
 
 export type SequenceEvent = Pick<
   SofRow,

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { isFailed } from '../../core/queue/entries';
 import type { EntryItemOf } from '../../core/queue/entries';
 import { useFormat } from '../../i18n/useFormat';
 import { useEntryActions } from '../offline';
-import { isFailed, type SofRow } from './rows';
+import type { SofRow } from './rows';
 import { findOpenStoppage } from './sequence';
 import type { EventValues } from './useEventForm';
 import { useEventLabels } from './useEventLabels';
@@ -48,7 +49,7 @@ export function useEventActions({ voyageId, portCall, port, events }: Statement)
 
   return {
     async saveEvent(values, row) {
-      if (row && isFailed(row)) {
+      if (row && isFailed(row.queued)) {
         const item = { ...buildItem(values, row), replacesId: row.replacesId, isVoid: row.isVoid };
         await replace(row.id, item, buildLabel(item));
       } else {

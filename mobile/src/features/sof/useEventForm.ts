@@ -2,19 +2,12 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { Schema } from '../../core/api/types';
+import { STOPPAGE_REASONS } from '../../core/portCall';
+import { isFailed } from '../../core/queue/entries';
 import { useFieldSchemas, useZodForm } from '../../ui/form';
-import { isFailed, type EventType, type SofRow } from './rows';
+import type { EventType, SofRow } from './rows';
 import { listEventTypes } from './sequence';
 import type { Statement } from './useStatements';
-
-export const STOPPAGE_REASONS = [
-  'weather',
-  'shifting',
-  'idle',
-  'strike',
-  'vessel_breakdown',
-] as const satisfies Schema<'StoppageReason'>[];
 
 /** What the event sheet opens for: a new event of `type`, or the existing `row`. */
 export interface EventTarget {
@@ -47,7 +40,7 @@ export function useEventForm(statement: Statement, { type, row }: EventTarget): 
     });
 
   // A correction's remark explains the change, so it starts empty.
-  const keepsRemark = row !== undefined && (!isCorrection || isFailed(row));
+  const keepsRemark = row !== undefined && (!isCorrection || isFailed(row.queued));
   return useZodForm(schema, {
     type,
     at: row?.at ?? getCurrentMinute(),

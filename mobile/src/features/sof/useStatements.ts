@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import type { Schema } from '../../core/api/types';
+import type { PortCall } from '../../core/portCall';
 import { useQueuedEntries } from '../offline';
-import { buildSofRows, isCurrent, isDeparture, type PortCall, type SofRow } from './rows';
+import { buildSofRows, isCurrent, isDeparture, type SofRow } from './rows';
 
 /** The Statement of Facts of one port call, including the entries that are still queued. */
 export interface Statement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Card, ErrorState, QueryScreen, Screen, ScreenHeader } from '../../ui';
+import { Button, Card, ForbiddenScreen, QueryScreen } from '../../ui';
 import { FieldRow, FormScreen, TonnesField } from '../../ui/form';
 import { useVoyage } from '../voyages/queries';
 import { HoldBar } from './HoldBar';
@@ -33,9 +33,7 @@ export function StowageFormScreen({ route }: ScreenProps<'StowageForm'>): ReactN
                 startsWithSuggestion={start === 'suggestion'}
               />
             ) : (
-              <Screen header={<ScreenHeader title={t('edit')} />}>
-                <ErrorState kind="forbidden" />
-              </Screen>
+              <ForbiddenScreen title={t('edit')} />
             )
           }
         </QueryScreen>

@@ -6,15 +6,14 @@ import { z } from 'zod';
 
 import { ActionSheet, Button, Chip, ChipRow, ErrorNotice, Row, Stack, Text } from '../../ui';
 import {
-  FieldRow,
   NumberField,
   TonnesField,
   useFieldSchemas,
   useFormSubmit,
   useZodForm,
 } from '../../ui/form';
+import type { Voyage } from '../voyages/queries';
 import { buildAmountShape } from './amountSchema';
-import type { Voyage } from './selection';
 import { BookingWarning } from './TallyWarnings';
 import { sumSubtotals, type Selection } from './totals';
 import type { RunningTally } from './useRunningTally';
@@ -69,10 +68,15 @@ export function EntryPad({ voyage, tally, defaultSelection }: EntryPadProps): Re
           />
         ))}
       </ChipRow>
-      <FieldRow>
-        <TonnesField {...inputProps} name="tonnes" label={t('form.tonnes')} />
-        <NumberField {...inputProps} name="pieces" label={t('form.pieces')} isInteger />
-      </FieldRow>
+      {/* Unlike a FieldRow, this never stacks, which would leave no room for the list. */}
+      <Row align="flex-start">
+        <Stack fill>
+          <TonnesField {...inputProps} name="tonnes" label={t('form.tonnes')} />
+        </Stack>
+        <Stack fill>
+          <NumberField {...inputProps} name="pieces" label={t('form.pieces')} isInteger />
+        </Stack>
+      </Row>
       <ErrorNotice error={error} />
       <Row gap="lg" justify="space-between">
         <Stack gap="none" fill>
@@ -81,7 +85,7 @@ export function EntryPad({ voyage, tally, defaultSelection }: EntryPadProps): Re
             {formatAmount(total)}
           </Text>
         </Stack>
-        <Button fill label={t('add')} disabled={!hasAmount} onPress={submit} />
+        <Button label={t('add')} disabled={!hasAmount} onPress={submit} />
       </Row>
       {pickerName && (
         <ActionSheet

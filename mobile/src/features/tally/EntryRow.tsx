@@ -3,10 +3,12 @@ import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isUnsent } from '../../core/queue/entries';
 import { useFormat } from '../../i18n/useFormat';
 import { ListRow, StatusPill } from '../../ui';
-import { QueuedEntryRow } from '../offline';
-import { getPortTimeZone, type Voyage } from './selection';
+import { FailureNotice, QueueBadge } from '../offline';
+import type { Voyage } from '../voyages/queries';
+import { getPortTimeZone } from './selection';
 import type { Tally } from './totals';
 import type { TallyRow } from './useRunningTally';
 import { useTallyLabels } from './useTallyLabels';
@@ -34,15 +36,21 @@ export function EntryRow({ voyage, tally, row, onEdit }: EntryRowProps): ReactNo
     row.replacesId && !row.isVoid && t('corrected'),
   ];
   return (
-    <QueuedEntryRow entry={row.queued} onEdit={onEdit} badgeAlignment="center">
+    <>
       <ListRow
         icon={DIRECTION_ICONS[row.direction]}
         title={row.isVoid ? t('withdraw.queueLabel', { description }) : description}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={isCancelled && <StatusPill label={t('bookingCancelled')} tone="error" />}
-        chevron={Boolean(onEdit) && !row.queued && !isCancelled}
+        trailing={
+          isUnsent(row.queued) ? (
+            <QueueBadge entry={row.queued} />
+          ) : (
+            isCancelled && <StatusPill label={t('bookingCancelled')} tone="error" />
+          )
+        }
         onPress={row.isVoid ? undefined : onEdit}
       />
-    </QueuedEntryRow>
+      <FailureNotice entry={row.queued} onEdit={onEdit} />
+    </>
   );
 }

@@ -3,8 +3,9 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { isFailed } from '../../core/queue/entries';
 import { useFormat } from '../../i18n/useFormat';
-import { Button, ButtonRow, ConfirmSheet, ErrorNotice, Sheet } from '../../ui';
+import { ConfirmSheet, Sheet } from '../../ui';
 import {
   ChoiceChipsField,
   DateTimeField,
@@ -16,10 +17,12 @@ import {
   useFormSubmit,
   useZodForm,
 } from '../../ui/form';
+import { EntrySheetButtons } from '../operations/EntrySheetButtons';
+import type { Voyage } from '../voyages/queries';
 import { buildAmountShape } from './amountSchema';
-import { getPortTimeZone, type Voyage } from './selection';
+import { getPortTimeZone } from './selection';
 import { DIRECTIONS, type Tally } from './totals';
-import { isFailed, type TallyRow } from './useRunningTally';
+import type { TallyRow } from './useRunningTally';
 import { useTallyActions } from './useTallyActions';
 import { useTallyLabels } from './useTallyLabels';
 
@@ -32,7 +35,7 @@ interface EntrySheetProps {
 
 /** Corrects or withdraws one entry. Open while it is mounted. */
 export function EntrySheet({ voyage, tally, row, onClose }: EntrySheetProps): ReactNode {
-  const { t } = useTranslation(['tally', 'common']);
+  const { t } = useTranslation('tally');
   const format = useFormat();
   const fields = useFieldSchemas();
   const { options, describeItem } = useTallyLabels(tally);
@@ -83,44 +86,31 @@ export function EntrySheet({ voyage, tally, row, onClose }: EntrySheetProps): Re
           label={t('form.direction')}
           options={options.direction}
         />
-        <FieldRow>
-          {(['holdId', 'bookingId'] as const).map((name) => (
-            <SelectField
-              key={name}
-              control={control}
-              name={name}
-              label={t(`form.${name}`)}
-              options={options[name]}
-            />
-          ))}
-        </FieldRow>
+        {(['holdId', 'bookingId'] as const).map((name) => (
+          <SelectField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`form.${name}`)}
+            options={options[name]}
+          />
+        ))}
         <DateTimeField
           control={control}
           name="at"
           label={t('form.at')}
           timeZone={getPortTimeZone(voyage, direction)}
         />
-        <ErrorNotice error={saving.error} />
-        {!isFailed(row.queued) && (
-          <Button
-            variant="link"
-            label={t('withdraw.action')}
-            onPress={() => setIsConfirming(true)}
-          />
-        )}
-        <ButtonRow>
-          <Button
-            variant="muted"
-            label={t(isDirty ? 'common:actions.discard' : 'common:actions.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            fill
-            label={t('common:actions.save')}
-            loading={saving.isSubmitting}
-            onPress={saving.submit}
-          />
-        </ButtonRow>
+        <EntrySheetButtons
+          isDirty={isDirty}
+          saving={saving}
+          withdrawal={
+            isFailed(row.queued)
+              ? undefined
+              : { label: t('withdraw.action'), onPress: () => setIsConfirming(true) }
+          }
+          onClose={onClose}
+        />
       </Sheet>
       {isConfirming && (
         <ConfirmSheet

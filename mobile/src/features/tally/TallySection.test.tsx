@@ -7,7 +7,7 @@ import { buildTally, SOYBEANS, TALLY_ENTRY } from '../../../test/tallyFactories'
 import { buildVoyage } from '../../../test/voyageFactories';
 import type { EntryItemOf } from '../../core/queue/entries';
 import { getEntryQueue } from '../../core/queue/entryQueue';
-import type { Voyage } from './selection';
+import type { Voyage } from '../voyages/queries';
 import { tallySection } from './TallySection';
 
 async function renderTally(tally = buildTally(), overrides: Partial<Voyage> = {}) {

@@ -2,8 +2,9 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isFailed, isUnsent } from '../../core/queue/entries';
 import { useFormat } from '../../i18n/useFormat';
-import { EmptyState, getVisibleData, ListGroup, PagedList, QueryView, Screen } from '../../ui';
+import { EmptyState, getVisibleData, ListGroup, PagedList, QueryFallback, Screen } from '../../ui';
 import type { OperationsSection, SectionProps } from '../operations/section';
 import { ReportRow } from '../reports';
 import { EntryPad } from './EntryPad';
@@ -13,7 +14,7 @@ import { useTally, useTallyEntries } from './queries';
 import { getDefaultSelection, getPortTimeZone } from './selection';
 import { DiscrepancyNotices } from './TallyWarnings';
 import { TotalsCard } from './TotalsCard';
-import { isFailed, useRunningTally, type LoadedTally, type TallyRow } from './useRunningTally';
+import { useRunningTally, type LoadedTally, type TallyRow } from './useRunningTally';
 
 function TallySection(props: SectionProps): ReactNode {
   const query = useTally(props.voyage.id);
@@ -22,7 +23,7 @@ function TallySection(props: SectionProps): ReactNode {
   if (data === undefined) {
     return (
       <Screen header={props.header}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryFallback query={query} />
       </Screen>
     );
   }
@@ -105,9 +106,7 @@ function TallyScreen({
                   kind="tally"
                   recordId={voyage.id}
                   subject={voyage.vessel.name}
-                  hasUnsentEntries={rows.some(
-                    ({ queued }) => queued && queued.state.status !== 'synced',
-                  )}
+                  hasUnsentEntries={rows.some(({ queued }) => isUnsent(queued))}
                 />
               </ListGroup>
             </>

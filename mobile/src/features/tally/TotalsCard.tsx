@@ -1,16 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { MISSING_VALUE } from '../../core/format/formatter';
 import { Card, Divider, Row, SegmentedControl, Stack, Text } from '../../ui';
 import { DIRECTIONS, sumSubtotals, type Tally, type Totals } from './totals';
 import { useTallyLabels } from './useTallyLabels';
 
 const GROUPINGS = ['holdId', 'bookingId'] as const;
+/** The window width, in points at normal text size, that three columns need. */
+const MIN_TABLE_WIDTH = 300;
 
 export function TotalsCard({ tally }: { tally: Tally }): ReactNode {
   const { t } = useTranslation('tally');
   const { options } = useTallyLabels(tally);
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('holdId');
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_TABLE_WIDTH;
   const groups = options[grouping]
     .filter(({ value }) => tally.subtotals.some((subtotal) => subtotal[grouping] === value))
     .map((option) => ({
@@ -26,7 +32,7 @@ export function TotalsCard({ tally }: { tally: Tally }): ReactNode {
         onChange={setGrouping}
       />
       <Row>
-        <Stack fill />
+        {!isStacked && <Stack fill />}
         {DIRECTIONS.map((direction) => (
           <Stack key={direction} fill>
             <Text variant="label" align="right">
@@ -35,8 +41,8 @@ export function TotalsCard({ tally }: { tally: Tally }): ReactNode {
           </Stack>
         ))}
       </Row>
-      {groups.map(({ value, label, description, totals }) => (
-        <TotalsRow key={value} tally={tally} label={label} caption={description} totals={totals} />
+      {groups.map(({ value, ...group }) => (
+        <TotalsRow key={value} {...group} tally={tally} isStacked={isStacked} />
       ))}
       <Divider />
       <TotalsRow
@@ -44,6 +50,7 @@ export function TotalsCard({ tally }: { tally: Tally }): ReactNode {
         tally={tally}
         label={t('totals.total')}
         totals={sumSubtotals(tally.subtotals)}
+        isStacked={isStacked}
       />
     </Card>
   );
@@ -52,37 +59,53 @@ export function TotalsCard({ tally }: { tally: Tally }): ReactNode {
 interface TotalsRowProps {
   tally: Tally;
   label: string;
-  caption?: string;
+  description?: string;
   totals: Totals;
+  /** Gives the figures the whole width, below the label. */
+  isStacked: boolean;
   isTotal?: boolean;
 }
 
-function TotalsRow({ tally, label, caption, totals, isTotal }: TotalsRowProps): ReactNode {
+function TotalsRow({
+  tally,
+  label,
+  description,
+  totals,
+  isStacked,
+  isTotal,
+}: TotalsRowProps): ReactNode {
   const { formatAmount } = useTallyLabels(tally);
-  const variant = isTotal ? 'cardTitle' : 'bodySmall';
+  const variant = isTotal ? 'bodyStrong' : 'bodySmall';
+  const title = (
+    <Text variant={variant} weight="semibold">
+      {label}
+    </Text>
+  );
+  // A booking's name is too long for the first column, which then holds its description.
+  const isTitleAbove = isStacked || description !== undefined;
+  const caption = description && <Text variant="footnote">{description}</Text>;
   return (
-    <Row align="flex-start">
-      <Stack gap="none" fill>
-        <Text variant={variant} weight="semibold">
-          {label}
-        </Text>
-        {caption && <Text variant="footnote">{caption}</Text>}
-      </Stack>
-      {DIRECTIONS.map((direction) => {
-        const { tonnes, pieces } = totals[direction];
-        return (
-          <Stack key={direction} gap="none" fill>
-            <Text variant={variant} align="right" tabular>
-              {tonnes || pieces ? formatAmount(tonnes ? { tonnes } : { pieces }) : '–'}
-            </Text>
-            {tonnes > 0 && pieces > 0 && (
-              <Text variant="footnote" align="right" tabular>
-                {formatAmount({ pieces })}
+    <Stack gap="none">
+      {isTitleAbove && title}
+      {isStacked && caption}
+      <Row align="flex-start">
+        {!isStacked && <Stack fill>{caption || title}</Stack>}
+        {DIRECTIONS.map((direction) => {
+          const { tonnes, pieces } = totals[direction];
+          return (
+            <Stack key={direction} gap="none" fill>
+              <Text variant={variant} align="right" tabular>
+                {tonnes || pieces ? formatAmount(tonnes ? { tonnes } : { pieces }) : MISSING_VALUE}
               </Text>
-            )}
-          </Stack>
-        );
-      })}
-    </Row>
+              {tonnes > 0 && pieces > 0 && (
+                <Text variant="footnote" align="right" tabular>
+                  {formatAmount({ pieces })}
+                </Text>
+              )}
+            </Stack>
+          );
+        })}
+      </Row>
+    </Stack>
   );
 }

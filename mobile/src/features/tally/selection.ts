@@ -1,8 +1,6 @@
-import type { Schema } from '../../core/api/types';
+import type { Voyage } from '../voyages/queries';
 import type { Direction, Selection } from './totals';
 import type { RunningTally } from './useRunningTally';
-
-export type Voyage = Schema<'VoyageResponse'>;
 
 export function getPortTimeZone(voyage: Voyage, direction: Direction): string {
   return (direction === 'load' ? voyage.loadPortDetails : voyage.dischargePortDetails).timeZone;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { EntryItemOf, QueuedEntry } from '../../core/queue/entries';
+import { isFailed, type EntryItemOf, type QueuedEntry } from '../../core/queue/entries';
 import { useQueuedEntries } from '../offline';
 import { getPagedItems } from '../session';
 import { isDeparture } from '../sof/rows';
@@ -28,12 +28,6 @@ export interface RunningTally extends Tally {
   queuedSailedAt?: string;
 }
 
-const NO_SERVER_DATA = { query: { dataUpdatedAt: 0 } };
-
-export function isFailed(entry?: QueuedEntry): boolean {
-  return entry?.state.status === 'failed';
-}
-
 function listAcceptedItems<Item>(entries: readonly (QueuedEntry & { item: Item })[]): Item[] {
   return entries.filter((entry) => !isFailed(entry)).map(({ item }) => item);
 }
@@ -46,7 +40,7 @@ export function useRunningTally(
   const tally = query.data;
   const entriesData = entriesQuery.data;
   const serverRows = useMemo(() => getPagedItems({ data: entriesData }), [entriesData]);
-  const allEntries = useQueuedEntries(voyageId, 'tally', NO_SERVER_DATA);
+  const allEntries = useQueuedEntries(voyageId, 'tally');
   const unlisted = useQueuedEntries(voyageId, 'tally', { query: entriesQuery, items: serverRows });
   const unconfirmed = useQueuedEntries(voyageId, 'tally', { query });
   const sofItems = listAcceptedItems(useQueuedEntries(voyageId, 'sof', { query }));

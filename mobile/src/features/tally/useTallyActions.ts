@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { isFailed } from '../../core/queue/entries';
 import { useFormat } from '../../i18n/useFormat';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useEntryActions } from '../offline';
-import { getPortTimeZone, type Voyage } from './selection';
+import type { Voyage } from '../voyages/queries';
+import { getPortTimeZone } from './selection';
 import type { Tally, TallyItem } from './totals';
-import { isFailed, type TallyRow } from './useRunningTally';
+import type { TallyRow } from './useRunningTally';
 import { useTallyLabels } from './useTallyLabels';
 
 type EntryValues = Omit<TallyItem, 'id'>;

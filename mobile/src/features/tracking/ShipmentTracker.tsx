@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n/useFormat';
 import { Card, QueryView, Skeleton, Stack, Text } from '../../ui';
-import { useApiQuery } from '../session';
+import { useVoyage } from '../voyages/queries';
 import type { TrackedVoyage } from './queries';
 import { TrackingBackdrop } from './TrackingBackdrop';
 import { useLiveTracking } from './useLiveTracking';
@@ -58,7 +58,7 @@ export function ShipmentHero({ voyage, subtitle }: ShipmentHeroProps): ReactNode
 
 /** Compact live tracking of a voyage in progress. It opens the voyage. */
 export function ShipmentTracker({ voyageId }: { voyageId: string }): ReactNode {
-  const query = useApiQuery('/api/v1/voyages/{voyage_id}', { path: { voyage_id: voyageId } });
+  const query = useVoyage(voyageId);
   return (
     <QueryView query={query} skeleton={<Skeleton height={MIN_HEIGHT} />}>
       {(voyage) => <ShipmentHero voyage={voyage} />}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { MISSING_VALUE } from '../../core/format/formatter';
 import { useFormat } from '../../i18n/useFormat';
 import { Card, Notice, radius, Stack, StatGrid, Text } from '../../ui';
 import { RouteMap } from '../maps';
@@ -10,7 +11,9 @@ import type { Position, TrackedVoyage } from './queries';
 import { useLiveTracking } from './useLiveTracking';
 import { useMapContent } from './useMapContent';
 
-const MISSING_VALUE = '–';
+const MAX_MAP_HEIGHT = 360;
+/** Keeps the ETA in view on a small phone. */
+const MAP_WINDOW_FRACTION = 0.35;
 
 function PositionDetails({
   position,
@@ -47,32 +50,35 @@ function PositionDetails({
   );
 }
 
-/** The map of a voyage that has sailed, with its ETA below. */
+/** The map of a voyage in progress, with its ETA below. */
 export function TrackingCard({ voyage }: { voyage: TrackedVoyage }): ReactNode {
   const { t } = useTranslation('tracking');
   const live = useLiveTracking(voyage);
   const tracking = live.query.data;
+  const { height } = useWindowDimensions();
   const content = useMapContent(voyage, live);
   return (
     <Card padding="none" gap="none" style={styles.card}>
-      <RouteMap {...content} style={styles.map} />
-      {voyage.status !== 'completed' && (
-        <Stack padding="lg">
-          <EtaSummary
-            port={voyage.dischargePortDetails}
-            etaAt={live.etaAt}
-            progress={tracking?.progress ?? null}
-          />
-          {live.position ? (
-            <PositionDetails position={live.position} remainingNm={live.remainingNm} />
-          ) : (
-            <Text variant="caption">{t('noPosition')}</Text>
-          )}
-          {tracking?.hasUnconfirmedJump && <Notice tone="warning" message={t('jump')} />}
-        </Stack>
-      )}
+      <RouteMap
+        {...content}
+        style={{ height: Math.min(MAX_MAP_HEIGHT, height * MAP_WINDOW_FRACTION) }}
+      />
+
+      <Stack padding="lg">
+        <EtaSummary
+          port={voyage.dischargePortDetails}
+          etaAt={live.etaAt}
+          progress={tracking?.progress ?? null}
+        />
+        {live.position ? (
+          <PositionDetails position={live.position} remainingNm={live.remainingNm} />
+        ) : (
+          <Text variant="caption">{t('noPosition')}</Text>
+        )}
+        {tracking?.hasUnconfirmedJump && <Notice tone="warning" message={t('jump')} />}
+      </Stack>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { borderRadius: radius.hero }, map: { height: 300 } });
+const styles = StyleSheet.create({ card: { borderRadius: radius.hero } });

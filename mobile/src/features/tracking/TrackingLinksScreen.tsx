@@ -19,6 +19,7 @@ import {
   ScreenHeader,
 } from '../../ui';
 import { usePermission } from '../session';
+import { useVoyage } from '../voyages/queries';
 import { CreateLinkSheet } from './CreateLinkSheet';
 import { useRevokeTrackingLink, useTrackingLinks, type TrackingLink } from './queries';
 
@@ -68,19 +69,30 @@ function LinkCard({ link }: { link: TrackingLink }): ReactNode {
 function LinkList({ voyageId }: { voyageId: string }): ReactNode {
   const { t } = useTranslation('tracking', { keyPrefix: 'links' });
   const query = useTrackingLinks(voyageId);
+  const voyage = useVoyage(voyageId).data;
+  const hasEnded = voyage?.status === 'completed' || voyage?.status === 'cancelled';
   const [isCreating, setIsCreating] = useState(false);
   return (
     <Screen
       scroll={false}
-      header={<ScreenHeader title={t('title')} />}
-      footer={query.data && <Button label={t('create')} onPress={() => setIsCreating(true)} />}
+      header={<ScreenHeader title={t('title')} subtitle={voyage?.vessel.name} />}
+      footer={
+        query.data &&
+        !hasEnded && <Button label={t('create')} onPress={() => setIsCreating(true)} />
+      }
     >
       <PagedList
         query={query}
         header={<Notice message={t('intro')} />}
         keyExtractor={({ id }) => id}
         renderItem={(link) => <LinkCard key={link.id} link={link} />}
-        empty={<EmptyState icon={Link} title={t('emptyTitle')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon={Link}
+            title={t('emptyTitle')}
+            message={t(hasEnded ? 'endedMessage' : 'emptyMessage')}
+          />
+        }
       />
       <CreateLinkSheet
         voyageId={voyageId}

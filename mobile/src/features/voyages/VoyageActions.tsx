@@ -6,12 +6,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
-import { Button, ButtonRow, ConfirmSheet } from '../../ui';
+import { Button, ButtonRow, ConfirmSheet, IconButton } from '../../ui';
 import { ActionBar, type BarAction } from '../itinerary';
 import { CompleteVoyageSheet, useIsUnderway } from '../operations';
 import { useVoyageCommand, type Voyage } from './queries';
@@ -89,8 +90,8 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
     onPress: () => navigation.navigate('PositionForm', { voyageId: id }),
   };
   const openTrackingLinks = (): void => navigation.navigate('TrackingLinks', { voyageId: id });
-  // Links outlive the voyage, so they stay revocable after it.
-  if (voyage.status === 'completed' && voyage.allowedActions.includes('operate')) {
+  // Links can be shared before sailing, and stay revocable after the voyage.
+  if (!isReporting && voyage.allowedActions.includes('operate')) {
     actions.push({
       label: t('links.title', { ns: 'tracking' }),
       icon: Link,
@@ -112,9 +113,8 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
         isPending={publish.isPending || close.isPending}
       >
         {isReporting && (
-          <Button
-            variant="outline"
-            icon={Link}
+          <IconButton
+            icon={Share2}
             label={t('actions.share', { ns: 'common' })}
             onPress={openTrackingLinks}
           />

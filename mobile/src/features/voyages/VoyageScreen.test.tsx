@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi';
 import { pressText } from '../../../test/renderForm';
 import { renderScreen } from '../../../test/renderScreen';
+import { buildTracking } from '../../../test/trackingFactories';
 import { buildDraftVoyage, buildVoyage } from '../../../test/voyageFactories';
 import { openActionMenu } from '../../../test/openActionMenu';
 import { useVerificationPrompt } from '../session';
@@ -12,6 +13,8 @@ const URL = '/api/v1/voyages/voyage-1';
 
 function renderVoyage(reply: object) {
   fakeApi.on('get', URL, reply);
+  fakeApi.on('get', `${URL}/tracking`, buildTracking());
+  fakeApi.on('get', `${URL}/reporting-device`, { isThisDevice: false, reporterName: null });
   fakeApi.on('get', `${URL}/matches`, { items: [] });
   fakeApi.on('get', '/api/v1/bookings', createPage([]));
   fakeApi.on('get', '/api/v1/organizations/org-1/profile', { completedVoyageCount: 14 });
@@ -95,4 +98,23 @@ test('shows a voyage that is not visible as not found', async () => {
   await renderVoyage(createErrorResponse(404, 'not_found', 'Not visible'));
 
   expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});
+
+test('leads from a draft to its IFS Plan, but not to cargo work', async () => {
+  const { getCurrentRoute } = await renderVoyage(buildDraftVoyage());
+  await screen.findByText('Draft');
+  expect(screen.queryByText('Tally')).toBeNull();
+
+  await pressText('IFS Plan');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'VoyageOperations',
+    params: { section: 'plan' },
+  });
+});
+
+test('shows the planned route before sailing', async () => {
+  await renderVoyage(buildVoyage());
+
+  expect(await screen.findByTestId('route-map')).toBeOnTheScreen();
 });

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { ListGroup, QueryScreen, Screen, ScreenHeader } from '../../ui';
+import { QueryScreen, Screen, ScreenHeader } from '../../ui';
 import { BookingsSection } from '../bookings';
-import { DocumentsRow } from '../documents';
+
 import { ItineraryCard, useRefreshScreen } from '../itinerary';
 import { LaytimeTermsCard } from '../laytime';
 import { MatchesCard } from '../matches';
-import { SectionChips, useIsUnderway } from '../operations';
+import { SectionChips, SectionPrefetch, useIsUnderway } from '../operations';
 import { OrganizationRow } from '../profiles';
-import { ReportingCard, TrackingCard } from '../tracking';
+import { ReportingCard, TrackingCard, VoyageMap } from '../tracking';
 import { useVoyage, type Voyage } from './queries';
+import { usePrefetchCards } from './usePrefetchCards';
 import { hasVoyageActions, VoyageActions } from './VoyageActions';
 import { VoyageHistory } from './VoyageHistory';
 import { VoyageNotice } from './VoyageNotice';
@@ -19,31 +20,45 @@ import { VoyageStatusPill } from './VoyageStatusPill';
 import { VoyageTermsCard } from './VoyageTermsCard';
 import { VoyageVesselCard } from './VoyageVesselCard';
 
+function RouteCards({ voyage }: { voyage: Voyage }): ReactNode {
+  const isUnderway = useIsUnderway(voyage);
+  if (!voyage.isFollowing) return <ItineraryCard itinerary={voyage} />;
+  const canReport = voyage.status === 'in_progress' && voyage.allowedActions.includes('operate');
+  return (
+    <>
+      {isUnderway ? (
+        <TrackingCard voyage={voyage} />
+      ) : (
+        <ItineraryCard itinerary={voyage} map={<VoyageMap voyage={voyage} />} />
+      )}
+      <SectionChips voyage={voyage} />
+      <SectionPrefetch voyage={voyage} />
+      {canReport && <ReportingCard voyage={voyage} />}
+      {isUnderway && <ItineraryCard itinerary={voyage} />}
+    </>
+  );
+}
+
 function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
   const { id, isOwn, isFollowing, isOnMarket, status } = voyage;
-  const isUnderway = useIsUnderway(voyage);
-  const isTracked = isFollowing && (isUnderway || status === 'completed');
-  const canReport = status === 'in_progress' && voyage.allowedActions.includes('operate');
+  const hasSailed = status === 'in_progress' || status === 'completed';
+  const bookings = isFollowing && status !== 'draft' && <BookingsSection voyageId={id} />;
+  const terms = (isOwn || isOnMarket) && (
+    <>
+      <VoyageTermsCard voyage={voyage} />
+      <LaytimeTermsCard terms={voyage.laytimeTerms} currency={voyage.currency} />
+    </>
+  );
   return (
     <>
       <VoyageNotice voyage={voyage} />
-      {isTracked ? <TrackingCard voyage={voyage} /> : <ItineraryCard itinerary={voyage} />}
-      {status !== 'draft' && status !== 'cancelled' && <SectionChips voyage={voyage} />}
-      {canReport && <ReportingCard voyage={voyage} />}
-      {isTracked && <ItineraryCard itinerary={voyage} />}
-      {(isOwn || isOnMarket) && <VoyageTermsCard voyage={voyage} />}
-      {(isOwn || isOnMarket) && (
-        <LaytimeTermsCard terms={voyage.laytimeTerms} currency={voyage.currency} />
-      )}
+      <RouteCards voyage={voyage} />
+      {/* After sailing, the cargo on board matters more than the offer. */}
+      {hasSailed ? bookings : terms}
       {!isOwn && <OrganizationRow organization={voyage.organization} />}
       <VoyageVesselCard voyage={voyage} />
       {isOwn && isOnMarket && <MatchesCard subject={{ voyageId: id }} />}
-      {isFollowing && status !== 'draft' && <BookingsSection voyageId={id} />}
-      {isFollowing && (
-        <ListGroup>
-          <DocumentsRow scope={{ entityType: 'voyage', entityId: id }} />
-        </ListGroup>
-      )}
+      {hasSailed ? terms : bookings}
       <VoyageHistory voyage={voyage} />
     </>
   );
@@ -51,7 +66,9 @@ function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
 
 export function VoyageScreen({ route }: ScreenProps<'Voyage'>): ReactNode {
   const { t } = useTranslation('voyages');
-  const query = useVoyage(route.params.voyageId);
+  const { voyageId, isListing } = route.params;
+  const query = useVoyage(voyageId);
+  usePrefetchCards(voyageId, query.isPending && !isListing);
   const refreshScreen = useRefreshScreen(query);
   return (
     <QueryScreen query={query} title={t('voyage')}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PORT_CALLS } from '../../../core/portCall';
 import { useFormat } from '../../../i18n/useFormat';
 import { Card, KeyValueRow, Stack, Text } from '../../../ui';
 import { useExactDuration } from '../useExactDuration';
@@ -8,7 +9,6 @@ import {
   findPreset,
   getStoppagePercentages,
   parseTimeOfWeek,
-  PORT_CALLS,
   type LaytimeTerms,
   type PortTerms,
 } from './definitions';

@@ -4,17 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MONEY_DECIMALS } from '../../../core/money';
+import { PORT_CALLS, STOPPAGE_REASONS } from '../../../core/portCall';
 import { Button, Chip, ChipRow, Row, Section, Stack } from '../../../ui';
 import { ChoiceChipsField, FieldFrame, FieldRow, NumberField, SwitchField } from '../../../ui/form';
-import {
-  DESPATCH_BASES,
-  findPreset,
-  PORT_CALLS,
-  PRESET_WINDOWS,
-  PRESETS,
-  STOPPAGE_REASONS,
-  type Preset,
-} from './definitions';
+import { DESPATCH_BASES, findPreset, PRESET_WINDOWS, PRESETS, type Preset } from './definitions';
 import { AllowanceField, PortTermsFields } from './PortTermsFields';
 import { buildWindow, getWindowValues, type TermsControl, type TermsForm } from './termsForm';
 

@@ -1,21 +1,14 @@
 import type { Schema } from '../../../core/api/types';
+import type { StoppageReason } from '../../../core/portCall';
 
 export type LaytimeTerms = Schema<'LaytimeTerms'>;
 export type PortTerms = Schema<'PortLaytimeTerms'>;
-export type StoppageReason = Schema<'StoppageReason'>;
+
 export type ExceptedWindow = Schema<'ExceptedWindow'>;
 
-export const PORT_CALLS = ['load', 'discharge'] as const;
 export const DESPATCH_BASES = ['working_time_saved', 'all_time_saved'] as const;
 export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 export const PRESETS = ['SHINC', 'SHEX', 'SSHEX', 'FHEX'] as const;
-export const STOPPAGE_REASONS = [
-  'weather',
-  'shifting',
-  'strike',
-  'vessel_breakdown',
-  'idle',
-] as const;
 
 export type Preset = (typeof PRESETS)[number];
 export type Weekday = (typeof WEEKDAYS)[number];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Formatter } from '../../../core/format/formatter';
+import { STOPPAGE_REASONS } from '../../../core/portCall';
 import { useFormat } from '../../../i18n/useFormat';
 import { useFieldSchemas, useZodForm, type FieldSchemas } from '../../../ui/form';
 import {
@@ -10,7 +11,6 @@ import {
   getStoppagePercentages,
   parseTimeOfWeek,
   PRESET_WINDOWS,
-  STOPPAGE_REASONS,
   type ExceptedWindow,
   type LaytimeTerms,
   type PortTerms,

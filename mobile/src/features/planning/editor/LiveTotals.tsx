@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MISSING_VALUE } from '../../../core/format/formatter';
 import { useFormat } from '../../../i18n/useFormat';
 import { Row, Stack, Text } from '../../../ui';
 import { useFormatEstimatedTonnes } from '../FuelFigures';
 import { useLiveEstimates, type PlanControl } from './usePlanForm';
-
-const NO_VALUE = '–';
 
 export function LiveTotals({ control }: { control: PlanControl }): ReactNode {
   const { t } = useTranslation('planning');
@@ -17,17 +16,20 @@ export function LiveTotals({ control }: { control: PlanControl }): ReactNode {
   const isShort = shortageT > 0;
   const totals = [
     { label: t('distance'), value: format.distance(distanceNm) },
-    { label: t('duration'), value: durationH === null ? NO_VALUE : format.duration(durationH) },
+    {
+      label: t('duration'),
+      value: durationH === null ? MISSING_VALUE : format.duration(durationH),
+    },
     {
       label: t(isShort ? 'fuel.totalShort' : 'fuel.total'),
-      value: fuel ? formatTonnes(isShort ? shortageT : fuel.fuelT) : NO_VALUE,
+      value: fuel ? formatTonnes(isShort ? shortageT : fuel.fuelT) : MISSING_VALUE,
       tone: isShort ? ('warning' as const) : undefined,
     },
   ];
   return (
-    <Row>
+    <Row justify="space-between" align="flex-end" wrap>
       {totals.map(({ label, value, tone }) => (
-        <Stack key={label} gap="none" fill>
+        <Stack key={label} gap="none">
           <Text variant="label" tone={tone}>
             {label}
           </Text>

@@ -8,7 +8,7 @@ import {
   Button,
   ButtonRow,
   ErrorNotice,
-  ErrorState,
+  ForbiddenScreen,
   Notice,
   QueryScreen,
   Screen,
@@ -130,9 +130,7 @@ export function PlanFormScreen({ route, navigation }: ScreenProps<'PlanForm'>): 
             onSaved={handleSaved}
           />
         ) : (
-          <Screen header={<ScreenHeader title={t('form.title')} />}>
-            <ErrorState kind="forbidden" />
-          </Screen>
+          <ForbiddenScreen title={t('form.title')} />
         )
       }
     </QueryScreen>
@@ -140,5 +138,5 @@ export function PlanFormScreen({ route, navigation }: ScreenProps<'PlanForm'>): 
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

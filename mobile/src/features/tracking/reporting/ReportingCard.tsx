@@ -20,8 +20,7 @@ export function ReportingCard({ voyage }: { voyage: TrackedVoyage }): ReactNode 
     start.reset();
   }
 
-  if (permission === undefined) return null;
-  if (permission === 'unsupported') return <Notice message={t('unsupported')} />;
+  if (permission === undefined || permission === 'unsupported') return null;
   if (permission === 'denied') {
     const onPress = (): void => void Linking.openSettings().catch(showErrorToast);
     return <Notice message={t('denied')} action={{ label: t('openSettings'), onPress }} />;
