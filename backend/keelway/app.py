@@ -3,18 +3,20 @@ from types import TracebackType
 from typing import Literal
 
 from apiflask import APIFlask
+from apiflask.schema_adapters import registry
 from flask import request
 from flask.typing import ResponseReturnValue
 from flask_compress import Compress
 from flask_migrate import Migrate
 
-from keelway.core.database import db
+from keelway.core.database import READ_ONLY_BIND, READ_ONLY_ENGINE_OPTIONS, db
 from keelway.core.error_handlers import register_error_handlers
 from keelway.core.jobs import init_celery
-from keelway.core.json_provider import PydanticJsonProvider
+from keelway.core.json_provider import ModelAdapter, PydanticJsonProvider
 from keelway.core.openapi import complete_spec
 from keelway.core.rate_limits import limiter
-from keelway.core.requests import JsonRequest
+from keelway.core.read_only import run_read
+from keelway.core.requests import API_PREFIX, JsonRequest, PageSessionInterface, is_api_read
 from keelway.core.settings import Settings
 from keelway.core.socket_managers import create_client_manager
 from keelway.core.sockets import socketio
@@ -23,7 +25,6 @@ from keelway.features import import_feature_modules
 from keelway.integrations.mail import mail
 from keelway.integrations.registry import Integrations
 
-API_PREFIX = "/api/v1"
 JSON_BODY_LIMIT_BYTES = 2**20
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -33,9 +34,11 @@ SocketMode = Literal["threading", "gevent"]
 class TransactionalApp(APIFlask):
     request_class = JsonRequest
     json_provider_class = PydanticJsonProvider
+    session_interface = PageSessionInterface()
 
     def dispatch_request(self) -> ResponseReturnValue:
-        return run_in_transaction(super().dispatch_request)
+        run_view = run_read if is_api_read() else run_in_transaction
+        return run_view(super().dispatch_request)
 
     def log_exception(
         self, exc_info: tuple[type, BaseException, TracebackType] | tuple[None, None, None]
@@ -76,6 +79,9 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
     app.config.update(
         SECRET_KEY=settings.secret_key,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_BINDS={
+            READ_ONLY_BIND: {"url": settings.database_url, **READ_ONLY_ENGINE_OPTIONS}
+        },
         MAX_CONTENT_LENGTH=JSON_BODY_LIMIT_BYTES,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
@@ -93,6 +99,7 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
 
 
 def _register_features(app: APIFlask) -> None:
+    registry.register("pydantic", ModelAdapter)
     for module_name in ("models", "tasks", "socket_handlers"):
         import_feature_modules(module_name)
     for module in import_feature_modules("routes"):

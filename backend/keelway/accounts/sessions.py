@@ -1,5 +1,5 @@
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 
 import jwt
 from sqlalchemy import delete
@@ -38,12 +38,14 @@ def create_session(user: User, device_name: str | None = None) -> SessionRespons
 
 def decode_session_id(token: str) -> str:
     """Verify the signature. The session row decides expiry and revocation."""
+    return _decode_token(token, get_settings().secret_key)
+
+
+@lru_cache(maxsize=10_000)
+def _decode_token(token: str, secret_key: str) -> str:
     try:
         claims = jwt.decode(
-            token,
-            _load_key(get_settings().secret_key),
-            [TOKEN_ALGORITHM],
-            options={"require": ["jti"]},
+            token, _load_key(secret_key), [TOKEN_ALGORITHM], options={"require": ["jti"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error

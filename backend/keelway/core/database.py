@@ -1,14 +1,35 @@
-from datetime import datetime
+from collections.abc import Sequence
+from datetime import date, datetime
 from enum import StrEnum
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import MetaData
+from flask_sqlalchemy.session import Session
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
+from sqlalchemy import Connection, Engine, Executable, MetaData, Row
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from keelway.core.columns import ID, STRING_ENUM, UtcDateTime
 from keelway.core.errors import NotFoundError
 from keelway.core.ids import generate_id
+
+AnyRow = Row[*tuple[Any, ...]]
+
+READ_ONLY_BIND = "read_only"
+
+_CONNECT_ARGS = {
+    "charset": "utf8mb4",
+    "connect_timeout": 2,
+    # PyMySQL's own date parsers are written in Python, and ten times slower.
+    "conv": conversions
+    | {FIELD_TYPE.DATE: date.fromisoformat, FIELD_TYPE.DATETIME: datetime.fromisoformat},
+}
+READ_ONLY_ENGINE_OPTIONS = {
+    "isolation_level": "AUTOCOMMIT",
+    "skip_autocommit_rollback": True,
+    "connect_args": _CONNECT_ARGS | {"init_command": "SET SESSION TRANSACTION READ ONLY"},
+}
 
 
 class Base(DeclarativeBase):
@@ -31,6 +52,13 @@ class Entity(Base):
     id: Mapped[str] = mapped_column(ID, primary_key=True, default=generate_id, sort_order=-1)
 
 
+class RoutingSession(Session):
+    """Sends every statement to the engine in `info["bind"]`, if there is one."""
+
+    def get_bind(self, *args: Any, **kwargs: Any) -> Engine | Connection:
+        return self.info.get("bind") or db.engine
+
+
 db = SQLAlchemy(
     metadata=Base.metadata,
     engine_options={
@@ -42,12 +70,21 @@ db = SQLAlchemy(
         # A session ends its transaction before it returns a connection. The pool's own ROLLBACK
         # would add a round trip to every request.
         "pool_reset_on_return": None,
-        "connect_args": {"charset": "utf8mb4", "connect_timeout": 2},
+        # The Market alone has several hundred combinations of filters.
+        "query_cache_size": 2000,
+        "connect_args": _CONNECT_ARGS,
     },
-    session_options={"expire_on_commit": False},
+    session_options={"class_": RoutingSession, "expire_on_commit": False},
 )
 
 EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:
+    """Select columns without the overhead of the ORM. `parameters` fill each `bindparam`."""
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters).all()
 
 
 def insert_entity(entity: EntityT) -> EntityT:

@@ -2,15 +2,15 @@
 
 import base64
 from collections.abc import Callable, Sequence
-from functools import cache
+from functools import cache, cached_property
 from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Integer, Row, Select, and_, bindparam, or_
+from sqlalchemy import ColumnElement, Integer, Select, and_, bindparam, or_
 from sqlalchemy.orm import QueryableAttribute
 
-from keelway.core.database import db
+from keelway.core.database import AnyRow, db
 from keelway.core.errors import FieldError
 from keelway.core.i18n import _
 from keelway.core.schemas import RequestModel, ResponseModel
@@ -18,7 +18,7 @@ from keelway.core.schemas import RequestModel, ResponseModel
 ItemT = TypeVar("ItemT")
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 AnySelect = Select[*tuple[Any, ...]]
-Rows = Sequence[Row[*tuple[Any, ...]]]
+Rows = Sequence[AnyRow]
 
 _ROW_LIMIT = bindparam("row_limit", type_=Integer)
 _get_adapter: Callable[[type], TypeAdapter[object]] = cache(TypeAdapter)
@@ -56,16 +56,21 @@ class PagedStatement:
     def fetch_page(self, query: PageQuery, **parameters: object) -> tuple[Rows, str | None]:
         """Return one page of rows and the next cursor. `parameters` fill each `bindparam`."""
         statement, columns = self._statement, self._sort_columns
+        parameters["row_limit"] = query.limit + 1
         if query.cursor:
-            values = _decode_cursor(query.cursor, columns)
-            statement = statement.where(
-                _build_after_condition(columns, values, self._is_descending)
-            )
-        rows = db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
+            statement = self._next_page_statement
+            parameters |= _decode_cursor(query.cursor, columns)
+        rows = db.session.execute(statement, parameters).all()
         if len(rows) <= query.limit:
             return rows, None
         last_values = list(rows[query.limit - 1][-len(columns) :])
         return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_values)).decode()
+
+    @cached_property
+    def _next_page_statement(self) -> AnySelect:
+        columns = self._sort_columns
+        values = [bindparam(f"after_{index}") for index in range(len(columns))]
+        return self._statement.where(_build_after_condition(columns, values, self._is_descending))
 
 
 def fetch_page(
@@ -87,13 +92,14 @@ def _build_after_condition(
     return or_(is_after, and_(column == value, is_after_on_tie))
 
 
-def _decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> list[object]:
+def _decode_cursor(cursor: str, columns: Sequence[SortColumn]) -> dict[str, object]:
     try:
-        return [
-            _get_adapter(cast(type, column.type.python_type)).validate_python(value)
-            for column, value in zip(
-                columns, from_json(base64.urlsafe_b64decode(cursor)), strict=True
+        values = from_json(base64.urlsafe_b64decode(cursor))
+        return {
+            f"after_{index}": _get_adapter(cast(type, column.type.python_type)).validate_python(
+                value
             )
-        ]
+            for index, (column, value) in enumerate(zip(columns, values, strict=True))
+        }
     except (ValueError, TypeError) as error:
         raise FieldError("cursor", _("This list has changed. Refresh it.")) from error

@@ -8,6 +8,8 @@ from babel import Locale
 from email_validator import EmailNotValidError, validate_email
 from pydantic import (
     AfterValidator,
+    AliasChoices,
+    AliasGenerator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -44,7 +46,10 @@ class RequestModel(BaseModel):
 
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        # The name comes first, because each failed attribute lookup raises an exception.
+        alias_generator=AliasGenerator(
+            alias=to_camel, validation_alias=lambda name: AliasChoices(name, to_camel(name))
+        ),
         validate_by_name=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,

@@ -2,8 +2,8 @@
 
 import logging
 import time
+from random import randbytes
 from typing import Any
-from uuid import uuid4
 
 from flask import Flask, Response, g, has_request_context, request, request_started
 from pythonjsonlogger.json import JsonFormatter
@@ -25,7 +25,7 @@ def log_requests(app: Flask) -> None:
 
 
 def _start_request(_app: Flask, **_extra: Any) -> None:
-    g.request_id = uuid4().hex
+    g.request_id = randbytes(16).hex()
     g.request_start_time = time.perf_counter()
 
 

@@ -7,7 +7,7 @@ from pathlib import Path
 
 import pytest
 
-from keelway.app import API_PREFIX
+from keelway.core.requests import API_PREFIX
 from tests.access.audiences import ANYONE, MEMBERS
 from tests.organizations.factories import create_admin, create_member, create_user
 from tests.support.application import get_app

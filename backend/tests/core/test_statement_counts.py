@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from keelway.app import API_PREFIX
+from keelway.core.requests import API_PREFIX
 from tests.bookings.factories import create_booking, create_shipper
 from tests.cargo.factories import create_open_cargo_order
 from tests.documents.factories import create_document, send_share

@@ -7,7 +7,7 @@ from datetime import timedelta
 from functools import cache
 from pathlib import Path
 
-from sqlalchemy import event, make_url, text
+from sqlalchemy import Engine, event, make_url, text
 
 from dev.clock import clock
 from dev.database import create_database
@@ -93,10 +93,8 @@ def record_statements():
     def record(_connection, _cursor, statement, *_rest):
         statements.append(statement)
 
-    with get_app().app_context():
-        engine = db.engine
-    event.listen(engine, "before_cursor_execute", record)
+    event.listen(Engine, "before_cursor_execute", record)
     try:
         yield statements
     finally:
-        event.remove(engine, "before_cursor_execute", record)
+        event.remove(Engine, "before_cursor_execute", record)

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from keelway.app import API_PREFIX
+from keelway.core.requests import API_PREFIX
 from keelway.organizations.access import authenticate_actor
 from tests.support.application import call_service, get_app
 
