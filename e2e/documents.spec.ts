@@ -59,6 +59,21 @@ test('a link works until it is revoked', async ({ openApp, browser }) => {
   await visitor.close();
 });
 
+test('a page that fails to load is replaced by a notice with Retry', async ({
+  openApp,
+  browser,
+}) => {
+  const { carrier, booking } = await createBooking();
+  await uploadPdf(carrier, booking.id, await renderPdf(browser));
+  const page = await openApp(carrier, '/documents');
+  await page.route('**/pages/1', (route) => route.fulfill({ status: 415 }), { times: 1 });
+  await pressButton(page, /Survey.pdf/);
+
+  await page.getByTitle('Preview').contentFrame().getByRole('button', { name: 'Retry' }).click();
+
+  await expectPreviewPage(page, 'Page 1 of 2');
+});
+
 test('renames, finds and deletes a document', async ({ openApp, browser }) => {
   const { carrier, booking } = await createBooking();
   await uploadPdf(carrier, booking.id, await renderPdf(browser));

@@ -51,9 +51,8 @@ test('invites, joins by link, changes the role and removes', async ({ openApp })
   await expect(page.getByText('Your role: Viewer')).toBeVisible();
 
   await adminPage.getByRole('button', { name: /Mei Lin/ }).click();
-  await adminPage.getByRole('button', { name: 'Change role' }).click();
   await adminPage.getByRole('button', { name: /^Manager/ }).click();
-  await adminPage.getByRole('button', { name: 'Save' }).click();
+  await adminPage.getByRole('button', { name: 'Change role' }).click();
   await expect(page.getByText('Your role: Manager')).toBeVisible();
 
   const removed = await connectSocket({ ...admin, token: (await signIn(email)).token });

@@ -1,3 +1,4 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,11 +27,11 @@ export function DevicesScreen(): ReactNode {
             icon={Smartphone}
             title={deviceName ?? t('devices.unnamed')}
             subtitle={t('devices.signedIn', { date: format.dateTime(createdAt) })}
+            value={isCurrent && <StatusPill tone="success" label={t('devices.current')} />}
             trailing={
-              isCurrent ? (
-                <StatusPill tone="success" label={t('devices.current')} />
-              ) : (
+              !isCurrent && (
                 <RemoveButton
+                  icon={LogOut}
                   id={id}
                   mutation={removeDevice}
                   title={t('devices.removeTitle', { name: deviceName ?? t('devices.unnamed') })}

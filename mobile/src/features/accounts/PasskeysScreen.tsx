@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -60,6 +61,7 @@ export function PasskeysScreen(): ReactNode {
             })}
             trailing={
               <RemoveButton
+                icon={Trash}
                 id={id}
                 mutation={removePasskey}
                 title={t('passkeys.removeTitle')}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { Text } from '../../ui';
+import { Avatar, ListGroup, Stack, Text } from '../../ui';
 import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/form';
 import { useUser } from '../session';
 import { AccountRow } from './AccountRow';
@@ -11,9 +12,10 @@ import { useUpdateProfile } from './queries';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
-  const { displayName } = useUser();
+  const { displayName, email } = useUser();
   const fields = useFieldSchemas();
   const form = useZodForm(z.object({ displayName: fields.text(120) }), { displayName });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
   const updateProfile = useUpdateProfile();
   const isNewUser = !displayName;
 
@@ -26,7 +28,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       // For a new user, the navigator replaces this screen once the name is set.
       onSuccess={() => !isNewUser && navigation.goBack()}
     >
-      <Text tone="secondary">{t('profile.explanation')}</Text>
+      <Stack align="center" padding="sm">
+        <Avatar name={typedName.trim() || email} size={72} />
+        <Text tone="secondary" align="center">
+          {t('profile.explanation')}
+        </Text>
+      </Stack>
       <TextField
         control={form.control}
         name="displayName"
@@ -35,7 +42,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         autoComplete="name"
         autoFocus={isNewUser}
       />
-      {isNewUser && <AccountRow />}
+      {isNewUser && (
+        <ListGroup>
+          <AccountRow />
+        </ListGroup>
+      )}
     </FormScreen>
   );
 }

@@ -1,10 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmSheet, IconButton } from '../../ui';
+import { ConfirmSheet, IconButton, type IconComponent } from '../../ui';
 import type { ApiMutation } from '../session';
 
 interface RemoveButtonProps {
+  icon: IconComponent;
   /** The argument of `mutation`. */
   id: string;
   mutation: ApiMutation<void, string>;
@@ -14,7 +14,7 @@ interface RemoveButtonProps {
 }
 
 /** Runs `mutation` after a confirmation. */
-export function RemoveButton({ id, mutation, ...texts }: RemoveButtonProps): ReactNode {
+export function RemoveButton({ icon, id, mutation, ...texts }: RemoveButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
 
@@ -25,7 +25,7 @@ export function RemoveButton({ id, mutation, ...texts }: RemoveButtonProps): Rea
 
   return (
     <>
-      <IconButton icon={Trash} variant="plain" label={texts.confirmLabel} onPress={openSheet} />
+      <IconButton icon={icon} variant="plain" label={texts.confirmLabel} onPress={openSheet} />
       <ConfirmSheet
         {...texts}
         destructive

@@ -38,7 +38,7 @@ test.each(['482913', '482 913', '482913 is your Keelway code'])(
   },
 );
 
-test('shows why a code was refused', async () => {
+test('clears a refused code and shows the reason', async () => {
   fakeApi.on(
     'post',
     SESSIONS_URL,
@@ -48,6 +48,7 @@ test('shows why a code was refused', async () => {
   await enterCode('000000');
 
   expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 
 test('does not send a used code again when only the account request failed', async () => {

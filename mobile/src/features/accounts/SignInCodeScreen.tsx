@@ -3,23 +3,37 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../core/api/errors';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, ErrorNotice, Screen, ScreenHeader, Stack, Text } from '../../ui';
+import { Button, ErrorNotice, PageTitle, Screen, ScreenHeader, Text } from '../../ui';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { useSignInWithCode } from './queries';
 import { ResendCodeButton } from './ResendCodeButton';
+
+function getCodeError(error: unknown): string | undefined {
+  return error instanceof ApiError ? error.fields.code : undefined;
+}
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNode {
   const { email } = route.params;
   const { t } = useTranslation('accounts');
   const [code, setCode] = useState('');
   const signIn = useSignInWithCode(email);
-  const codeError = signIn.error instanceof ApiError ? signIn.error.fields.code : undefined;
+  const codeError = getCodeError(signIn.error);
+
+  // A refused code is cleared, so that it cannot use up another attempt.
+  function submitCode(completeCode: string): void {
+    signIn.mutate(completeCode, { onError: (error) => getCodeError(error) && setCode('') });
+  }
 
   function changeCode(nextCode: string): void {
     if (nextCode === code || signIn.isPending) return;
     setCode(nextCode);
-    if (nextCode.length === CODE_LENGTH) signIn.mutate(nextCode);
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
     else signIn.reset();
+  }
+
+  function clearCode(): void {
+    setCode('');
+    signIn.reset();
   }
 
   return (
@@ -30,16 +44,11 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
           label={t('actions.continue', { ns: 'common' })}
           disabled={code.length < CODE_LENGTH}
           loading={signIn.isPending}
-          onPress={() => signIn.mutate(code)}
+          onPress={() => submitCode(code)}
         />
       }
     >
-      <Stack gap="sm">
-        <Text variant="pageTitle" role="heading">
-          {t('code.title')}
-        </Text>
-        <Text tone="secondary">{t('code.explanation', { email })}</Text>
-      </Stack>
+      <PageTitle title={t('code.title')} subtitle={t('code.explanation', { email })} />
       <CodeInput
         label={t('code.label')}
         value={code}
@@ -53,7 +62,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
       ) : (
         <ErrorNotice error={signIn.error} />
       )}
-      <ResendCodeButton email={email} onResent={() => changeCode('')} />
+      <ResendCodeButton email={email} onResent={clearCode} />
     </Screen>
   );
 }

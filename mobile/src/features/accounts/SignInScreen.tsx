@@ -5,7 +5,17 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Divider, ErrorNotice, Logo, Screen, spacing, Stack, Text } from '../../ui';
+import {
+  Button,
+  Divider,
+  ErrorNotice,
+  Logo,
+  PageTitle,
+  Screen,
+  spacing,
+  Stack,
+  Text,
+} from '../../ui';
 import { TextField, useFieldSchemas, useFormSubmit, useZodForm } from '../../ui/form';
 import { LanguageButton } from '../settings/LanguageButton';
 import { useSignInWithPasskey } from './passkeyQueries';
@@ -35,12 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {t('signIn.tagline')}
           </Text>
         </Stack>
-        <Stack gap="sm">
-          <Text variant="pageTitle" role="heading">
-            {t('signIn.title')}
-          </Text>
-          <Text tone="secondary">{t('signIn.explanation')}</Text>
-        </Stack>
+        <PageTitle title={t('signIn.title')} subtitle={t('signIn.explanation')} />
         <TextField
           control={form.control}
           name="email"

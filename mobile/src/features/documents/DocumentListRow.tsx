@@ -25,7 +25,8 @@ export function DocumentListRow({ document, scope }: DocumentListRowProps): Reac
       leading={<Thumbnail document={document} />}
       title={document.name}
       subtitle={`${detail}\n${labels.origin}`}
-      trailing={isOwn && document.isShared && <StatusPill label={t('shared')} tone="info" />}
+      value={isOwn && document.isShared && <StatusPill label={t('shared')} tone="info" />}
+      chevron={false}
       onPress={() => navigation.navigate('Document', { documentId: document.id })}
     />
   );

@@ -12,6 +12,7 @@ import type { StoredDocument } from './queries';
 
 export function DocumentPreview({ document }: { document: StoredDocument }): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'preview' });
+  const { t: translateCommon } = useTranslation();
   const { apiUrl, HtmlView } = usePlatform();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -35,8 +36,8 @@ export function DocumentPreview({ document }: { document: StoredDocument }): Rea
       url: `${apiUrl}${previewPath}/pages/${index + 1}`,
       label: t('page', { number: index + 1, total: pageCount }),
     })),
-    backgroundColor: colors.mutedSurface,
-    textColor: colors.secondaryText,
+    failure: { message: t('pageFailed'), retryLabel: translateCommon('actions.retry') },
+    colors,
   });
   return <HtmlView html={html} title={t('title')} />;
 }

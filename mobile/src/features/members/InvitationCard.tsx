@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
-import { Button, ButtonRow, Card, CardHeader, ConfirmSheet, showToast, StatusPill } from '../../ui';
+import { Button, ButtonRow, Card, CardHeader, ConfirmSheet, showToast } from '../../ui';
 import { useResendInvitation, useRevokeInvitation, type Invitation } from './queries';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
@@ -12,16 +12,13 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
   const resend = useResendInvitation(id);
   const revoke = useRevokeInvitation(id);
   const [isConfirming, setIsConfirming] = useState(false);
+  const expiry = t('invitation.expires', { date: format.dateTime(expiresAt) });
   const closeSheet = (): void => setIsConfirming(false);
   const showResentToast = (): void => showToast({ message: t('invitation.resent', { email }) });
 
   return (
     <Card gap="md">
-      <CardHeader
-        title={email}
-        subtitle={t('invitation.expires', { date: format.dateTime(expiresAt) })}
-        trailing={<StatusPill label={t(`organizations:roles.${role}`)} />}
-      />
+      <CardHeader title={email} subtitle={`${t(`organizations:roles.${role}`)} · ${expiry}`} />
       <ButtonRow>
         <Button
           fill

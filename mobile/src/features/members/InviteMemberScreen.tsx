@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { Section, showToast, Text } from '../../ui';
+import { ForbiddenScreen, Section, showToast, Text } from '../../ui';
 import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/form';
-import { useOrganization } from '../session';
+import { useOrganization, usePermission } from '../session';
 import { useInviteMember } from './queries';
 import { RoleList } from './RoleList';
 import { ROLES } from './roles';
@@ -19,7 +19,9 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
   const form = useZodForm(schema, { email: '', role: 'viewer' });
   const { field: roleField } = useController({ control: form.control, name: 'role' });
   const inviteMember = useInviteMember();
+  const canAdminister = usePermission('administer');
 
+  if (!canAdminister) return <ForbiddenScreen title={t('invite.title')} />;
   return (
     <FormScreen
       form={form}

@@ -13,7 +13,7 @@ beforeEach(async () => {
     displayName: 'Mei Lin',
     email: EMAIL,
     role: 'viewer',
-    allowedActions: ['change_role'],
+    allowedActions: ['change_role', 'remove'],
   };
   const invitation = { id: 'i1', email: EMAIL, role: 'viewer', expiresAt: '2027-01-18T09:00:00Z' };
   fakeApi.on('get', '/api/v1/members', createPage([member]));
@@ -28,9 +28,9 @@ async function pressInOrder(...texts: string[]) {
 test('changes a role', async () => {
   fakeApi.on('patch', '/api/v1/members/m2', {});
 
-  await pressInOrder('Mei Lin', 'Change role', 'Manager', 'Save');
+  await pressInOrder('Mei Lin', 'Manager', 'Change role');
 
-  await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Change role')).toBeNull());
   expect(fakeApi.getRequests('patch', '/api/v1/members/m2')[0].body).toEqual({ role: 'manager' });
 });
 
@@ -38,9 +38,25 @@ test('shows a refused role change in the sheet', async () => {
   const message = 'An organization needs an admin.';
   fakeApi.on('patch', '/api/v1/members/m2', createErrorResponse(409, 'last_admin', message));
 
-  await pressInOrder('Mei Lin', 'Change role', 'Manager', 'Save');
+  await pressInOrder('Mei Lin', 'Manager', 'Change role');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('removes a member after a confirmation', async () => {
+  fakeApi.on('delete', '/api/v1/members/m2', {});
+
+  await pressInOrder('Mei Lin', 'Remove from organization', 'Remove');
+
+  await waitFor(() => expect(screen.queryByText('Remove Mei Lin?')).toBeNull());
+  expect(fakeApi.getRequests('delete', '/api/v1/members/m2')).toHaveLength(1);
+});
+
+test('refuses a manager without requesting the members', async () => {
+  await renderScreen(MembersScreen, { membership: { role: 'manager' } });
+
+  expect(screen.getByText('You don’t have access')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('get', '/api/v1/members')).toEqual([]);
 });
 
 test('revokes an invitation after a confirmation', async () => {

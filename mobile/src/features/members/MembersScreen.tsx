@@ -1,26 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '../../navigation/routes';
-import { Button, EmptyState, PagedList, Screen, ScreenHeader, SegmentedControl } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  ForbiddenScreen,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../ui';
 import { getPagedItems, useOrganization, usePermission } from '../session';
 import { InvitationCard } from './InvitationCard';
 import { MemberRow } from './MemberRow';
 import { useInvitations, useMembers } from './queries';
 
-export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
+export function MembersScreen(): ReactNode {
   const { t } = useTranslation('members');
+  return usePermission('administer') ? <MemberLists /> : <ForbiddenScreen title={t('title')} />;
+}
+
+function MemberLists(): ReactNode {
+  const { t } = useTranslation('members');
+  const navigation = useNavigation();
   const { name } = useOrganization();
-  const canAdminister = usePermission('administer');
   const members = useMembers();
   const invitations = useInvitations();
   const [tab, setTab] = useState<'members' | 'invitations'>('members');
   const invitationCount = getPagedItems(invitations).length;
   const total = `${invitationCount}${invitations.hasNextPage ? '+' : ''}`;
 
-  const tabControl = canAdminister && (
+  const tabControl = (
     <SegmentedControl
       options={[
         { value: 'members', label: t('tabs.members') },
@@ -46,7 +59,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode
     <Screen
       scroll={false}
       header={<ScreenHeader title={t('title')} subtitle={name} />}
-      footer={canAdminister ? inviteButton : undefined}
+      footer={inviteButton}
     >
       {tab === 'members' ? (
         <PagedList

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { Notice } from '../../ui';
+import { ForbiddenScreen, Notice } from '../../ui';
 import { FormScreen } from '../../ui/form';
-import { useOrganization } from '../session';
+import { useOrganization, usePermission } from '../session';
 import { OrganizationFields, useOrganizationForm } from './OrganizationFields';
 import { useUpdateOrganization } from './queries';
 
@@ -14,7 +14,10 @@ export function OrganizationFormScreen({ navigation }: ScreenProps<'Organization
   const organization = useOrganization();
   const form = useOrganizationForm(organization);
   const updateOrganization = useUpdateOrganization();
+  const canAdminister = usePermission('administer');
   const isIdentityLocked = ['pending', 'verified'].includes(organization.verificationStatus);
+
+  if (!canAdminister) return <ForbiddenScreen title={t('settings.details')} />;
   return (
     <FormScreen
       form={form}

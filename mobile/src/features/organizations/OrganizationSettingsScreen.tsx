@@ -7,7 +7,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schema } from '../../core/api/types';
 import { CURRENCIES } from '../../core/money';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,30 +19,21 @@ import {
   Screen,
   ScreenHeader,
   Stack,
-  StatusPill,
   Text,
-  type Tone,
 } from '../../ui';
-import { useMembership, usePermission, useSessionActions } from '../session';
-import { useSetDefaultWallet } from '../wallet/queries';
+import { useMembership, usePermission } from '../session';
+import { VerificationStatusPill } from '../verification';
+import { useSetDefaultWallet } from '../wallet';
 import { useLeaveOrganization } from './queries';
-
-const STATUS_TONES: Record<Schema<'VerificationStatus'>, Tone> = {
-  unverified: 'neutral',
-  pending: 'warning',
-  verified: 'success',
-  rejected: 'error',
-};
 
 export function OrganizationSettingsScreen({
   navigation,
 }: ScreenProps<'OrganizationSettings'>): ReactNode {
-  const { t } = useTranslation(['organizations', 'members']);
+  const { t } = useTranslation(['organizations', 'members', 'fields']);
   const format = useFormat();
   const { organization, role } = useMembership();
   const { name, type, country, verificationStatus, defaultCurrency } = organization;
   const canAdminister = usePermission('administer');
-  const { refreshAccountInBackground } = useSessionActions();
   const setDefaultWallet = useSetDefaultWallet();
   const leave = useLeaveOrganization();
   const [openSheet, setOpenSheet] = useState<'currency' | 'leave'>();
@@ -56,21 +46,15 @@ export function OrganizationSettingsScreen({
         <Text variant="section" align="center">
           {name}
         </Text>
-        <Text
-          variant="caption"
-          align="center"
-        >{`${t(`types.${type}`)} · ${format.country(country)}`}</Text>
+        <Text variant="caption" align="center">
+          {`${t(`types.${type}`)} · ${format.country(country)}`}
+        </Text>
       </Stack>
       <ListGroup>
         <ListRow
           icon={BadgeCheck}
           title={t('settings.verification')}
-          trailing={
-            <StatusPill
-              label={t(`verificationStatuses.${verificationStatus}`)}
-              tone={STATUS_TONES[verificationStatus]}
-            />
-          }
+          value={<VerificationStatusPill status={verificationStatus} />}
           chevron
           onPress={() => navigation.navigate('Verification')}
         />
@@ -93,7 +77,7 @@ export function OrganizationSettingsScreen({
         <ListRow
           icon={Coins}
           title={t('settings.currency')}
-          subtitle={defaultCurrency}
+          subtitle={`${defaultCurrency} · ${t(`fields:currencies.${defaultCurrency}`)}`}
           disabled={setDefaultWallet.isPending}
           onPress={canAdminister ? () => setOpenSheet('currency') : undefined}
         />
@@ -122,9 +106,9 @@ export function OrganizationSettingsScreen({
         subtitle={t('settings.currencyExplanation')}
         actions={CURRENCIES.map((currency) => ({
           label: currency,
+          subtitle: t(`fields:currencies.${currency}`),
           selected: currency === defaultCurrency,
-          onPress: () =>
-            setDefaultWallet.mutate(currency, { onSuccess: refreshAccountInBackground }),
+          onPress: () => setDefaultWallet.mutate(currency),
         }))}
       />
       <ConfirmSheet

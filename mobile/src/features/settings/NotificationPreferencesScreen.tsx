@@ -50,7 +50,7 @@ export function NotificationPreferencesScreen(): ReactNode {
         value={channel}
         onChange={setChannel}
       />
-      {channel === 'isPushEnabled' && <PermissionNotice />}
+      {channel === 'isPushEnabled' && <PermissionNotice showDenial />}
       <QueryView query={query} skeleton={<SkeletonList variant="row" />}>
         {({ items }) => (
           <ListGroup>

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, fakeApi, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { createFakeLocalNotifications } from '../../../test/fakeLocalNotifications';
 import { renderScreen } from '../../../test/renderScreen';
 import { buildUser } from '../../../test/sessionFactories';
 import { APP_LOCK_KEY } from './appLock';
@@ -44,4 +45,13 @@ test('restores a notification switch whose change was not saved', async () => {
     isPushEnabled: false,
   });
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Bookings' })).toBeChecked());
+});
+
+test('says when the system blocks alerts', async () => {
+  fakeApi.on('get', PREFERENCES_URL, createPage([]));
+  const localNotifications = createFakeLocalNotifications({ getPermission: async () => 'denied' });
+
+  await renderScreen(NotificationPreferencesScreen, { adapters: { localNotifications } });
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });

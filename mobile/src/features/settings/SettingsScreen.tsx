@@ -2,36 +2,25 @@ import Bell from 'lucide-react-native/icons/bell';
 import Globe from 'lucide-react-native/icons/globe';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  Avatar,
-  ListGroup,
-  ListRow,
-  Screen,
-  ScreenHeader,
-  Section,
-  SwitchRow,
-  Text,
-} from '../../ui';
-import { useUpdateProfile } from '../accounts/queries';
+import { Avatar, ListGroup, ListRow, Screen, ScreenHeader, Section, Text } from '../../ui';
 import { SignOutSheet } from '../accounts/SignOutSheet';
 import { ExportDataRow } from '../privacy';
 import { useUser } from '../session';
 import { AppLockRow } from './AppLockRow';
 import { LANGUAGE_NAMES, useLanguage } from './language';
 import { LanguageSheet } from './LanguageSheet';
+import { LocationSharingRow } from './LocationSharingRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation(['settings', 'accounts', 'privacy']);
   const user = useUser();
   const language = useLanguage();
-  const updateProfile = useUpdateProfile();
   const [openSheet, setOpenSheet] = useState<'language' | 'signOut'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -79,13 +68,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       </Section>
       <Section variant="label" title={t('sections.privacy')}>
         <ListGroup>
-          <SwitchRow
-            icon={MapPin}
-            title={t('location.title')}
-            value={user.isSharingLocation}
-            disabled={updateProfile.isPending}
-            onValueChange={(isSharingLocation) => updateProfile.mutate({ isSharingLocation })}
-          />
+          <LocationSharingRow />
         </ListGroup>
         <Text variant="caption">{t('location.explanation')}</Text>
         <ListGroup>

@@ -1,5 +1,5 @@
 import type { FeatureModule } from '../../navigation/featureModule';
-import { AmendmentScreen } from './AmendmentScreen';
+import { AmendmentScreen } from './amendment/AmendmentScreen';
 import { StatementScreen } from './StatementScreen';
 
 export const settlementFeature: FeatureModule = {

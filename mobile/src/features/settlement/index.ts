@@ -1,1 +1,2 @@
-export { StatementButton, StatementCard } from './StatementCard';
+export { StatementButton } from './StatementButton';
+export { StatementCard } from './StatementCard';

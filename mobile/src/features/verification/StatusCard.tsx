@@ -5,25 +5,25 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, Notice, Row, StatusPill, Text } from '../../ui';
+import { Card, IconTile, Notice, Row, Text } from '../../ui';
 import type { Verification } from './queries';
+import { STATUS_TONES, VerificationStatusPill } from './VerificationStatusPill';
 
-const STATUS_STYLES = {
-  unverified: { icon: ShieldCheck, tone: 'neutral' },
-  pending: { icon: Hourglass, tone: 'warning' },
-  verified: { icon: BadgeCheck, tone: 'success' },
-  rejected: { icon: ShieldAlert, tone: 'error' },
-} as const;
+const STATUS_ICONS = {
+  unverified: ShieldCheck,
+  pending: Hourglass,
+  verified: BadgeCheck,
+  rejected: ShieldAlert,
+};
 
 export function StatusCard({ verification }: { verification: Verification }): ReactNode {
   const { t } = useTranslation('verification');
   const { status, submission } = verification;
-  const { icon, tone } = STATUS_STYLES[status];
   return (
     <Card>
       <Row justify="space-between">
-        <IconTile icon={icon} tone={tone} />
-        <StatusPill label={t(`states.${status}.label`)} tone={tone} />
+        <IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />
+        <VerificationStatusPill status={status} />
       </Row>
       <Text variant="section">{t(`states.${status}.title`)}</Text>
       <Text variant="bodySmall" tone="secondary">

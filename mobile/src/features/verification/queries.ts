@@ -17,7 +17,7 @@ const VERIFICATION_URL = '/api/v1/verification';
 
 /** Also refreshes the account when its copy of the status differs, as after a missed socket event. */
 export function useVerification(): ApiQuery<typeof VERIFICATION_URL> {
-  const query = useApiQuery(VERIFICATION_URL, {});
+  const query = useApiQuery(VERIFICATION_URL);
   const { verificationStatus } = useOrganization();
   const { refreshAccountInBackground } = useSessionActions();
   const status = query.data?.status;

@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
   passThrough: { pointerEvents: 'none' },

@@ -53,7 +53,7 @@ export function CurrencySheet({
               key={currency}
               title={isDefault ? t('currencies.default', { currency }) : currency}
               subtitle={t(`currencies.${currency}`, { ns: 'fields' })}
-              trailing={
+              value={
                 <Text variant="bodyStrong" tabular>
                   {format.money(balance, currency)}
                 </Text>

@@ -23,7 +23,7 @@ export function HeldDepositList({ currency, onOpenBooking }: HeldDepositListProp
           key={deposit.bookingId}
           title={deposit.bookingReference}
           subtitle={`${deposit.carrierName} · ${format.day(deposit.heldAt)}`}
-          trailing={
+          value={
             <Text variant="bodyStrong" tabular>
               {format.money(deposit.heldAmount, currency)}
             </Text>

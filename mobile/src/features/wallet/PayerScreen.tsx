@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState, QueryScreen, Screen, ScreenHeader } from '../../ui';
+import { ForbiddenScreen, QueryScreen } from '../../ui';
 import { usePermission } from '../session';
 import { useWallets, type WalletOverview } from './queries';
 
@@ -12,13 +12,7 @@ interface PayerScreenProps {
 /** Loads the wallets for a screen that needs the permission to pay. */
 export function PayerScreen({ title, children }: PayerScreenProps): ReactNode {
   const query = useWallets();
-  if (!usePermission('pay')) {
-    return (
-      <Screen header={<ScreenHeader title={title} />}>
-        <ErrorState kind="forbidden" />
-      </Screen>
-    );
-  }
+  if (!usePermission('pay')) return <ForbiddenScreen title={title} />;
   return (
     <QueryScreen query={query} title={title}>
       {children}

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { buildMembership } from '../../../test/sessionFactories';
 import { buildTransaction, buildWallet, buildWalletOverview } from '../../../test/walletFactories';
 import { WalletScreen } from './WalletScreen';
 
@@ -68,6 +69,27 @@ test('tops up in the selected currency', async () => {
   await pressButton('Top up');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'TopUp', params: { currency: 'EUR' } });
+});
+
+test('refreshes the account after changing the default currency', async () => {
+  fakeApi.on('put', '/api/v1/wallets/default', buildWalletOverview());
+  fakeApi.on(
+    'get',
+    '/api/v1/me/memberships',
+    createPage([buildMembership({ defaultCurrency: 'EUR' })]),
+  );
+  const { sessionStore } = await renderScreen(WalletScreen);
+
+  await pressButton('Currencies');
+  await pressButton(/EUR/);
+  await pressButton('Currencies');
+  await pressButton('Make EUR the default');
+
+  await waitFor(() =>
+    expect(sessionStore.getState().session?.account.memberships).toMatchObject([
+      { organization: { defaultCurrency: 'EUR' } },
+    ]),
+  );
 });
 
 test('opens the booking of a held deposit', async () => {

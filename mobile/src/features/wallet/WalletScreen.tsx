@@ -18,13 +18,13 @@ import {
   Stack,
 } from '../../ui';
 import { BalanceCard } from './BalanceCard';
+import { DownloadStatementButton } from './DownloadStatementButton';
 import {
   useTransactions,
   useWallets,
   type TransactionCategory,
   type WalletOverview,
 } from './queries';
-import { StatementButton } from './StatementButton';
 import { TransactionRow } from './transaction/TransactionRow';
 import { findWallet, getDefaultCurrency } from './wallets';
 
@@ -63,7 +63,10 @@ function WalletContent({ overview, onRefresh }: WalletContentProps): ReactNode {
     <Screen
       scroll={false}
       header={
-        <ScreenHeader title={t('title')} trailing={wallet && <StatementButton wallet={wallet} />} />
+        <ScreenHeader
+          title={t('title')}
+          trailing={wallet && <DownloadStatementButton wallet={wallet} />}
+        />
       }
     >
       <PagedList

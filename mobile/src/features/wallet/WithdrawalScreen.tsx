@@ -1,6 +1,6 @@
+import Big from 'big.js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Big from 'big.js';
 import { z } from 'zod';
 
 import type { Schema } from '../../core/api/types';

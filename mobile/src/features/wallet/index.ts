@@ -1,3 +1,3 @@
-export { useWallets, type Wallet } from './queries';
+export { useSetDefaultWallet, useWallets, type Wallet } from './queries';
 export { useFunds, type Funds } from './useFunds';
 export { getWallet } from './wallets';

@@ -9,6 +9,7 @@ import {
   useApiMutation,
   useApiQuery,
   usePagedQuery,
+  useSessionActions,
   type ApiMutation,
   type ApiQuery,
   type PagedQuery,
@@ -78,9 +79,12 @@ export function useRequestWithdrawal(): ApiMutation<Transaction, Schema<'Withdra
   );
 }
 
+/** Also refreshes the account, which holds the organization's default currency. */
 export function useSetDefaultWallet(): ApiMutation<WalletOverview, Currency> {
-  return useApiMutation((api, currency) =>
-    api.put('/api/v1/wallets/default', { body: { currency } }),
+  const { refreshAccountInBackground } = useSessionActions();
+  return useApiMutation(
+    (api, currency) => api.put('/api/v1/wallets/default', { body: { currency } }),
+    { onSuccess: () => refreshAccountInBackground() },
   );
 }
 

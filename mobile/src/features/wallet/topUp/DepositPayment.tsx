@@ -8,7 +8,6 @@ import { usePayDeposit } from '../queries';
 /** Pays the booking's deposit when it mounts, and shows the result. */
 export function DepositPayment({ bookingId }: { bookingId: string }): ReactNode {
   const { t } = useTranslation('wallet');
-  const { t: translateCommon } = useTranslation();
   const { mutate, error, isSuccess } = usePayDeposit(bookingId);
   const payDeposit = useEffectEvent(() => mutate());
   useEffect(() => payDeposit(), []);
@@ -16,7 +15,7 @@ export function DepositPayment({ bookingId }: { bookingId: string }): ReactNode 
   if (isSuccess)
     return <Notice tone="success" lead={t('deposit.paidLead')} message={t('deposit.paid')} />;
   if (!error) return <Notice message={t('deposit.paying')} />;
-  const message = getErrorMessage(error, translateCommon);
+  const message = getErrorMessage(error, t);
   // Only a refusal proves that the deposit was not taken. A retry reuses the idempotency key.
   return error instanceof ApiError && error.status < 500 ? (
     <Notice tone="warning" lead={t('deposit.unpaidLead')} message={message} />

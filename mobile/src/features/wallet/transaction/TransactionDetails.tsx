@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import {
   Card,
-  Divider,
   IconTile,
   KeyValueRow,
   Notice,
@@ -15,6 +14,7 @@ import {
   type Tone,
 } from '../../../ui';
 import type { Transaction } from '../queries';
+import { BankTransferCard } from './BankTransferCard';
 import { formatPaymentMethod, getTransactionKind, KIND_STYLES } from './presentation';
 import { TransactionAmount } from './TransactionAmount';
 
@@ -68,17 +68,7 @@ export function TransactionDetails({ transaction, notice }: TransactionDetailsPr
       {rejectionReason ? (
         <Notice tone="error" lead={t('transaction.reason')} message={rejectionReason} />
       ) : null}
-      {bankTransferInstructions ? (
-        <Card variant="emphasized" label={t('transaction.sendTo')}>
-          <Text selectable>{bankTransferInstructions}</Text>
-          <Divider />
-          <Text variant="label">{t('transaction.transferReference')}</Text>
-          <Text variant="section" selectable>
-            {providerRef}
-          </Text>
-          <Text variant="caption">{t('transaction.transferReferenceHint')}</Text>
-        </Card>
-      ) : null}
+      <BankTransferCard transaction={transaction} />
       <Card gap="md">
         <Row justify="space-between">
           <Text variant="bodySmall" tone="secondary">

@@ -22,7 +22,7 @@ export function TransactionRow({ transaction }: { transaction: TransactionSummar
       {...KIND_STYLES[kind]}
       title={t(`kinds.${kind}.title`)}
       subtitle={[detail, format.day(transaction.at)].filter(Boolean).join(' · ')}
-      trailing={<TransactionAmount transaction={transaction} />}
+      value={<TransactionAmount transaction={transaction} />}
       onPress={() => navigation.navigate('Transaction', { transactionId: transaction.id })}
     />
   );

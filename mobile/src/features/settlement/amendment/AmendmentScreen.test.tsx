@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fakeApi } from '../../../test/fakeApi';
-import { renderScreen } from '../../../test/renderScreen';
-import { buildStatement } from '../../../test/settlementFactories';
+import { fakeApi } from '../../../../test/fakeApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { buildStatement } from '../../../../test/settlementFactories';
 import { AmendmentScreen } from './AmendmentScreen';
 
 const URL = '/api/v1/bookings/booking-1/freight-statement';

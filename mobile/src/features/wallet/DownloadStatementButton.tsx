@@ -7,7 +7,7 @@ import { ActionSheet, IconButton } from '../../ui';
 import { useShareStatement, type Wallet } from './queries';
 import { getStatementPeriod, STATEMENT_PERIOD_NAMES } from './statementPeriods';
 
-export function StatementButton({ wallet }: { wallet: Wallet }): ReactNode {
+export function DownloadStatementButton({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation('wallet');
   const [isOpen, setIsOpen] = useState(false);
   const shareStatement = useShareStatement(wallet);

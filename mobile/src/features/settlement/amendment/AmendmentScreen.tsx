@@ -1,26 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { Schema } from '../../core/api/types';
-import { useFormat } from '../../i18n/useFormat';
-import type { ScreenProps } from '../../navigation/routes';
-import {
-  Button,
-  Card,
-  ErrorState,
-  KeyValueRow,
-  Notice,
-  QueryScreen,
-  Screen,
-  ScreenHeader,
-  showToast,
-  TotalRow,
-} from '../../ui';
+import { useFormat } from '../../../i18n/useFormat';
+import type { ScreenProps } from '../../../navigation/routes';
+import { Button, ForbiddenScreen, Notice, QueryScreen, showToast } from '../../../ui';
 import {
   FieldRow,
   FormScreen,
@@ -28,26 +14,21 @@ import {
   TextField,
   TonnesField,
   useFieldSchemas,
-  useParsedValue,
   useZodForm,
-} from '../../ui/form';
-import { ConnectionRequiredNotice } from '../bookings/ConnectionRequiredNotice';
-import { useIsOnline } from '../session';
-import { computeTotal, isPositive } from './amounts';
+} from '../../../ui/form';
+import { ConnectionRequiredNotice } from '../../bookings/ConnectionRequiredNotice';
+import { useIsOnline } from '../../session';
+import { isPositive } from '../amounts';
 import {
   useRecalculation,
   useReissueStatement,
   useStatement,
   type Statement,
   type StatementFigures,
-} from './queries';
-
-type FormValues = Record<'loadedT' | 'demurrageAmount' | 'despatchAmount' | 'remark', string>;
-
-interface FormPartProps {
-  statement: Statement;
-  control: Control<FormValues, unknown, Omit<Schema<'StatementAmendmentRequest'>, 'revision'>>;
-}
+} from '../queries';
+import { RecountButton } from './RecountButton';
+import { TotalPreview } from './TotalPreview';
+import type { FormValues } from './types';
 
 export function AmendmentScreen({ route }: ScreenProps<'FreightStatementForm'>): ReactNode {
   const { t } = useTranslation('settlement');
@@ -58,9 +39,7 @@ export function AmendmentScreen({ route }: ScreenProps<'FreightStatementForm'>):
         statement.role === 'carrier' ? (
           <AmendmentForm statement={statement} />
         ) : (
-          <Screen header={<ScreenHeader title={t('amend.title')} />}>
-            <ErrorState kind="forbidden" />
-          </Screen>
+          <ForbiddenScreen title={t('amend.title')} />
         )
       }
     </QueryScreen>
@@ -166,50 +145,5 @@ function AmendmentForm({ statement }: { statement: Statement }): ReactNode {
         <Notice message={t('amend.restartsTimer')} />
       )}
     </FormScreen>
-  );
-}
-
-interface RecountButtonProps extends FormPartProps {
-  countedT: number;
-  onPress: (loadedT: number) => void;
-}
-
-/** Appears when the typed tonnes differ from `countedT`, since they can change the time allowed. */
-function RecountButton({ statement, control, countedT, onPress }: RecountButtonProps): ReactNode {
-  const { t } = useTranslation('settlement');
-  const format = useFormat();
-  const loadedT = useParsedValue(control, 'loadedT', useFieldSchemas().tonnes());
-  if (statement.laytimeSource === 'no_terms' || !loadedT || loadedT === countedT) return null;
-  return (
-    <Button
-      variant="muted"
-      compact
-      icon={Timer}
-      label={t('amend.recount', { tonnes: format.tonnes(loadedT) })}
-      onPress={() => onPress(loadedT)}
-    />
-  );
-}
-
-function TotalPreview({ statement, control }: FormPartProps): ReactNode {
-  const { t } = useTranslation('settlement');
-  const format = useFormat();
-  const fields = useFieldSchemas();
-  const loadedT = useParsedValue(control, 'loadedT', fields.tonnes());
-  const demurrageAmount = useParsedValue(control, 'demurrageAmount', fields.money({ min: 0 }));
-  const despatchAmount = useParsedValue(control, 'despatchAmount', fields.money({ min: 0 }));
-  const { currency } = statement;
-  const total =
-    loadedT && demurrageAmount && despatchAmount
-      ? computeTotal(statement, { loadedT, demurrageAmount, despatchAmount })
-      : null;
-  return (
-    <Card>
-      <KeyValueRow
-        label={t('amend.currentTotal')}
-        value={format.money(statement.totalAmount, currency)}
-      />
-      <TotalRow label={t('amend.newTotal')} value={total ? format.money(total, currency) : '–'} />
-    </Card>
   );
 }
