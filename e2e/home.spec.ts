@@ -1,5 +1,5 @@
 import { createOrganization } from './support/actors';
-import { createBooking } from './support/bookings';
+import { createBooking, createTrade } from './support/bookings';
 import { expect, test } from './support/fixtures';
 import { sailToPosition } from './support/tracking';
 
@@ -39,4 +39,19 @@ test('a new owner is led to add a vessel', async ({ openApp }) => {
   await page.getByText('Add a vessel').click();
 
   await expect(page).toHaveURL(/\/vessels\/form/);
+});
+
+test('a broker sees which client has a request, and switches to it', async ({ openApp }) => {
+  const { carrier, shipper, voyage, order } = await createTrade();
+  const broker = await createOrganization({ type: 'broker', admin: carrier });
+  const page = await openApp(broker, '/');
+  await expect(page.getByText('Wallet balance')).toBeVisible();
+
+  await shipper.api.post('/api/v1/bookings', {
+    body: { voyageId: voyage.id, cargoOrderId: order.id, quantityT: 1000 },
+  });
+
+  await expect(page.getByRole('button', { name: /Another organization has unread/ })).toBeVisible();
+  await page.getByRole('button', { name: /\d new/ }).click();
+  await expect(page.getByText(/Confirm request · 1,000/)).toBeVisible();
 });

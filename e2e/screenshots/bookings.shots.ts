@@ -1,6 +1,8 @@
 import type { Schema } from '../../mobile/src/core/api/types';
 import { createOrganization, signIn, type Actor } from '../support/actors';
+import { createBooking, createTrade } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
+import { createLongTextBooking } from '../support/longText';
 
 async function findBookingUrl({ api }: Actor, status: Schema<'BookingStatus'>): Promise<string> {
   const { items } = await api.get('/api/v1/bookings', { query: { limit: 100 } });
@@ -26,6 +28,7 @@ test('bookings', async ({ openApp, capture }) => {
 test('no bookings', async ({ openApp, capture }) => {
   const shipper = await createOrganization({ type: 'shipper', name: 'Andes Fruit' });
   const page = await openApp(shipper, '/bookings');
+  await expect(page.getByText('No open bookings')).toBeVisible();
   await capture(page, 'bookings-empty');
 });
 
@@ -62,6 +65,57 @@ test('cancelled booking', async ({ openApp, capture }) => {
   const page = await openApp(shipper, await findBookingUrl(shipper, 'cancelled'));
   await expect(page.getByText(/^KW-/)).toBeVisible();
   await capture(page, 'booking-cancelled');
-  await page.getByRole('button').last().click();
+
+  await page.getByRole('button', { name: /^Timeline/ }).click();
   await capture(page, 'booking-timeline');
+});
+
+for (const [name, email, status] of [
+  ['booking-at-sea', 'ana@granaria.example', 'active'],
+  ['booking-delivered', 'ana@granaria.example', 'completed'],
+  ['booking-viewer', 'vera@granaria.example', 'confirmed'],
+] as const) {
+  test(name, async ({ openApp, capture }) => {
+    const actor = await signIn(email);
+    const page = await openApp(actor, await findBookingUrl(actor, status));
+    await expect(page.getByText(/^KW-/).first()).toBeVisible();
+    await capture(page, name);
+  });
+}
+
+test('deposit above the balance', async ({ openApp, capture }) => {
+  const { shipper, booking } = await createBooking('confirmed');
+  const page = await openApp(shipper, `/bookings/${booking.id}`);
+  await page.getByRole('button', { name: 'Pay $2,000.00' }).click();
+  await expect(page.getByText('Top up to pay the deposit')).toBeVisible();
+  await capture(page, 'booking-top-up');
+});
+
+test('booking request that cannot be sent', async ({ openApp, capture }) => {
+  const { shipper, voyage } = await createTrade({ capacityT: 500, dischargePort: 'DEHAM' });
+  const url = `/bookings/request?voyageId=${voyage.id}`;
+  const page = await openApp(shipper, url);
+  await page.getByLabel('Quantity', { exact: true }).fill('600');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('Only 500 t is free on this vessel.')).toBeVisible();
+  await capture(page, 'booking-request-over-capacity');
+
+  const newcomerPage = await openApp(await createOrganization({ type: 'shipper' }), url);
+  await expect(newcomerPage.getByText('First, describe your cargo')).toBeVisible();
+  await capture(newcomerPage, 'booking-request-no-cargo');
+});
+
+test('booking with long text', async ({ openApp, capture }) => {
+  const { carrier, shipper, booking, voyage } = await createLongTextBooking();
+  const page = await openApp(carrier, '/bookings');
+  await expect(page.getByText(booking.reference)).toBeVisible();
+  await capture(page, 'bookings-long-text');
+
+  await page.getByText(booking.reference).click();
+  await expect(page.getByRole('button', { name: 'Reject' })).toBeVisible();
+  await capture(page, 'booking-long-text');
+
+  const shipperPage = await openApp(shipper, `/bookings/request?voyageId=${voyage.id}`);
+  await expect(shipperPage.getByRole('button', { name: 'Send request' })).toBeVisible();
+  await capture(shipperPage, 'booking-request-long-text');
 });

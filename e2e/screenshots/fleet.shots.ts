@@ -1,6 +1,7 @@
 import { createOrganization, signIn } from '../support/actors';
 import { expect, test } from '../support/fixtures';
-import { pickSpreadsheet } from '../support/fleet';
+import { createVessel, pickSpreadsheet } from '../support/fleet';
+import { createLongTextBooking, LONG_VESSEL_NAME } from '../support/longText';
 
 const OWNER_EMAIL = 'nikos@heron.example';
 const SPREADSHEET = `Vessel name,IMO,Ship type,DWT,Operator
@@ -19,6 +20,10 @@ test('fleet', async ({ openApp, capture }) => {
   const page = await openApp(await signIn(OWNER_EMAIL), '/fleet');
   await expect(page.getByText('Aegean Heron')).toBeVisible();
   await capture(page, 'fleet');
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await expect(page.getByText('Export as CSV')).toBeVisible();
+  await capture(page, 'fleet-actions');
 });
 
 test('empty fleet', async ({ openApp, capture }) => {
@@ -26,6 +31,11 @@ test('empty fleet', async ({ openApp, capture }) => {
   const page = await openApp(owner, '/fleet');
   await expect(page.getByRole('heading')).toHaveCount(2);
   await capture(page, 'fleet-empty');
+
+  await page.getByRole('button', { name: 'Add vessel' }).click();
+  await page.getByRole('button', { name: 'Add open dates' }).click();
+  await page.getByRole('button', { name: 'Add hold' }).scrollIntoViewIfNeeded();
+  await capture(page, 'vessel-form-availability');
 });
 
 for (const [name, email] of Object.entries({
@@ -39,6 +49,24 @@ for (const [name, email] of Object.entries({
     await capture(page, name);
   });
 }
+
+test('fleet with long text', async ({ openApp, capture }) => {
+  const page = await openApp((await createLongTextBooking()).carrier, '/fleet');
+  await expect(page.getByText(LONG_VESSEL_NAME)).toBeVisible();
+  await capture(page, 'fleet-long-text');
+
+  await page.getByText(LONG_VESSEL_NAME).click();
+  await expect(page.getByRole('button', { name: 'Plan a voyage' })).toBeVisible();
+  await capture(page, 'vessel-detail-long-text');
+});
+
+test('vessel archiving', async ({ openApp, capture }) => {
+  const owner = await createOrganization({ type: 'owner' });
+  const page = await openApp(owner, `/vessels/${(await createVessel(owner)).id}`);
+  await page.getByRole('button', { name: 'Archive vessel' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'vessel-archive');
+});
 
 test('vessel form', async ({ openApp, capture }) => {
   const url = `/vessels/form?vesselId=${await getVesselId('Baltic Heron')}`;

@@ -1,5 +1,7 @@
-import { signIn } from '../support/actors';
+import { createOrganization, signIn } from '../support/actors';
+import { createTrade } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
+import { createLongTextBooking, LONG_COMMODITY, LONG_VESSEL_NAME } from '../support/longText';
 import { pickPort } from '../support/pickPort';
 
 test('market', async ({ openApp, capture }) => {
@@ -29,6 +31,49 @@ test('market', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'Saved searches' }).click();
   await expect(page.getByText('Grain to Rotterdam')).toBeVisible();
   await capture(page, 'saved-searches');
+
+  await page.getByRole('button', { name: 'Actions for Grain to Rotterdam' }).click();
+  await expect(page.getByText('Rename')).toBeVisible();
+  await capture(page, 'saved-search-actions');
+});
+
+test('market sort and port picker', async ({ openApp, capture }) => {
+  const page = await openApp(await signIn('nikos@heron.example'), '/market');
+  await page.getByRole('button', { name: 'Earliest laycan' }).click();
+  await expect(page.getByText('Newest first')).toBeVisible();
+  await capture(page, 'market-sort');
+
+  await page.getByText('Newest first').click();
+  await page.getByRole('button', { name: 'Near', exact: true }).click();
+  await page.getByRole('button', { name: 'Loads near', exact: true }).click();
+  await expect(page.getByText('Major ports')).toBeVisible();
+  await capture(page, 'port-picker');
+});
+
+test('market with long text', async ({ openApp, capture }) => {
+  const { shipper, carrier } = await createLongTextBooking();
+  const page = await openApp(shipper, '/market');
+  await page.getByRole('searchbox').fill('Stella Maris');
+  await expect(page.getByText(LONG_VESSEL_NAME).first()).toBeVisible();
+  await capture(page, 'market-long-text');
+
+  const carrierPage = await openApp(carrier, '/market');
+  await carrierPage.getByRole('searchbox').fill('galvanized');
+  await expect(carrierPage.getByText(LONG_COMMODITY).first()).toBeVisible();
+  await capture(carrierPage, 'market-cargo-long-text');
+});
+
+test('no saved searches', async ({ openApp, capture }) => {
+  const page = await openApp(await createOrganization({ type: 'shipper' }), '/saved-searches');
+  await expect(page.getByText('No saved searches')).toBeVisible();
+  await capture(page, 'saved-searches-empty');
+});
+
+test('no matches', async ({ openApp, capture }) => {
+  const { carrier, voyage } = await createTrade();
+  const page = await openApp(carrier, `/matches?vesselId=${voyage.vesselId}`);
+  await expect(page.getByText('Nothing to match')).toBeVisible();
+  await capture(page, 'matches-empty');
 });
 
 test('matches', async ({ openApp, capture }) => {

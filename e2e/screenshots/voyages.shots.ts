@@ -1,6 +1,7 @@
 import type { Schema } from '../../mobile/src/core/api/types';
-import { signIn, type Actor } from '../support/actors';
+import { createOrganization, signIn, type Actor } from '../support/actors';
 import { expect, test } from '../support/fixtures';
+import { createLongTextBooking, LONG_VESSEL_NAME } from '../support/longText';
 
 async function getVoyageId(carrier: Actor, group: Schema<'VoyageGroup'>, vesselName: string) {
   const { items } = await carrier.api.get('/api/v1/voyages', { query: { group } });
@@ -14,7 +15,11 @@ test('voyages', async ({ openApp, capture }) => {
 });
 
 test('voyages, empty', async ({ openApp, capture }) => {
-  const page = await openApp(await signIn('omar@levant.example'), '/voyages');
+  const page = await openApp(
+    await createOrganization({ type: 'shipper', name: 'Andes Fruit' }),
+    '/voyages',
+  );
+  await expect(page.getByText('No current voyages')).toBeVisible();
   await capture(page, 'voyages-empty');
 });
 
@@ -26,7 +31,7 @@ test('voyage for its carrier', async ({ openApp, capture }) => {
   );
   await expect(page.getByText('Santos', { exact: true }).first()).toBeVisible();
   await capture(page, 'voyage-carrier');
-  await page.getByRole('button').filter({ hasNotText: /./ }).last().click();
+  await page.getByRole('button', { name: 'More actions' }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'voyage-actions');
 });
@@ -48,4 +53,22 @@ test('voyage form', async ({ openApp, capture }) => {
   const page = await openApp(carrier, `/voyages/form?voyageId=${voyageId}`);
   await expect(page.getByText('Aegean Heron').last()).toBeVisible();
   await capture(page, 'voyage-form');
+});
+
+test('voyages of a shipper', async ({ openApp, capture }) => {
+  const page = await openApp(await signIn('ana@granaria.example'), '/voyages');
+  await expect(page.getByText('Selat Dawn').first()).toBeVisible();
+  await capture(page, 'voyages-shipper');
+});
+
+test('voyages with long text', async ({ openApp, capture }) => {
+  const page = await openApp((await createLongTextBooking()).carrier, '/voyages');
+  await expect(page.getByText(LONG_VESSEL_NAME)).toBeVisible();
+  await capture(page, 'voyages-long-text');
+});
+
+test('voyage form without a vessel', async ({ openApp, capture }) => {
+  const page = await openApp(await createOrganization({ type: 'owner' }), '/voyages/form');
+  await expect(page.getByText('Your fleet has no vessels yet.')).toBeVisible();
+  await capture(page, 'voyage-form-no-vessel');
 });

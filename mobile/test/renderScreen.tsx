@@ -37,6 +37,7 @@ export async function createProviderProps({
   await saveSession(adapters, session);
   if (session) {
     fakeApi.setDefault('get', '/api/v1/home', buildHome());
+    fakeApi.setDefault('get', '/api/v1/home/tracking', { tracking: null });
     fakeApi.setDefault('get', '/api/v1/me', session.account.user);
     fakeApi.setDefault('get', '/api/v1/me/memberships', createPage(session.account.memberships));
     // Every record screen shows its document count.

@@ -6,6 +6,7 @@ from pydantic import Field
 from keelway.core.money import Currency
 from keelway.core.schemas import DecimalNumber, DecimalString, ResponseModel
 from keelway.ports.schemas import PortSummary
+from keelway.tracking.schemas import TrackingResponse
 from keelway.voyages.models import VoyageStatus
 
 
@@ -55,3 +56,7 @@ class HomeResponse(ResponseModel):
     has_teammate: bool = Field(description="Whether a second member has joined or is invited")
     voyages: list[HomeVoyage] = Field(description="Those in progress, or else the next one")
     actions: list[HomeAction] = Field(description="For this role, earliest deadline first")
+
+
+class HomeTrackingResponse(ResponseModel):
+    tracking: TrackingResponse | None = Field(description="Null if no voyage is in progress")

@@ -155,6 +155,19 @@ def test_next_voyage_is_shown_when_none_is_in_progress():
     assert home["activeVoyageCount"] == 0
 
 
+def test_tracking_is_that_of_the_first_voyage_in_progress():
+    booking = create_booking("active")
+    expected = get_json(booking.shipper.get(f"/voyages/{booking.voyage_id}/tracking"))
+
+    assert get_json(booking.shipper.get("/home/tracking")) == {"tracking": expected}
+
+
+def test_tracking_is_null_before_sailing():
+    booking = create_booking("confirmed")
+
+    assert get_json(booking.shipper.get("/home/tracking")) == {"tracking": None}
+
+
 def test_statement_count_does_not_depend_on_the_records():
     shipper = create_shipper()
     for status in ("confirmed", "confirmed", "active", "active"):

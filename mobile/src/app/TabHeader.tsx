@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWaitingOrganizations } from '../features/organizations/useWaitingOrganizations';
 import { useOrganization } from '../features/session';
 import {
   Avatar,
+  Dot,
   Icon,
   MAX_CONTENT_WIDTH,
   radius,
@@ -20,12 +22,14 @@ import { OpenDrawerContext } from './AppDrawer';
 import { features } from './features';
 
 function SwitcherButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation('app');
+  const { t } = useTranslation(['app', 'home']);
   const { colors } = useTheme();
   const { name } = useOrganization();
+  const isOtherWaiting = useWaitingOrganizations().length > 0;
+  const label = t('drawer.open', { name });
   return (
     <Touchable
-      aria-label={t('drawer.open', { name })}
+      aria-label={isOtherWaiting ? `${label}. ${t('home:otherOrganizationsWaiting')}` : label}
       onPress={onPress}
       style={[styles.switcher, { backgroundColor: colors.mutedSurface }]}
     >
@@ -33,6 +37,7 @@ function SwitcherButton({ onPress }: { onPress: () => void }): ReactNode {
       <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
+      {isOtherWaiting && <Dot color={colors.primaryText} />}
       <Icon icon={ChevronDown} size={18} />
     </Touchable>
   );

@@ -6,6 +6,7 @@ export type Currency = (typeof CURRENCIES)[number];
 export const MONEY_DECIMALS = 2;
 export const TONNE_DECIMALS = 3;
 export const DEFAULT_DEPOSIT_PCT = 10;
+export const MAX_DEPOSIT_PCT = 50;
 
 /** Rounds half up to the API's money format, such as `"2000.00"`. */
 export function roundMoney(amount: BigSource): string {

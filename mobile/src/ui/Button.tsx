@@ -22,6 +22,8 @@ export interface ButtonProps extends Action {
   compact?: boolean;
   /** Takes the remaining width of a row. */
   fill?: boolean;
+  /** Keeps its natural width beside a `fill` button, and takes the line if the row wraps. */
+  fillWhenWrapped?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -36,6 +38,7 @@ export function Button({
   disabled = false,
   compact,
   fill,
+  fillWhenWrapped,
   accessibilityLabel,
   style,
   testID,
@@ -55,6 +58,7 @@ export function Button({
         { backgroundColor: background, borderColor: variant === 'outline' ? content : background },
         isSmall && styles.small,
         isLink && styles.link,
+        fillWhenWrapped && styles.fillWhenWrapped,
         fill && styles.fill,
         style,
       ]}
@@ -87,5 +91,6 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.lg },
   link: { paddingHorizontal: 0, gap: spacing.xs },
-  fill: { flexGrow: 1 },
+  fill: { flexGrow: 1000 },
+  fillWhenWrapped: { flexGrow: 1 },
 });

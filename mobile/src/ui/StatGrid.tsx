@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { spacing, type TextTone } from './theme';
 
 /** The window width, in points at normal text size, that one column needs. */
-const MIN_COLUMN_WIDTH = 115;
+const MIN_COLUMN_WIDTHS = { spec: 115, count: 105 };
 
 export interface Stat {
   label: string;
@@ -25,7 +25,10 @@ interface StatGridProps {
 
 export function StatGrid({ stats, columnCount = 3, variant = 'spec' }: StatGridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const fittingColumnCount = Math.max(1, Math.floor(width / fontScale / MIN_COLUMN_WIDTH));
+  const fittingColumnCount = Math.max(
+    1,
+    Math.floor(width / fontScale / MIN_COLUMN_WIDTHS[variant]),
+  );
   const flexBasis = `${Math.floor(100 / Math.min(columnCount, fittingColumnCount))}%` as const;
   return (
     <View style={styles.grid}>
@@ -47,5 +50,5 @@ export function StatGrid({ stats, columnCount = 3, variant = 'spec' }: StatGridP
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { flexGrow: 1, padding: spacing.xs },
-  tile: { flexGrow: 1, justifyContent: 'flex-start' },
+  tile: { flexGrow: 1, paddingRight: spacing.xs, justifyContent: 'flex-start' },
 });

@@ -27,6 +27,12 @@ export function StepBar({ steps, currentIndex }: StepBarProps): ReactNode {
     total: steps.length,
     name: steps[namedIndex],
   });
+
+  function getBarColor(index: number): string {
+    if (index === currentIndex) return colors.primaryText;
+    return index < currentIndex ? colors.text : colors.track;
+  }
+
   return (
     <Stack accessible role="progressbar" aria-label={summary} gap="sm">
       <Row gap="xs" align="flex-start">
@@ -36,7 +42,7 @@ export function StepBar({ steps, currentIndex }: StepBarProps): ReactNode {
               style={{
                 height: 5,
                 borderRadius: radius.full,
-                backgroundColor: index < currentIndex ? colors.text : colors.track,
+                backgroundColor: getBarColor(index),
               }}
             />
             {doNamesFit && (

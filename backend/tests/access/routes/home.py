@@ -1,3 +1,3 @@
 from tests.access.audiences import MEMBERS
 
-ROUTES = {"GET /home": MEMBERS}
+ROUTES = {"GET /home": MEMBERS, "GET /home/tracking": MEMBERS}

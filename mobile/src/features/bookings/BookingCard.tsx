@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
-import { Card, Divider, IconText, RouteLine, Row, Stack, Text, VerifiedName } from '../../ui';
+import { Card, CardHeader, Divider, IconText, RouteLine, Row, Text, VerifiedName } from '../../ui';
 import { BookingStatusPill } from './BookingStatusPill';
 import { getCounterparty } from './counterparty';
 import type { BookingSummary } from './queries';
@@ -47,13 +47,11 @@ export function BookingCard({ booking }: { booking: BookingSummary }): ReactNode
   const counterparty = getCounterparty(booking);
   return (
     <Card gap="md" onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
-      <Row align="flex-start">
-        <Stack gap="none" fill>
-          <Text variant="cardTitle">{`${booking.commodity} · ${format.tonnes(booking.quantityT)}`}</Text>
-          <VerifiedName name={counterparty.name} verified={counterparty.isVerified} />
-        </Stack>
-        <BookingStatusPill status={booking.status} />
-      </Row>
+      <CardHeader
+        title={booking.commodity}
+        subtitle={<VerifiedName name={counterparty.name} verified={counterparty.isVerified} />}
+        trailing={<BookingStatusPill status={booking.status} />}
+      />
       <RouteLine
         origin={booking.loadPortDetails.name}
         destination={booking.dischargePortDetails.name}
@@ -62,7 +60,12 @@ export function BookingCard({ booking }: { booking: BookingSummary }): ReactNode
       />
       <Divider />
       <Row justify="space-between" wrap>
-        <Text variant="caption">{booking.reference}</Text>
+        <Row wrap>
+          <Text variant="caption">{booking.reference}</Text>
+          <Text variant="caption" tone="neutral" weight="semibold">
+            {format.tonnes(booking.quantityT)}
+          </Text>
+        </Row>
         <Text variant="cardTitle" tabular>
           {format.money(booking.freightAmount, booking.currency)}
         </Text>

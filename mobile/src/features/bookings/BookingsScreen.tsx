@@ -21,7 +21,8 @@ function NoBookings({ group }: { group: BookingGroup }): ReactNode {
     ? { label: t('empty.offerVoyage'), onPress: () => navigation.navigate('VoyageForm') }
     : {
         label: t('empty.bookVessel'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Market', params: { tab: 'vessels' } }),
       };
   return (
     <EmptyState
@@ -36,7 +37,7 @@ function NoBookings({ group }: { group: BookingGroup }): ReactNode {
 function ExportButton(): ReactNode {
   const { t } = useTranslation('bookings');
   const download = useShareDownload(
-    { name: 'bookings.csv', mimeType: 'text/csv' },
+    { name: t('exportFileName'), mimeType: 'text/csv' },
     '/api/v1/exports/bookings',
   );
   return (

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
-import type { ScreenProps } from '../../navigation/routes';
-import { ForbiddenScreen, Notice, QueryScreen } from '../../ui';
+import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
+import { Notice, QueryScreen } from '../../ui';
 import {
   ChoiceChipsField,
   CurrencyField,
@@ -18,7 +18,7 @@ import {
 } from '../../ui/form';
 import { ItineraryFields, publishDraft } from '../itinerary';
 import { PACKAGINGS } from '../market';
-import { usePermission } from '../session';
+import { PermissionGuard } from '../session';
 import { useVoyage } from '../voyages';
 import { useCargoOrder, useCargoOrderCommand, useSaveCargoOrder, type CargoOrder } from './queries';
 import { useCargoOrderForm, type CargoOrderFormOptions } from './useCargoOrderForm';
@@ -99,17 +99,15 @@ function CargoOrderForm({
   );
 }
 
-export function CargoOrderFormScreen({ route }: ScreenProps<'CargoOrderForm'>): ReactNode {
-  const { t } = useTranslation('cargo');
-  const { cargoOrderId, duplicateOfId, voyageId, vesselId } = route.params ?? {};
+type LoaderProps = NonNullable<RootStackParamList['CargoOrderForm']> & { title: string };
+
+function CargoOrderFormLoader(props: LoaderProps): ReactNode {
+  const { title, cargoOrderId, duplicateOfId, voyageId, vesselId } = props;
   const sourceId = cargoOrderId ?? duplicateOfId;
   const sourceQuery = useCargoOrder(sourceId ?? '');
   const voyageQuery = useVoyage(voyageId ?? '');
-  const canTrade = usePermission('trade');
   const isEditing = cargoOrderId !== undefined;
-  const title = t(isEditing ? 'form.editTitle' : 'form.newTitle');
 
-  if (!canTrade) return <ForbiddenScreen title={title} />;
   if (sourceId) {
     return (
       <QueryScreen query={sourceQuery} title={title}>
@@ -122,5 +120,15 @@ export function CargoOrderFormScreen({ route }: ScreenProps<'CargoOrderForm'>): 
     <QueryScreen query={voyageQuery} title={title}>
       {(voyage) => <CargoOrderForm title={title} isForBooking voyage={voyage} />}
     </QueryScreen>
+  );
+}
+
+export function CargoOrderFormScreen({ route }: ScreenProps<'CargoOrderForm'>): ReactNode {
+  const { t } = useTranslation('cargo');
+  const title = t(route.params?.cargoOrderId ? 'form.editTitle' : 'form.newTitle');
+  return (
+    <PermissionGuard permission="trade" title={title}>
+      <CargoOrderFormLoader {...route.params} title={title} />
+    </PermissionGuard>
   );
 }

@@ -5,26 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
 import { ListGroup, ListRow } from '../../ui';
-import { useBookings, type BookingSummary } from '../bookings';
+import { isLive, useBookings } from '../bookings';
 import { getPagedItems } from '../session';
 import { ShipmentTracker } from '../tracking';
-
-const CARRIED_STATUSES: BookingSummary['status'][] = [
-  'confirmed',
-  'deposit_paid',
-  'active',
-  'completed',
-];
 
 /** Links to the voyages that carry an order. `BookingsSection` shows the same query's states. */
 export function ShipmentLinks({ cargoOrderId }: { cargoOrderId: string }): ReactNode {
   const { t } = useTranslation('cargo');
   const format = useFormat();
   const navigation = useNavigation();
-  const bookings = getPagedItems(useBookings({ cargoOrderId })).filter(({ status }) =>
-    CARRIED_STATUSES.includes(status),
-  );
-  if (bookings.length === 0) return null;
+  const bookings = getPagedItems(useBookings({ cargoOrderId })).filter(isLive);
   const activeVoyageIds = new Set(
     bookings.filter(({ status }) => status === 'active').map(({ voyageId }) => voyageId),
   );
@@ -34,15 +24,17 @@ export function ShipmentLinks({ cargoOrderId }: { cargoOrderId: string }): React
         <ShipmentTracker key={voyageId} voyageId={voyageId} />
       ))}
       <ListGroup>
-        {bookings.map(({ id, voyageId, vesselName, quantityT }) => (
-          <ListRow
-            key={id}
-            icon={Ship}
-            title={t('detail.follow', { vessel: vesselName })}
-            subtitle={t('booked', { tonnes: format.tonnes(quantityT) })}
-            onPress={() => navigation.navigate('Voyage', { voyageId })}
-          />
-        ))}
+        {bookings
+          .filter(({ status }) => status !== 'active')
+          .map(({ id, voyageId, vesselName, quantityT }) => (
+            <ListRow
+              key={id}
+              icon={Ship}
+              title={t('detail.follow', { vessel: vesselName })}
+              subtitle={t('booked', { tonnes: format.tonnes(quantityT) })}
+              onPress={() => navigation.navigate('Voyage', { voyageId })}
+            />
+          ))}
       </ListGroup>
     </>
   );

@@ -1,1 +1,1 @@
-export { useCargoOrder, useCargoOrders, type CargoOrder, type CargoOrderListItem } from './queries';
+export { useCargoOrder, type CargoOrder, type CargoOrderListItem } from './queries';

@@ -4,18 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState, PagedList, Screen, ScreenHeader, SegmentedControl } from '../../ui';
-import { usePermission } from '../session';
+import { isCarrier, useOrganization, usePermission } from '../session';
 import { EnquiryRow } from './EnquiryRow';
 import { useEnquiries, useUnreadCounts, type EnquiryBox } from './queries';
 
 const BOXES: readonly EnquiryBox[] = ['inbox', 'sent'];
 
+/** Opens on a box with unread messages, or else on the one that the organization uses most. */
 export function EnquiriesScreen({ navigation }: ScreenProps<'Enquiries'>): ReactNode {
   const { t } = useTranslation('enquiries');
   const canTrade = usePermission('trade');
-  const [box, setBox] = useState<EnquiryBox>('inbox');
-  const query = useEnquiries(box);
   const unreadCounts = useUnreadCounts();
+  const usualBox: EnquiryBox = isCarrier(useOrganization()) ? 'inbox' : 'sent';
+  const [selectedBox, setSelectedBox] = useState<EnquiryBox>();
+  const unreadBox = [usualBox, ...BOXES].find((name) => unreadCounts[name] > 0);
+  // Once chosen, the box stays: reading its last unread message must not switch to the other.
+  if (!selectedBox && unreadBox) setSelectedBox(unreadBox);
+  const box = selectedBox ?? usualBox;
+  const query = useEnquiries(box);
   const options = BOXES.map((value) => {
     const label = t(`boxes.${value}`);
     return { value, label: unreadCounts[value] > 0 ? `${label} · ${unreadCounts[value]}` : label };
@@ -28,7 +34,7 @@ export function EnquiriesScreen({ navigation }: ScreenProps<'Enquiries'>): React
     <Screen scroll={false} header={<ScreenHeader title={t('title')} />}>
       <PagedList
         query={query}
-        header={<SegmentedControl options={options} value={box} onChange={setBox} />}
+        header={<SegmentedControl options={options} value={box} onChange={setSelectedBox} />}
         keyExtractor={(enquiry) => enquiry.id}
         renderItem={(enquiry) => <EnquiryRow enquiry={enquiry} />}
         empty={

@@ -1,2 +1,1 @@
-export { EnquiryRow } from './EnquiryRow';
 export { QuoteBookingRequest } from './quote/QuoteBookingRequest';

@@ -28,7 +28,7 @@ function VoyageListingCard({ listing }: { listing: Listing }): ReactNode {
   const { ratePerT, currency } = listing;
   if (!voyageId || !loadPortDetails || !dischargePortDetails) return null;
   return (
-    <Card onPress={() => navigation.navigate('Voyage', { voyageId })}>
+    <Card onPress={() => navigation.navigate('Voyage', { voyageId, isListing: true })}>
       <RouteLine
         origin={loadPortDetails.name}
         destination={dischargePortDetails.name}

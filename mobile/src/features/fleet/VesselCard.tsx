@@ -10,7 +10,6 @@ import {
   Divider,
   IconText,
   Row,
-  Stack,
   StatusPill,
   Text,
   VesselProfile,
@@ -42,20 +41,18 @@ export function VesselCard({ vessel }: { vessel: Vessel }): ReactNode {
     : t('list.noWindow');
 
   return (
-    <Card gap="md" onPress={() => navigation.navigate('Vessel', { vesselId: vessel.id })}>
+    <Card onPress={() => navigation.navigate('Vessel', { vesselId: vessel.id })}>
       <CardHeader
         title={vessel.name}
         subtitle={t('typeAndImo', { type: t(`types.${vessel.type}`), imo: vessel.imo })}
         trailing={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
       />
-      <Divider />
-      <Row gap="md">
-        <Stack gap="xs" fill>
-          <Text variant="price">{t('dwtValue', { value: format.number(vessel.dwt) })}</Text>
-          <IconText icon={CalendarDays} text={availabilityText} />
-        </Stack>
+      <Row justify="space-between" wrap>
+        <Text variant="price">{t('dwtValue', { value: format.number(vessel.dwt) })}</Text>
         <VesselProfile type={vessel.type} holdCount={vessel.holds.length} width={PROFILE_WIDTH} />
       </Row>
+      <Divider />
+      <IconText icon={CalendarDays} text={availabilityText} />
     </Card>
   );
 }

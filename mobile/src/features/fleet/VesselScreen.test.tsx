@@ -42,7 +42,7 @@ test('the owner offers the vessel to the market', async () => {
   fakeApi.on('patch', URL, buildVessel({ listed: true }));
   await renderVessel();
   fireEvent.press(await screen.findByRole('switch', { name: 'Offer to market' }));
-  await screen.findByText('Baltic Heron is on the market.');
+  await screen.findByText('Baltic Heron is on the Market.');
   expect(fakeApi.getRequests('patch', URL)[0]?.body).toEqual({ listed: true });
 });
 

@@ -22,9 +22,10 @@ import {
   VesselProfile,
 } from '../../ui';
 import { DocumentsRow } from '../documents';
+import { useRefreshScreen } from '../itinerary';
 import { MatchesCard } from '../matches';
 import { OrganizationRow } from '../profiles';
-import { useApiCache, useOrganization } from '../session';
+import { useOrganization } from '../session';
 import { ArchiveVesselRow } from './ArchiveVesselRow';
 import { AvailabilitySection } from './AvailabilitySection';
 import { OfferSwitch } from './OfferSwitch';
@@ -125,12 +126,7 @@ function VesselDetail({ vessel, onRefresh }: VesselDetailProps): ReactNode {
 export function VesselScreen({ route }: ScreenProps<'Vessel'>): ReactNode {
   const { t } = useTranslation('fleet');
   const query = useVessel(route.params.vesselId);
-  const cache = useApiCache();
-
-  function refreshScreen(): Promise<unknown> {
-    cache.invalidate(['/api/v1/market', '/api/v1/vessels/{vessel_id}/']);
-    return query.refetch();
-  }
+  const refreshScreen = useRefreshScreen(query, ['/api/v1/market', '/api/v1/vessels/{vessel_id}/']);
 
   return (
     <QueryScreen query={query} title={t('detail.title')}>

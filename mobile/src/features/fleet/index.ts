@@ -1,2 +1,1 @@
-export { useVessel, useVessels, type Vessel } from './queries';
-export { useVesselTypeOptions, type VesselType } from './vesselTypes';
+export { useVessel } from './queries';

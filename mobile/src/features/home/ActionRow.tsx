@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
 import { ListRow, type IconComponent, type Tone } from '../../ui';
-import { useTimeLeft } from '../bookings/useTimeLeft';
+import { useTimeLeft } from '../bookings';
 import type { HomeAction } from './queries';
 
 const APPEARANCES: Record<HomeAction['kind'], { icon: IconComponent; tone: Tone }> = {

@@ -8,68 +8,48 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section, Text } from '../../ui';
-import { isCarrier, useMembership, useOrganization } from '../session';
-import type { Home } from './queries';
+import { useOrganization } from '../session';
+import type { FirstStep } from './listFirstSteps';
 
-const STEPS = {
-  verify: { icon: BadgeCheck, permission: 'administer', routeName: 'Verification' },
-  vessel: { icon: Ship, permission: 'trade', routeName: 'VesselForm' },
-  cargo: { icon: Package, permission: 'trade', routeName: 'CargoOrderForm' },
-  invite: { icon: UserPlus, permission: 'administer', routeName: 'InviteMember' },
+const DESTINATIONS = {
+  verify: { icon: BadgeCheck, routeName: 'Verification' },
+  vessel: { icon: Ship, routeName: 'VesselForm' },
+  cargo: { icon: Package, routeName: 'CargoOrderForm' },
+  invite: { icon: UserPlus, routeName: 'InviteMember' },
 } as const;
 
-/** Shown until the steps that the role can take are done. Inviting is optional. */
-export function FirstSteps({ home }: { home: Home }): ReactNode {
-  const { t } = useTranslation('home');
+function StepRow({ name, isDone }: FirstStep): ReactNode {
+  const { t } = useTranslation('home', { keyPrefix: 'steps' });
   const navigation = useNavigation();
-  const { permissions, organization } = useMembership();
-  const { verificationStatus } = organization;
-  const isDone = {
-    verify: verificationStatus === 'verified',
-    vessel: home.hasVessel,
-    cargo: home.hasCargoOrder,
-    invite: home.hasTeammate,
-  };
-  const names = (
-    ['verify', isCarrier(useOrganization()) ? 'vessel' : 'cargo', 'invite'] as const
-  ).filter((name) => permissions.includes(STEPS[name].permission));
-  if (names.every((name) => isDone[name] || name === 'invite')) return null;
+  const { verificationStatus } = useOrganization();
+  const title = t(`${name}.title`);
+  if (isDone) return <ListRow icon={Check} tone="success" title={title} subtitle={t('done')} />;
 
-  const doneCount = names.filter((name) => isDone[name]).length;
-  const progress = t('steps.progress', { done: doneCount, total: names.length });
+  const { icon, routeName } = DESTINATIONS[name];
+  const isSubmitted = verificationStatus === 'pending' || verificationStatus === 'rejected';
   return (
-    <Section title={t('steps.title')} trailing={<Text variant="caption">{progress}</Text>}>
+    <ListRow
+      icon={icon}
+      tone="brand"
+      title={title}
+      subtitle={t(
+        name === 'verify' && isSubmitted ? `verify.${verificationStatus}` : `${name}.hint`,
+      )}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+}
+
+export function FirstSteps({ steps }: { steps: readonly FirstStep[] }): ReactNode {
+  const { t } = useTranslation('home', { keyPrefix: 'steps' });
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const progress = t('progress', { done: doneCount, total: steps.length });
+  return (
+    <Section title={t('title')} trailing={<Text variant="caption">{progress}</Text>}>
       <ListGroup>
-        {names.map((name) => {
-          const { icon, routeName } = STEPS[name];
-          const title = t(`steps.${name}.title`);
-          if (isDone[name]) {
-            return (
-              <ListRow
-                key={name}
-                icon={Check}
-                tone="success"
-                title={title}
-                subtitle={t('steps.done')}
-              />
-            );
-          }
-          const isSubmitted = verificationStatus === 'pending' || verificationStatus === 'rejected';
-          const subtitle =
-            name === 'verify' && isSubmitted
-              ? t(`steps.verify.${verificationStatus}`)
-              : t(`steps.${name}.hint`);
-          return (
-            <ListRow
-              key={name}
-              icon={icon}
-              tone="brand"
-              title={title}
-              subtitle={subtitle}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          );
-        })}
+        {steps.map((step) => (
+          <StepRow key={step.name} {...step} />
+        ))}
       </ListGroup>
     </Section>
   );

@@ -11,6 +11,7 @@ import type { HomeVoyage } from './queries';
 import { VoyagePager } from './VoyagePager';
 
 export const HERO_HEIGHT = 168;
+const PROFILE_WIDTH = 112;
 
 function NextVoyageHero({ voyage }: { voyage: HomeVoyage }): ReactNode {
   const { t } = useTranslation('home');
@@ -51,7 +52,7 @@ function MarketHero(): ReactNode {
           label={t(`hero.${tab}.action`)}
           onPress={() => navigation.navigate('Tabs', { screen: 'Market', params: { tab } })}
         />
-        <VesselProfile type="bulk" width={150} />
+        <VesselProfile type="bulk" width={PROFILE_WIDTH} />
       </Row>
     </Card>
   );

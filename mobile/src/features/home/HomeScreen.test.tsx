@@ -1,11 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createDeferredReply, fakeApi } from '../../../test/fakeApi';
+import { buildBooking } from '../../../test/bookingFactories';
+import { createMemoryStorage } from '../../../test/fakeAdapters';
+import { createDeferredReply, createPage, fakeApi } from '../../../test/fakeApi';
 import { buildHome, buildHomeAction } from '../../../test/homeFactories';
 import { ROTTERDAM, SANTOS } from '../../../test/ports';
-import { renderScreen, type RenderOptions } from '../../../test/renderScreen';
+import { renderElement, renderScreen, type RenderOptions } from '../../../test/renderScreen';
+import { buildMembership, buildSession } from '../../../test/sessionFactories';
 import { buildTracking } from '../../../test/trackingFactories';
+import { useReadCache } from '../offline/useReadCache';
 import { HomeScreen } from './HomeScreen';
 import type { Home, HomeVoyage } from './queries';
 
@@ -22,8 +26,31 @@ const VOYAGE: HomeVoyage = {
   etaAt: '2027-01-19T13:00:00Z',
 };
 
+const HOME_URL = '/api/v1/home';
+const TRACKING_URL = '/api/v1/voyages/voyage-1/tracking';
+const LIVE_HOME = buildHome({ voyages: [VOYAGE], activeVoyageCount: 1, balance: '500.00' });
+
+function CachedHomeScreen() {
+  return useReadCache(true) && <HomeScreen />;
+}
+
+/** Opens Home once, and restarts the app with no request answered. */
+async function restartWithCachedHome() {
+  const adapters = { storage: createMemoryStorage() };
+  fakeApi.on('get', HOME_URL, LIVE_HOME);
+  fakeApi.on('get', '/api/v1/home/tracking', { tracking: buildTracking() });
+  await renderElement(<CachedHomeScreen />, { adapters });
+  await screen.findByText(/12.4 kn/);
+  screen.unmount();
+
+  fakeApi.reset();
+  fakeApi.on('get', HOME_URL, createDeferredReply().reply);
+  fakeApi.on('get', TRACKING_URL, createDeferredReply().reply);
+  await renderElement(<CachedHomeScreen />, { adapters });
+}
+
 async function renderHome(overrides: Partial<Home>, membership?: RenderOptions['membership']) {
-  fakeApi.on('get', '/api/v1/home', buildHome(overrides));
+  fakeApi.on('get', HOME_URL, buildHome(overrides));
   const rendered = await renderScreen(HomeScreen, { membership });
   await screen.findByText('Wallet balance');
   return rendered;
@@ -35,11 +62,11 @@ test('shows the counts and the balance from one request', async () => {
   expect(screen.getByRole('button', { name: 'Open bookings' })).toHaveTextContent(/^3/);
   expect(screen.getByText('Active voyage')).toBeOnTheScreen();
   expect(screen.getByText('$124,600.00')).toBeOnTheScreen();
-  expect(fakeApi.getRequests('get', '/api/v1/home')).toHaveLength(1);
+  expect(fakeApi.getRequests('get', HOME_URL)).toHaveLength(1);
 });
 
 test('shows the live voyage and its ETA before its track has loaded', async () => {
-  fakeApi.on('get', '/api/v1/voyages/voyage-1/tracking', () => new Promise(() => undefined));
+  fakeApi.on('get', TRACKING_URL, createDeferredReply().reply);
   const { getCurrentRoute } = await renderHome({ voyages: [VOYAGE] });
 
   expect(screen.getByText(/19 Jan, 14:00/)).toBeOnTheScreen();
@@ -49,15 +76,68 @@ test('shows the live voyage and its ETA before its track has loaded', async () =
 });
 
 test('refreshes the track without waiting for the Home response', async () => {
-  const trackingUrl = '/api/v1/voyages/voyage-1/tracking';
-  fakeApi.on('get', trackingUrl, buildTracking());
+  fakeApi.on('get', TRACKING_URL, buildTracking());
   await renderHome({ voyages: [VOYAGE] });
   await screen.findByText(/12.4 kn/);
-  fakeApi.on('get', '/api/v1/home', createDeferredReply().reply);
+  fakeApi.on('get', HOME_URL, createDeferredReply().reply);
 
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
-  await waitFor(() => expect(fakeApi.getRequests('get', trackingUrl)).toHaveLength(2));
+  await waitFor(() => expect(fakeApi.getRequests('get', TRACKING_URL)).toHaveLength(2));
+});
+
+test('draws the figures and the live voyage from the cache before any response', async () => {
+  await restartWithCachedHome();
+
+  expect(screen.getByText('$500.00')).toBeOnTheScreen();
+  expect(screen.getByText(/12.4 kn/)).toBeOnTheScreen();
+});
+
+test('refreshes a cached Home in one round trip', async () => {
+  await restartWithCachedHome();
+
+  expect(fakeApi.getRequests('get', HOME_URL)).toHaveLength(1);
+  expect(fakeApi.getRequests('get', TRACKING_URL)).toHaveLength(1);
+  expect(fakeApi.getRequests('get', '/api/v1/home/tracking')).toEqual([]);
+});
+
+test('loads an uncached Home and its track in one round trip', async () => {
+  const [home, tracking] = [createDeferredReply(), createDeferredReply()];
+  fakeApi.on('get', HOME_URL, home.reply);
+  fakeApi.on('get', '/api/v1/home/tracking', tracking.reply);
+  await renderScreen(HomeScreen);
+  expect(fakeApi.getRequests('get', '/api/v1/home/tracking')).toHaveLength(1);
+
+  home.resolve(LIVE_HOME);
+  await screen.findByText('$500.00');
+  tracking.resolve({ tracking: buildTracking() });
+
+  expect(await screen.findByText(/12.4 kn/)).toBeOnTheScreen();
+  expect(fakeApi.getRequests('get', TRACKING_URL)).toEqual([]);
+});
+
+test('opens the tally of an operator’s voyage', async () => {
+  for (const suffix of ['', '/sof', '/tally']) {
+    fakeApi.on('get', `/api/v1/voyages/voyage-1${suffix}`, createDeferredReply().reply);
+  }
+  const voyages: HomeVoyage[] = [{ ...VOYAGE, status: 'published', isOwn: true }];
+  const { getCurrentRoute } = await renderHome({ voyages }, { role: 'operator' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Tally' }));
+
+  expect(getCurrentRoute()).toMatchObject({ params: { voyageId: 'voyage-1', section: 'tally' } });
+});
+
+test('switches to another organization that has unread notifications', async () => {
+  fakeApi.on('get', '/api/v1/notifications/unread-counts', { countsByOrgId: { 'org-2': 2 } });
+  const memberships = [buildMembership(), buildMembership({ id: 'org-2', name: 'Heron' })];
+  const { sessionStore } = await renderScreen(HomeScreen, {
+    session: buildSession({ memberships }),
+  });
+
+  fireEvent.press(await screen.findByText('2 new'));
+
+  await waitFor(() => expect(sessionStore.getState().session?.organizationId).toBe('org-2'));
 });
 
 test('shows the next shipment when none is at sea', async () => {
@@ -123,8 +203,11 @@ test('does not keep the first steps for an invitation alone', async () => {
   expect(screen.queryByText('First steps')).toBeNull();
 });
 
-test('asks nothing of a viewer', async () => {
+test('shows a viewer the open bookings instead of actions', async () => {
+  fakeApi.on('get', '/api/v1/bookings', createPage([buildBooking()]));
+
   await renderHome({ hasCargoOrder: false }, { role: 'viewer' });
 
+  expect(await screen.findByText(/^KW-/)).toBeOnTheScreen();
   expect(screen.queryByText(/First steps|Needs your action/)).toBeNull();
 });

@@ -1,74 +1,50 @@
-import { useNavigation } from '@react-navigation/native';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n/useFormat';
-import {
-  ListGroup,
-  ListRow,
-  PageTitle,
-  QueryView,
-  Screen,
-  Skeleton,
-  SkeletonList,
-  Stack,
-  StatGrid,
-} from '../../ui';
-import { usePrefetchVoyages } from '../operations';
-import { useApiCache, useMembership, useUser } from '../session';
+import { PageTitle, QueryView, Screen, Skeleton, SkeletonList, Stack } from '../../ui';
+import { BookingsSection } from '../bookings';
+import { useRefreshScreen } from '../itinerary';
+import { useMembership, useUser } from '../session';
 import { TRACKING_URL } from '../tracking';
 import { ActionsSection } from './ActionsSection';
 import { FirstSteps } from './FirstSteps';
+import { listFirstSteps } from './listFirstSteps';
 import { HERO_HEIGHT, HomeHero } from './HomeHero';
+import { HomeSummary } from './HomeSummary';
+import { OperatorShortcuts } from './OperatorShortcuts';
+import { OtherOrganizations } from './OtherOrganizations';
 import { useHome, type Home } from './queries';
+import { useInitialTracking } from './useInitialTracking';
+
+const REFRESHED_URLS = [TRACKING_URL, '/api/v1/notifications', '/api/v1/bookings'];
+const VIEWER_BOOKING_COUNT = 3;
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 12) return 'morning';
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function HomeContent({ home }: { home: Home }): ReactNode {
-  const { t } = useTranslation('home');
-  const format = useFormat();
-  const navigation = useNavigation();
-  // An operator is aboard, and can lose the signal before opening the voyage.
-  const isOperator = useMembership().role === 'operator';
-  usePrefetchVoyages(home.voyages.filter(({ isOwn }) => isOperator && isOwn).map(({ id }) => id));
-  const stats = [
-    {
-      label: t('counts.openBookings', { count: home.openBookingCount }),
-      value: format.number(home.openBookingCount),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Bookings' }),
-    },
-    {
-      label: t('counts.activeVoyages', { count: home.activeVoyageCount }),
-      value: format.number(home.activeVoyageCount),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Voyages' }),
-    },
-    {
-      label: t('counts.unread'),
-      value: format.number(home.unreadCount),
-      onPress: () => navigation.navigate('Notifications'),
-    },
-  ];
+interface HomeContentProps {
+  home: Home;
+  isTrackingLoading: boolean;
+}
+
+function HomeContent({ home, isTrackingLoading }: HomeContentProps): ReactNode {
+  const membership = useMembership();
+  const steps = listFirstSteps(home, membership);
+  const hasSteps = steps.length > 0;
   return (
     <Stack gap="lg">
-      <HomeHero voyages={home.voyages} />
-      <Stack>
-        <StatGrid variant="count" stats={stats} />
-        <ListGroup>
-          <ListRow
-            icon={Wallet}
-            tone="brand"
-            overline={t('balance')}
-            title={format.money(home.balance, home.currency)}
-            onPress={() => navigation.navigate('Wallet')}
-          />
-        </ListGroup>
-      </Stack>
-      <FirstSteps home={home} />
-      <ActionsSection actions={home.actions} />
+      {hasSteps && <FirstSteps steps={steps} />}
+      {isTrackingLoading && home.activeVoyageCount > 0 ? (
+        <Skeleton height={HERO_HEIGHT} />
+      ) : (
+        <HomeHero voyages={home.voyages} />
+      )}
+      {membership.role === 'operator' && <OperatorShortcuts voyages={home.voyages} />}
+      <HomeSummary home={home} />
+      {(home.actions.length > 0 || !hasSteps) && <ActionsSection actions={home.actions} />}
+      <OtherOrganizations />
     </Stack>
   );
 }
@@ -76,13 +52,10 @@ function HomeContent({ home }: { home: Home }): ReactNode {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const [name] = useUser().displayName.split(' ');
+  const isViewer = useMembership().role === 'viewer';
   const query = useHome();
-  const cache = useApiCache();
-
-  function refreshScreen(): Promise<unknown> {
-    cache.invalidate([TRACKING_URL]);
-    return query.refetch();
-  }
+  const isTrackingLoading = useInitialTracking(query.data !== undefined);
+  const refreshScreen = useRefreshScreen(query, REFRESHED_URLS);
 
   const skeleton = (
     <Stack gap="lg">
@@ -94,8 +67,10 @@ export function HomeScreen(): ReactNode {
     <Screen gap="md" onRefresh={refreshScreen}>
       <PageTitle title={t(`greeting.${getDayPeriod(new Date().getHours())}`, { name })} />
       <QueryView query={query} skeleton={skeleton}>
-        {(home) => <HomeContent home={home} />}
+        {(home) => <HomeContent home={home} isTrackingLoading={isTrackingLoading} />}
       </QueryView>
+      {/* Nothing is asked of a viewer, who follows the bookings instead. */}
+      {isViewer && <BookingsSection group="open" limit={VIEWER_BOOKING_COUNT} />}
     </Screen>
   );
 }

@@ -45,6 +45,7 @@ export function FilterSheet({ groups, filters, onChange, onClose }: FilterSheetP
       footer={
         <ButtonRow>
           <Button
+            fillWhenWrapped
             variant="muted"
             label={t('common:actions.clear')}
             onPress={() => applyFilters(clearGroups(filters, groups))}

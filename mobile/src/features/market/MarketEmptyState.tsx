@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../ui';
-import { usePermission } from '../session';
+import { isCarrier, useOrganization, usePermission } from '../session';
 import { hasCriteria } from './filterGroups';
 import type { MarketSearch } from './types';
 
@@ -24,6 +24,7 @@ export function MarketEmptyState({
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const canTrade = usePermission('trade');
+  const ownTab = isCarrier(useOrganization()) ? 'vessels' : 'cargo';
   const saveAction = { label: t('noResults.save'), onPress: onSave };
   if (hasCriteria(filters)) {
     return (
@@ -37,8 +38,8 @@ export function MarketEmptyState({
     );
   }
   const createAction = {
-    label: t(`empty.${tab}.create`),
-    onPress: () => navigation.navigate(tab === 'vessels' ? 'VoyageForm' : 'CargoOrderForm'),
+    label: t(`empty.${ownTab}.create`),
+    onPress: () => navigation.navigate(ownTab === 'vessels' ? 'VoyageForm' : 'CargoOrderForm'),
   };
   return (
     <EmptyState

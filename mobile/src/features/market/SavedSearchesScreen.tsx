@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { EmptyState, PagedList, Screen, ScreenHeader } from '../../ui';
+import { EmptyState, PagedList, Screen, ScreenHeader, Text } from '../../ui';
+import { getPagedItems } from '../session';
 import { useSavedSearches } from './queries';
 import { SavedSearchActions } from './SavedSearchActions';
 import { SavedSearchRow } from './SavedSearchRow';
@@ -19,15 +20,15 @@ export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>
   }
 
   return (
-    <Screen
-      scroll={false}
-      header={
-        <ScreenHeader title={t('savedSearches.title')} subtitle={t('savedSearches.explanation')} />
-      }
-    >
+    <Screen scroll={false} header={<ScreenHeader title={t('savedSearches.title')} />}>
       <PagedList
         variant="row"
         query={query}
+        header={
+          getPagedItems(query).length > 0 && (
+            <Text variant="caption">{t('savedSearches.explanation')}</Text>
+          )
+        }
         keyExtractor={(search) => search.id}
         renderItem={(search) => (
           <SavedSearchRow

@@ -1,4 +1,3 @@
-export { ListingCard } from './ListingCard';
 export { ListingSummary } from './ListingSummary';
 export { useListings } from './queries';
 export { PACKAGINGS, VESSEL_TYPES, type Listing } from './types';

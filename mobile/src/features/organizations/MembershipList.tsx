@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, ListRow, radius, spacing, StatusPill, Text, useTheme } from '../../ui';
-import { useAccount, useApiQuery, useOrganization } from '../session';
+import { useAccount, useOrganization } from '../session';
+import { useWaitingOrganizations } from './useWaitingOrganizations';
 
 /** The organization switcher's list. */
 export function MembershipList({
@@ -16,7 +17,7 @@ export function MembershipList({
   const { tones } = useTheme();
   const { memberships } = useAccount();
   const activeId = useOrganization().id;
-  const unreadCounts = useApiQuery('/api/v1/notifications/unread-counts').data?.countsByOrgId;
+  const waitingOrganizations = useWaitingOrganizations();
 
   return (
     <View>
@@ -25,7 +26,7 @@ export function MembershipList({
       </Text>
       {memberships.map(({ organization: { id, name, type }, role }) => {
         const isActive = id === activeId;
-        const count = isActive ? 0 : (unreadCounts?.[id] ?? 0);
+        const count = waitingOrganizations.find((waiting) => waiting.id === id)?.unreadCount ?? 0;
         return (
           <View key={id} style={[styles.row, isActive && { backgroundColor: tones.brand.tint }]}>
             <ListRow

@@ -1,9 +1,9 @@
-import type { GetParameters, Schema } from '../../core/api/types';
+import type { Schema } from '../../core/api/types';
 import { useApiCache, useApiQuery, type ApiQuery } from '../session';
 
 const SEARCH_RESULT_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
-/** Ports and sea routes change only with a server release. */
+/** Ports change only with a server release. */
 const STALE_TIME_MS = 24 * 60 * 60 * 1000;
 
 export type Port = Schema<'PortSummary'>;
@@ -30,15 +30,4 @@ export function usePort(code: string): ApiQuery<'/api/v1/ports/{code}'> {
 export function useCachePort(): (port: Port) => void {
   const cache = useApiCache();
   return (port) => cache.setData('/api/v1/ports/{code}', { path: { code: port.code } }, port);
-}
-
-/** Disabled while either port is empty. */
-export function useSeaRoute(
-  query: GetParameters<'/api/v1/sea-routes'>['query'],
-): ApiQuery<'/api/v1/sea-routes'> {
-  return useApiQuery('/api/v1/sea-routes', {
-    query,
-    enabled: query.fromPort !== '' && query.toPort !== '',
-    staleTime: STALE_TIME_MS,
-  });
 }

@@ -1,5 +1,7 @@
 export { isCarrier, type Account, type Membership } from './account';
+export { PermissionGuard } from './PermissionGuard';
 export { loadSession, type Session } from './storedSession';
+export { useAllItems } from './useAllItems';
 export { useApi } from './useApi';
 export { useApiCache } from './useApiCache';
 export { useApiMutation, type ApiMutation } from './useApiMutation';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n/useFormat';
-import { Card, QueryView, Skeleton, Stack, Text } from '../../ui';
+import { Card, QueryView, Skeleton, spacing, Stack, Text } from '../../ui';
 import { useVoyage } from '../voyages/queries';
 import type { TrackedVoyage } from './queries';
 import { TrackingBackdrop } from './TrackingBackdrop';
@@ -25,6 +25,7 @@ export function ShipmentHero({ voyage, subtitle }: ShipmentHeroProps): ReactNode
   const navigation = useNavigation();
   const live = useLiveTracking(voyage);
   const ageLabel = useAgeLabel(live);
+  const [textWidth, setTextWidth] = useState(0);
   const { etaAt, remainingNm } = live;
   const speedKn = live.isStale || live.isPending ? null : live.position?.speedKn;
   const status =
@@ -35,22 +36,24 @@ export function ShipmentHero({ voyage, subtitle }: ShipmentHeroProps): ReactNode
       t('distanceToGo', { distance: format.distance(remainingNm) }));
   const { name: port, timeZone } = voyage.dischargePortDetails;
   return (
-    <Card
-      variant="hero"
-      style={styles.card}
-      onPress={() => navigation.navigate('Voyage', { voyageId: voyage.id })}
-    >
-      <TrackingBackdrop voyage={voyage} live={live} />
-      <Stack gap="xs">
-        <Text variant="label" tone={live.isStale ? 'warning' : undefined}>
-          {status ?? t('atSea')}
-        </Text>
-        <Text variant="section">{voyage.vessel.name}</Text>
-        {caption && <Text variant="caption">{caption}</Text>}
-      </Stack>
-      <Stack gap="xs">
-        <Text variant="label">{t('eta', { port })}</Text>
-        <Text variant="bodyStrong">{etaAt ? format.portTime(etaAt, timeZone) : t('noEta')}</Text>
+    <Card variant="hero" onPress={() => navigation.navigate('Voyage', { voyageId: voyage.id })}>
+      <TrackingBackdrop voyage={voyage} live={live} textWidth={spacing.lg + textWidth} />
+      <Stack
+        justify="space-between"
+        style={styles.text}
+        onLayout={({ nativeEvent: { layout } }) => setTextWidth(layout.width)}
+      >
+        <Stack gap="xs">
+          <Text variant="label" tone={live.isStale ? 'warning' : undefined}>
+            {status ?? t('atSea')}
+          </Text>
+          <Text variant="section">{voyage.vessel.name}</Text>
+          {caption && <Text variant="caption">{caption}</Text>}
+        </Stack>
+        <Stack gap="xs">
+          <Text variant="label">{t('eta', { port })}</Text>
+          <Text variant="bodyStrong">{etaAt ? format.portTime(etaAt, timeZone) : t('noEta')}</Text>
+        </Stack>
       </Stack>
     </Card>
   );
@@ -67,5 +70,5 @@ export function ShipmentTracker({ voyageId }: { voyageId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: MIN_HEIGHT, justifyContent: 'space-between' },
+  text: { alignSelf: 'flex-start', maxWidth: '64%', minHeight: MIN_HEIGHT - 2 * spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { useId, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -8,30 +8,42 @@ import type { TrackedVoyage } from './queries';
 import type { LiveTracking } from './useLiveTracking';
 import { useMapContent } from './useMapContent';
 
-/** The left part stays free for the card's text. */
-const INSETS = { top: 18, right: 24, bottom: 18, left: 200 };
+/** Keeps the whole of a marker inside the card and clear of its text. */
+const MARKER_MARGIN = 18;
 
 /** Fills a hero card with the voyage's live chart. */
 export function TrackingBackdrop({
   voyage,
   live,
+  textWidth,
 }: {
   voyage: TrackedVoyage;
   live: LiveTracking;
+  /** The width at the card's left edge that the route leaves free. */
+  textWidth: number;
 }): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
   const { lines, markers } = useMapContent(voyage, live);
+  const insets = useMemo(
+    () => ({
+      top: MARKER_MARGIN,
+      right: MARKER_MARGIN,
+      bottom: MARKER_MARGIN,
+      left: textWidth + MARKER_MARGIN,
+    }),
+    [textWidth],
+  );
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <RouteMap
         variant="backdrop"
-        insets={INSETS}
+        insets={insets}
         lines={lines.filter(({ variant }) => variant !== 'muted')}
         markers={markers.map((marker) => ({ ...marker, label: undefined }))}
         style={StyleSheet.absoluteFill}
       />
-      <Svg width={INSETS.left} height="100%" style={StyleSheet.absoluteFill}>
+      <Svg width={textWidth} height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId}>
             <Stop offset={0.55} stopColor={colors.background} />

@@ -20,6 +20,12 @@ function renderForm(params?: object, options?: RenderOptions) {
   return renderScreen(VoyageFormScreen, { params, ...options });
 }
 
+test('preselects the only vessel of the fleet', async () => {
+  await renderForm();
+
+  expect(await screen.findByText(buildVessel().name)).toBeOnTheScreen();
+});
+
 test('saves a draft from typed values', async () => {
   const { getCurrentRoute } = await renderForm({ vesselId: 'vessel-1' });
   await pickPort('Load port', SANTOS);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../core/api/types';
 import type { ScreenProps } from '../../navigation/routes';
-import { ForbiddenScreen, Notice, QueryScreen } from '../../ui';
+import { Notice, QueryScreen } from '../../ui';
 import {
   CurrencyField,
   FieldRow,
@@ -16,7 +16,7 @@ import {
 } from '../../ui/form';
 import { ItineraryFields, publishDraft } from '../itinerary';
 import { LaytimeTermsField } from '../laytime';
-import { usePermission } from '../session';
+import { PermissionGuard } from '../session';
 import { useSaveVoyage, useVoyage, useVoyageCommand, type Voyage } from './queries';
 import { useVoyageForm, type VoyageFormOptions } from './useVoyageForm';
 import { VesselField } from './VesselField';
@@ -34,12 +34,8 @@ function VoyageForm({ title, ...options }: VoyageFormOptions & { title: string }
   const isDraft = !editedVoyage || editedVoyage.status === 'draft';
   const isRouteFixed = editedVoyage?.isRouteFixed;
 
-  function saveVoyage(values: Schema<'VoyageRequest'>): Promise<Voyage> {
-    return save.mutateAsync(values);
-  }
-
   async function saveAndPublish(values: Schema<'VoyageRequest'>): Promise<Voyage> {
-    return publishDraft(await saveVoyage(values), publish);
+    return publishDraft(await save.mutateAsync(values), publish);
   }
 
   return (
@@ -47,14 +43,14 @@ function VoyageForm({ title, ...options }: VoyageFormOptions & { title: string }
       form={form}
       title={title}
       submitLabel={t(isDraft ? 'publish' : 'saveChanges')}
-      onSubmit={isDraft ? saveAndPublish : saveVoyage}
-      secondarySubmit={isDraft ? { label: t('saveDraft'), onSubmit: saveVoyage } : undefined}
+      onSubmit={isDraft ? saveAndPublish : save.mutateAsync}
+      secondarySubmit={isDraft ? { label: t('saveDraft'), onSubmit: save.mutateAsync } : undefined}
       onSuccess={({ id }) =>
         isEditing ? navigation.goBack() : navigation.replace('Voyage', { voyageId: id })
       }
     >
       {isRouteFixed && <Notice lead={t('routeFixedLead')} message={t('routeFixed')} />}
-      <VesselField control={control} name="vesselId" label={t('vessel')} disabled={isRouteFixed} />
+      <VesselField form={form} label={t('vessel')} disabled={isRouteFixed} />
       <ItineraryFields control={control} source={source} arePortsFixed={isRouteFixed} />
       <FieldRow>
         <TonnesField control={control} name="capacityT" label={t('capacity')} />
@@ -80,15 +76,18 @@ export function VoyageFormScreen({ route }: ScreenProps<'VoyageForm'>): ReactNod
   const { voyageId, duplicateOfId, vesselId } = route.params ?? {};
   const sourceId = voyageId ?? duplicateOfId;
   const query = useVoyage(sourceId ?? '');
-  const canTrade = usePermission('trade');
   const isEditing = voyageId !== undefined;
   const title = t(isEditing ? 'form.editTitle' : 'new');
 
-  if (!canTrade) return <ForbiddenScreen title={title} />;
-  if (!sourceId) return <VoyageForm title={title} isEditing={false} vesselId={vesselId} />;
   return (
-    <QueryScreen query={query} title={title}>
-      {(source) => <VoyageForm title={title} isEditing={isEditing} source={source} />}
-    </QueryScreen>
+    <PermissionGuard permission="trade" title={title}>
+      {sourceId ? (
+        <QueryScreen query={query} title={title}>
+          {(source) => <VoyageForm title={title} isEditing={isEditing} source={source} />}
+        </QueryScreen>
+      ) : (
+        <VoyageForm title={title} isEditing={false} vesselId={vesselId} />
+      )}
+    </PermissionGuard>
   );
 }

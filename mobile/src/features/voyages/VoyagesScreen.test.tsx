@@ -36,6 +36,17 @@ test('offers a viewer no way to create a voyage', async () => {
   expect(screen.queryByText('New voyage')).toBeNull();
 });
 
+test.each(['shipper', 'broker'] as const)(
+  'leads a %s without voyages to the Market',
+  async (type) => {
+    fakeApi.on('get', URL, createPage([]));
+    await renderScreen(VoyagesScreen, { membership: { type } });
+
+    expect(await screen.findByText('Find a vessel')).toBeOnTheScreen();
+    expect(screen.queryByText('New voyage')).toBeNull();
+  },
+);
+
 test('shows a failure instead of an empty list', async () => {
   fakeApi.on('get', URL, createErrorResponse(500, 'internal_error', 'Server failure'));
   await renderScreen(VoyagesScreen);

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, PageTitle, Screen } from '../../ui';
 import { GroupChips } from '../itinerary';
-import { useOrganization, usePermission } from '../session';
+import { isCarrier, useOrganization, usePermission } from '../session';
 import { useVoyages } from './queries';
 import { VoyageCard } from './VoyageCard';
 
@@ -17,10 +17,13 @@ export function VoyagesScreen(): ReactNode {
   const navigation = useNavigation();
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('current');
   const query = useVoyages({ group });
-  const audience = useOrganization().type === 'shipper' ? 'shipper' : 'carrier';
-  const createAction = usePermission('trade')
-    ? { label: t('new'), icon: Plus, onPress: () => navigation.navigate('VoyageForm') }
-    : undefined;
+  const audience = isCarrier(useOrganization()) ? 'carrier' : 'shipper';
+  const canTrade = usePermission('trade');
+  // Any other organization that owns a vessel plans its voyage from the Fleet.
+  const createAction =
+    canTrade && audience === 'carrier'
+      ? { label: t('new'), icon: Plus, onPress: () => navigation.navigate('VoyageForm') }
+      : undefined;
   const marketAction = {
     label: t('empty.browseMarket'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Market', params: { tab: 'vessels' } }),

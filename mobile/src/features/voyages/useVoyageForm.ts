@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import { CURRENCIES, DEFAULT_DEPOSIT_PCT } from '../../core/money';
+import { CURRENCIES, DEFAULT_DEPOSIT_PCT, MAX_DEPOSIT_PCT } from '../../core/money';
 import { useFormat } from '../../i18n/useFormat';
 import { useFieldSchemas, useZodForm } from '../../ui/form';
 import { createItineraryShape, getItineraryDefaults } from '../itinerary';
 import { laytimeTermsSchema } from '../laytime';
 import { useOrganization } from '../session';
 import type { Voyage } from './queries';
-
-const MAX_DEPOSIT_PCT = 50;
 
 export interface VoyageFormOptions {
   /** The voyage to edit or to duplicate. */

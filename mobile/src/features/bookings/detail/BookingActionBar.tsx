@@ -26,7 +26,7 @@ export function BookingActionBar({ booking }: { booking: Booking }): ReactNode {
         {secondaryAction && (
           <Button
             variant="muted"
-            fill={!primaryAction}
+            fillWhenWrapped
             label={t(`actions.${secondaryAction}.${primaryAction ? 'button' : 'submit'}`, {
               amount,
             })}

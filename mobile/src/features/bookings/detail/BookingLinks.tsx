@@ -10,10 +10,9 @@ import { ListGroup, ListRow } from '../../../ui';
 import { DocumentsRow } from '../../documents';
 import { ReportRow } from '../../reports';
 import { getCounterparty } from '../counterparty';
+import { isLive } from '../isLive';
 import type { Booking } from '../queries';
 import { BookingTimelineRow } from './BookingTimelineRow';
-
-const LIVE_STATUSES: Booking['status'][] = ['confirmed', 'deposit_paid', 'active', 'completed'];
 
 export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(['bookings', 'organizations']);
@@ -22,7 +21,7 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
   const counterparty = getCounterparty(booking);
   return (
     <ListGroup>
-      {LIVE_STATUSES.includes(booking.status) && (
+      {isLive(booking) && (
         <ReportRow kind="confirmation" recordId={booking.id} subject={booking.reference} />
       )}
       <ListRow
@@ -31,7 +30,7 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactNode {
         subtitle={booking.vesselName}
         onPress={() => navigation.navigate('Voyage', { voyageId })}
       />
-      {booking.laytimeTerms && LIVE_STATUSES.includes(booking.status) && (
+      {booking.laytimeTerms && isLive(booking) && (
         <ListRow
           icon={Timer}
           title={t('links.laytime')}

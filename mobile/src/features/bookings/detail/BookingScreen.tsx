@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryScreen, Screen, ScreenHeader } from '../../../ui';
+import { useRefreshScreen } from '../../itinerary';
 import { LaytimeTermsCard } from '../../laytime';
-import { useApiCache } from '../../session';
 import { StatementButton, StatementCard } from '../../settlement';
-import { BookingStatusPill } from '../BookingStatusPill';
 import { ShipmentTracker } from '../../tracking';
+import { BookingStatusPill } from '../BookingStatusPill';
 import { OtherTermsCard } from '../OtherTermsCard';
 import { useBooking } from '../queries';
 import { BookingActionBar } from './BookingActionBar';
@@ -20,12 +20,7 @@ import { ShipmentCard } from './ShipmentCard';
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
   const { t } = useTranslation('bookings');
   const query = useBooking(route.params.bookingId);
-  const cache = useApiCache();
-
-  function refreshScreen(): Promise<unknown> {
-    cache.invalidate(['/api/v1/wallets', '/api/v1/bookings/{booking_id}/freight-statement']);
-    return query.refetch();
-  }
+  const refreshScreen = useRefreshScreen(query);
 
   return (
     <QueryScreen query={query} title={t('detail.title')}>

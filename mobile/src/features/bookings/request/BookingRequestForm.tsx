@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import Plus from 'lucide-react-native/icons/plus';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -76,7 +76,7 @@ export function BookingRequestForm({
       title={t('title')}
       headerTrailing={
         onCreateOrder && (
-          <IconButton icon={Plus} label={t('newCargoOrder')} onPress={onCreateOrder} />
+          <IconButton icon={PackagePlus} label={t('newCargoOrder')} onPress={onCreateOrder} />
         )
       }
       submitLabel={t('submit')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { QuoteBookingRequest } from '../../enquiries';
-import { TradeGuard } from '../TradeGuard';
+import { PermissionGuard } from '../../session';
 import { ListingLoader } from './ListingLoader';
 import { ListingRequest } from './ListingRequest';
 
@@ -13,7 +13,7 @@ export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>): 
   // A link without a query string gives no params.
   const { quoteId, cargoOrderId, ...listing } = { ...route.params };
   return (
-    <TradeGuard title={title}>
+    <PermissionGuard permission="trade" title={title}>
       {quoteId ? (
         <QuoteBookingRequest quoteId={quoteId} />
       ) : (
@@ -21,6 +21,6 @@ export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>): 
           {(target) => <ListingRequest target={target} cargoOrderId={cargoOrderId} />}
         </ListingLoader>
       )}
-    </TradeGuard>
+    </PermissionGuard>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { RootStackParamList, ScreenProps } from '../../../navigation/routes';
 import { QueryScreen } from '../../../ui';
-import { ListingLoader, sortOrdersByFit, TradeGuard, useOpenCargoOrders } from '../../bookings';
+import { ListingLoader, sortOrdersByFit, useOpenCargoOrders } from '../../bookings';
 import { useCargoOrder } from '../../cargo';
-import { useOrganization } from '../../session';
+import { PermissionGuard, useOrganization } from '../../session';
 import { EnquireForm } from './EnquireForm';
 import { OfferForm } from './OfferForm';
 
@@ -65,12 +65,12 @@ export function EnquiryFormScreen({ route }: ScreenProps<'EnquiryForm'>): ReactN
   // A link without a query string gives no params.
   const { cargoOrderId, ...listing } = { ...route.params, title };
   return (
-    <TradeGuard title={title}>
+    <PermissionGuard permission="trade" title={title}>
       {cargoOrderId ? (
         <CargoOrderLoader {...listing} cargoOrderId={cargoOrderId} />
       ) : (
         <EnquireLoader {...listing} />
       )}
-    </TradeGuard>
+    </PermissionGuard>
   );
 }

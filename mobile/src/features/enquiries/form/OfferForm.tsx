@@ -86,7 +86,7 @@ export function OfferForm({
           distanceNm={order.distanceNm}
         />
       </Card>
-      <VesselField control={control} name="vesselId" label={t('vessel')} />
+      <VesselField form={form} label={t('vessel')} />
       {voyageOptions.length > 0 && (
         <SelectField
           control={control}

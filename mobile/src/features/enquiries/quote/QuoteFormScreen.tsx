@@ -19,8 +19,8 @@ import {
   useFieldSchemas,
   useParsedValue,
 } from '../../../ui/form';
-import { TradeGuard } from '../../bookings';
 import { LaytimeTermsField } from '../../laytime';
+import { PermissionGuard } from '../../session';
 import { describeSubject } from '../describeSubject';
 import { useEnquiry, useSendQuote, type Enquiry } from '../queries';
 import { useQuoteForm } from './useQuoteForm';
@@ -104,10 +104,10 @@ export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>): ReactNode 
   const { t } = useTranslation('enquiries');
   const query = useEnquiry(route.params.enquiryId);
   return (
-    <TradeGuard title={t('quote.title')}>
+    <PermissionGuard permission="trade" title={t('quote.title')}>
       <QueryScreen query={query} title={t('quote.title')}>
         {(enquiry) => <QuoteForm enquiry={enquiry} />}
       </QueryScreen>
-    </TradeGuard>
+    </PermissionGuard>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CURRENCIES } from '../../../core/money';
+import { CURRENCIES, MAX_DEPOSIT_PCT } from '../../../core/money';
 import { useFormat } from '../../../i18n/useFormat';
 import { useFieldSchemas, useZodForm } from '../../../ui/form';
 import { laytimeTermsSchema } from '../../laytime';
@@ -12,7 +12,6 @@ import type { Enquiry } from '../queries';
 const HOUR_MS = 3_600_000;
 const VALIDITY_HOURS = [6, 24, 72, 168];
 const DEFAULT_VALIDITY_HOURS = 24;
-const MAX_DEPOSIT_PCT = 50;
 
 export function useQuoteForm({ quoteDefaults: defaults }: Enquiry) {
   const { t } = useTranslation('enquiries', { keyPrefix: 'quote' });

@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import {
   ErrorNotice,
@@ -19,11 +19,15 @@ import { useSendMessage } from '../queries';
 const MAX_TEXT_LENGTH = 4000;
 const MAX_VISIBLE_LINES = 5;
 const LINE_HEIGHT = 20;
+const MAX_FONT_SCALE = 2;
+/** The input's vertical padding and borders. */
+const FRAME_HEIGHT = MIN_TOUCH_TARGET - LINE_HEIGHT;
 
 /** The text stays in the field until the server has stored it. */
 export function Composer({ enquiryId }: { enquiryId: string }): ReactNode {
   const { t } = useTranslation('enquiries');
   const { colors } = useTheme();
+  const lineHeight = LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const sendMessage = useSendMessage(enquiryId);
   const { control, getValues } = useForm({ defaultValues: { text: '' } });
   const { field } = useController({ control, name: 'text' });
@@ -47,10 +51,10 @@ export function Composer({ enquiryId }: { enquiryId: string }): ReactNode {
           placeholder={t('thread.message')}
           placeholderTextColor={colors.secondaryText}
           maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
-            text === '' && styles.emptyInput,
+            { maxHeight: (text === '' ? 1 : MAX_VISIBLE_LINES) * lineHeight + FRAME_HEIGHT },
             { color: colors.text, borderColor: colors.inputBorder },
           ]}
         />
@@ -73,7 +77,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
-    maxHeight: MAX_VISIBLE_LINES * LINE_HEIGHT + MIN_TOUCH_TARGET / 2,
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
     borderWidth: 1,
@@ -82,5 +85,4 @@ const styles = StyleSheet.create({
     fontSize: 15,
     lineHeight: LINE_HEIGHT,
   },
-  emptyInput: { height: MIN_TOUCH_TARGET },
 });

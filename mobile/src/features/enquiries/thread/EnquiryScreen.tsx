@@ -1,30 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schema } from '../../../core/api/types';
 import { useFormat } from '../../../i18n/useFormat';
 import type { ScreenProps } from '../../../navigation/routes';
-import {
-  Button,
-  ButtonRow,
-  IconButton,
-  QueryScreen,
-  Row,
-  Screen,
-  ScreenHeader,
-  Stack,
-  Text,
-} from '../../../ui';
+import { Button, QueryScreen, Screen, ScreenHeader } from '../../../ui';
 import { describeSubject } from '../describeSubject';
 import { EnquiryStatusPill } from '../EnquiryStatusPill';
-import { useEnquiry, type EndAction, type Enquiry, type Quote } from '../queries';
-import { Composer } from './Composer';
+import { useEnquiry, type Enquiry, type Quote } from '../queries';
+import { AcceptSheet } from './AcceptSheet';
+import { AddCargoSheet } from './AddCargoSheet';
+import { EndSheet } from './EndSheet';
+import { MenuSheet } from './MenuSheet';
 import { MessageList } from './MessageList';
-import { AcceptSheet, AddCargoSheet, EndSheet, MenuSheet } from './ThreadSheets';
-
-type SheetName = 'menu' | 'accept' | 'add_cargo' | EndAction;
+import { QuoteButtons } from './QuoteButtons';
+import { ThreadFooter } from './ThreadFooter';
+import type { SheetName, ThreadSheetProps } from './types';
 
 function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const { t } = useTranslation('enquiries');
@@ -32,15 +23,13 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const navigation = useNavigation();
   const [sheetName, setSheetName] = useState<SheetName>();
   const [quoteToAccept, setQuoteToAccept] = useState<Quote>();
-  const { latestQuote, bookingId, status } = enquiry;
-  const isAllowed = (action: Schema<'EnquiryAction'>): boolean =>
-    enquiry.allowedActions.includes(action);
-  const getSheetProps = (name: SheetName) => ({
+  const { latestQuote, allowedActions } = enquiry;
+  const canAccept = allowedActions.includes('accept');
+  const getSheetProps = (name: SheetName): ThreadSheetProps => ({
     enquiry,
     visible: sheetName === name,
     onClose: () => setSheetName((current) => (current === name ? undefined : current)),
   });
-  const openQuoteForm = (): void => navigation.navigate('QuoteForm', { enquiryId: enquiry.id });
 
   function startAcceptance(quote: Quote): void {
     if (enquiry.role === 'shipper')
@@ -49,85 +38,24 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
     setSheetName('accept');
   }
 
-  const declineButton = isAllowed('decline') && (
-    <Button
-      fill
-      variant="muted"
-      label={t('thread.decline')}
-      onPress={() => setSheetName('decline')}
-    />
-  );
-  const quoteActions = latestQuote && isAllowed('close') && (
+  const quoteActions = latestQuote && (
     <>
-      {isAllowed('accept') && (
+      {canAccept && (
         <Button label={t('thread.accept')} onPress={() => startAcceptance(latestQuote)} />
       )}
-      <ButtonRow>
-        {isAllowed('quote') && (
-          <Button
-            fill
-            variant="outline"
-            label={t(isAllowed('accept') ? 'thread.counter' : 'thread.revise')}
-            onPress={openQuoteForm}
-          />
-        )}
-        {declineButton}
-      </ButtonRow>
-    </>
-  );
-  const footer = (
-    <>
-      {bookingId && (
-        <Button
-          label={t('thread.viewBooking')}
-          onPress={() => navigation.navigate('Booking', { bookingId })}
-        />
-      )}
-      {isAllowed('add_cargo') && (
-        <Button
-          variant="outline"
-          label={t('addCargo.title')}
-          onPress={() => setSheetName('add_cargo')}
-        />
-      )}
-      {isAllowed('quote') && latestQuote?.status !== 'valid' && (
-        <ButtonRow>
-          {declineButton}
-          <Button
-            fill
-            variant={enquiry.role === 'carrier' ? 'primary' : 'outline'}
-            label={t(`quote.start.${enquiry.role}`)}
-            onPress={openQuoteForm}
-          />
-        </ButtonRow>
-      )}
-      <Row align="flex-end">
-        <IconButton
-          icon={Ellipsis}
-          label={t('actions.more', { ns: 'common' })}
-          onPress={() => setSheetName('menu')}
-        />
-        <Stack fill gap="sm">
-          {isAllowed('message') ? (
-            <Composer enquiryId={enquiry.id} />
-          ) : (
-            <Text variant="caption" align="center">
-              {t(
-                status === 'open' || status === 'quoted' || bookingId
-                  ? 'thread.readOnly'
-                  : 'thread.ended',
-              )}
-            </Text>
-          )}
-        </Stack>
-      </Row>
+      <QuoteButtons
+        enquiry={enquiry}
+        label={t(canAccept ? 'thread.counter' : 'thread.revise')}
+        variant="outline"
+        onDecline={() => setSheetName('decline')}
+      />
     </>
   );
 
   return (
     <Screen
       scroll={false}
-      footer={footer}
+      footer={<ThreadFooter enquiry={enquiry} onOpenSheet={setSheetName} />}
       header={
         <ScreenHeader
           title={enquiry.counterparty.name}
@@ -143,7 +71,7 @@ function Thread({ enquiry }: { enquiry: Enquiry }): ReactNode {
       {quoteToAccept && (
         <AcceptSheet key={quoteToAccept.id} {...getSheetProps('accept')} quote={quoteToAccept} />
       )}
-      {isAllowed('add_cargo') && <AddCargoSheet {...getSheetProps('add_cargo')} />}
+      {allowedActions.includes('add_cargo') && <AddCargoSheet {...getSheetProps('add_cargo')} />}
     </Screen>
   );
 }

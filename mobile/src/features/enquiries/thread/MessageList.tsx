@@ -11,6 +11,9 @@ import { useMarkRead, useMessages, type Enquiry, type EnquiryMessage } from '../
 import { QuoteCard } from '../quote/QuoteCard';
 import { MessageBubble } from './MessageBubble';
 
+/** The content width of the narrowest phone. */
+const MIN_QUOTE_WIDTH = 288;
+
 interface MessageListProps {
   enquiry: Enquiry;
   /** The buttons in the card of the latest quote while it is valid. */
@@ -128,6 +131,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  quote: { width: '88%' },
+  quote: { width: '88%', minWidth: MIN_QUOTE_WIDTH },
   ownQuote: { alignSelf: 'flex-end' },
 });

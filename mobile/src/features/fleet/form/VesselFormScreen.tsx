@@ -15,7 +15,7 @@ import {
   TextField,
   TonnesField,
 } from '../../../ui/form';
-import { usePermission } from '../../session';
+import { PermissionGuard } from '../../session';
 import { useCreateVessel, useUpdateVessel, useVessel, type Vessel } from '../queries';
 import { useVesselTypeOptions } from '../vesselTypes';
 import { AvailabilityEditor } from './AvailabilityEditor';
@@ -47,7 +47,7 @@ function VesselForm({ title, vessel, onSubmit }: VesselFormProps): ReactNode {
       form={form}
       title={title}
       submitLabel={t('form.save')}
-      onSubmit={(values) => onSubmit(values)}
+      onSubmit={onSubmit}
       onSuccess={handleSaved}
     >
       <TextField
@@ -104,8 +104,11 @@ function VesselForm({ title, vessel, onSubmit }: VesselFormProps): ReactNode {
 function AddVessel(): ReactNode {
   const { t } = useTranslation('fleet');
   const createVessel = useCreateVessel();
-  if (!usePermission('trade')) return <ForbiddenScreen title={t('add')} />;
-  return <VesselForm title={t('add')} onSubmit={createVessel.mutateAsync} />;
+  return (
+    <PermissionGuard permission="trade" title={t('add')}>
+      <VesselForm title={t('add')} onSubmit={createVessel.mutateAsync} />
+    </PermissionGuard>
+  );
 }
 
 function EditVessel({ vesselId }: { vesselId: string }): ReactNode {

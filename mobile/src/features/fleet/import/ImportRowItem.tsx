@@ -35,7 +35,7 @@ export function ImportRowItem({ row, onSetType, disabled }: ImportRowItemProps):
     <ListRow
       title={row.name || rowLabel}
       subtitle={subtitle}
-      trailing={<StatusPill label={t(`import.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+      value={<StatusPill label={t(`import.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       chevron={isTypeUnknown}
       disabled={disabled}
       onPress={isTypeUnknown ? onSetType : undefined}

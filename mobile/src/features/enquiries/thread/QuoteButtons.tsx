@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, type ButtonProps } from '../../../ui';
+import type { Enquiry } from '../queries';
+
+interface QuoteButtonsProps {
+  enquiry: Enquiry;
+  /** Of the button that opens the quote form. */
+  label: string;
+  variant: ButtonProps['variant'];
+  onDecline: () => void;
+}
+
+/** Declines the enquiry or opens the quote form, as far as the member may. */
+export function QuoteButtons({ enquiry, onDecline, ...buttonProps }: QuoteButtonsProps): ReactNode {
+  const { t } = useTranslation('enquiries');
+  const navigation = useNavigation();
+  const { id: enquiryId, allowedActions } = enquiry;
+  if (!allowedActions.includes('quote') && !allowedActions.includes('decline')) return null;
+  return (
+    <ButtonRow>
+      {allowedActions.includes('decline') && (
+        <Button fill variant="muted" label={t('thread.decline')} onPress={onDecline} />
+      )}
+      {allowedActions.includes('quote') && (
+        <Button
+          fill
+          {...buttonProps}
+          onPress={() => navigation.navigate('QuoteForm', { enquiryId })}
+        />
+      )}
+    </ButtonRow>
+  );
+}

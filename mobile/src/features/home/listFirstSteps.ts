@@ -1,0 +1,27 @@
+import { isCarrier, type Membership } from '../session';
+import type { Home } from './queries';
+
+const PERMISSIONS = {
+  verify: 'administer',
+  vessel: 'trade',
+  cargo: 'trade',
+  invite: 'administer',
+} as const;
+
+export interface FirstStep {
+  name: keyof typeof PERMISSIONS;
+  isDone: boolean;
+}
+
+/** Returns the steps that the role can take, or none once they are done. Inviting is optional. */
+export function listFirstSteps(home: Home, { organization, permissions }: Membership): FirstStep[] {
+  const allSteps: FirstStep[] = [
+    { name: 'verify', isDone: organization.verificationStatus === 'verified' },
+    isCarrier(organization)
+      ? { name: 'vessel', isDone: home.hasVessel }
+      : { name: 'cargo', isDone: home.hasCargoOrder },
+    { name: 'invite', isDone: home.hasTeammate },
+  ];
+  const steps = allSteps.filter(({ name }) => permissions.includes(PERMISSIONS[name]));
+  return steps.every(({ name, isDone }) => isDone || name === 'invite') ? [] : steps;
+}
