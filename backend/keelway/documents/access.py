@@ -39,8 +39,8 @@ def list_allowed_actions(actor: Actor, document: Document) -> list[DocumentActio
     if document.org_id != actor.org_id or not actor.has_permission(Permission.OPERATE):
         return []
     if document.entity_type == DocumentEntityType.ORGANIZATION:
-        is_frozen = _is_under_review(get_entity(Organization, document.org_id))
-        return [] if is_frozen else ["edit", "delete"]
+        organization = get_entity(Organization, document.org_id)
+        return [] if document.is_approved or _is_under_review(organization) else ["edit", "delete"]
     return ["edit", "delete", "share"]
 
 
@@ -59,7 +59,13 @@ def lock_document_for_action(actor: Actor, document_id: str, action: DocumentAct
     document = get_document_for_action(actor, document_id, action)
     if document.entity_type == DocumentEntityType.ORGANIZATION:
         _lock_and_check_not_under_review(document.org_id)
-    return lock_entity(Document, document.id)
+    lock_entity(Document, document.id)
+    if document.is_approved:
+        raise ConflictError(
+            "document_approved",
+            _("Your verification was approved with this document, so it stays on file."),
+        )
+    return document
 
 
 def check_attachable(actor: Actor, entity_type: DocumentEntityType, entity_id: str) -> None:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, String, UniqueConstraint
+from sqlalchemy import ForeignKey, String, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keelway.core.clock import get_now
@@ -59,6 +59,8 @@ class Document(Entity):
     # 1 for an image, and 0 if `preview_error` is set.
     page_count: Mapped[int]
     preview_error: Mapped[DocumentPreviewError | None]
+    # A company document on which a reviewer based an approval. It never changes afterwards.
+    is_approved: Mapped[bool] = mapped_column(default=False, server_default=false())
     upload_id: Mapped[str | None] = mapped_column(ID)
     uploaded_by: Mapped[str] = mapped_column(ForeignKey("users.id"))
     uploaded_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -4,6 +4,7 @@ from typing import Annotated, Literal
 from apiflask.fields import UploadFile
 from pydantic import AfterValidator, Field
 
+from keelway.accounts.anonymous_user import AuthorName
 from keelway.core.pagination import Page, PageQuery
 from keelway.core.schemas import EntityId, Name, RequestModel, ResponseModel
 from keelway.documents.models import (
@@ -66,7 +67,7 @@ class DocumentResponse(ResponseModel):
     size_bytes: int
     tags: list[str]
     uploaded_by: str | None = Field(description="Null for another organization's document.")
-    uploaded_by_name: str | None
+    uploaded_by_name: AuthorName | None
     uploaded_at: datetime
     page_count: int
     preview_error: DocumentPreviewError | None

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
+from keelway.accounts.anonymous_user import AuthorName
 from keelway.bookings.models import BookingRole
 from keelway.core.money import Currency
 from keelway.core.pagination import Page, PageQuery
@@ -94,7 +95,7 @@ class EnquiryMessageResponse(ResponseModel):
     kind: EnquiryMessageKind
     org_id: str
     author_id: str
-    author_name: str | None
+    author_name: AuthorName | None
     text: str
     quote: QuoteResponse | None
     sent_at: datetime

@@ -85,6 +85,10 @@ def accept_invitation(user_id: str, invite_code: str) -> Membership:
             _("This code is wrong, has expired or was sent to another e-mail address."),
         )
     db.session.delete(invitation)
+    membership = find_membership(invitation.org_id, user_id)
+    if membership and membership.status == MembershipStatus.ACTIVE:
+        # Appointed by the back office since. The invited role could demote the last admin.
+        return membership
     membership = add_member(invitation.org_id, user_id, invitation.role)
     messages.notify_joined(user, membership)
     return membership

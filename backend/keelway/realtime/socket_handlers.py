@@ -5,6 +5,7 @@ revocation therefore either fails the check or disconnects the socket.
 """
 
 import logging
+from contextlib import suppress
 
 from flask import session
 from flask_socketio import join_room, leave_room
@@ -43,8 +44,8 @@ class VoyageRoomRequest(RequestModel):
 def authorize_connection(auth: object = None) -> None:
     try:
         credentials = Credentials.model_validate(auth)
-        join_room(get_session_room(decode_session_id(credentials.token)))
-        join_room(get_user_room(authenticate_token(credentials.token).user_id))
+        _join_room(get_session_room(decode_session_id(credentials.token)))
+        _join_room(get_user_room(authenticate_token(credentials.token).user_id))
         actor = authenticate_actor(credentials.token, credentials.org_id)
     except ValidationError as error:
         raise SocketRefusedError("validation_failed") from error
@@ -54,7 +55,7 @@ def authorize_connection(auth: object = None) -> None:
         # Without a refusal, the client would wait for an answer and never retry.
         logger.exception("Socket authorization failed")
         raise SocketRefusedError("unavailable") from error
-    join_room(get_organization_room(actor.org_id))
+    _join_room(get_organization_room(actor.org_id))
     # Flask-SocketIO keeps one session per socket, in memory.
     session.update(token=credentials.token, org_id=actor.org_id)
 
@@ -66,14 +67,14 @@ def join_voyage_room(payload: object = None) -> dict[str, str | None]:
     except ValidationError:
         return {"error": "validation_failed"}
     follower_room = get_follower_room(voyage_id, session["org_id"])
-    join_room(follower_room)
+    _join_room(follower_room)
     try:
         get_followed_voyage(authenticate_actor(session["token"], session["org_id"]), voyage_id)
     except ApiError as error:
         leave_room(get_voyage_room(voyage_id))
         leave_room(follower_room)
         return {"error": error.code}
-    join_room(get_voyage_room(voyage_id))
+    _join_room(get_voyage_room(voyage_id))
     return {"error": None}
 
 
@@ -86,3 +87,10 @@ def leave_voyage_room(payload: object = None) -> dict[str, str | None]:
     leave_room(get_voyage_room(voyage_id))
     leave_room(get_follower_room(voyage_id, session["org_id"]))
     return {"error": None}
+
+
+def _join_room(room: str) -> None:
+    """Do nothing if the socket disconnected while its handler was running."""
+    # Socket.IO raises KeyError for an unknown socket, and ValueError if it has no socket at all.
+    with suppress(KeyError, ValueError):
+        join_room(room)

@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
 
+from keelway.accounts.anonymous_user import AuthorName
 from keelway.core.errors import InvalidValueError
 from keelway.core.i18n import _
 from keelway.core.pagination import Page, PageQuery
@@ -83,7 +84,7 @@ class SofSignOffRequest(RequestModel):
 
 
 class SofSignOffResponse(ResponseModel):
-    signer_name: str
+    signer_name: AuthorName
     signed_at: datetime
     signature: list[list[list[int]]]
 

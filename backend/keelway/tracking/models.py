@@ -44,6 +44,15 @@ class ReportingDevice(Base):
     device_id: Mapped[str] = mapped_column(ID)
 
 
+class PositionReminder(Base):
+    """The stale position about which the carrier was last notified, so that it is notified once."""
+
+    __tablename__ = "position_reminders"
+
+    voyage_id: Mapped[str] = mapped_column(ForeignKey("voyages.id"), primary_key=True)
+    position_reported_at: Mapped[datetime]
+
+
 class TrackingLink(Entity):
     __tablename__ = "tracking_links"
 

@@ -1,6 +1,7 @@
 """The public page of a tracking link. Its template receives no commercial data."""
 
 from datetime import timedelta
+from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from apiflask import APIBlueprint
@@ -85,7 +86,9 @@ def _describe_eta(
     return {
         "time": f"{day}, {local_time:%H:%M}",
         "zone": _("Port time, UTC{offset}", offset=offset.removesuffix("Z")).render(language),
-        "to_go": f"{format_decimal(round(tracking.remaining_nm), locale=language)} nm",
+        "to_go": _("{distance} nm", distance=Decimal(round(tracking.remaining_nm))).render(
+            language
+        ),
         "progress": tracking.progress,
     }
 
@@ -98,9 +101,13 @@ def _describe_position(position: LatestPositionResponse, language: str) -> dict[
         "coordinates": f"{lat} {lon}",
         "age": format_timedelta(-age, add_direction=True, locale=language),
         "is_stale": is_position_stale(position.reported_at),
-        "speed": None if speed_kn is None else f"{format_decimal(speed_kn, '0.0', language)} kn",
+        "speed": None if speed_kn is None else _format_speed(speed_kn, language),
         "course_deg": None if course_deg is None else round(course_deg) % 360,
     }
+
+
+def _format_speed(speed_kn: float, language: str) -> str:
+    return _("{speed} kn", speed=format_decimal(speed_kn, "0.0", language)).render(language)
 
 
 def _format_angle(angle_deg: float, hemispheres: str, digit_count: int) -> str:

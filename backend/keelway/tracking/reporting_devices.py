@@ -7,6 +7,8 @@ from keelway.core.database import db, get_entity
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import _
 from keelway.organizations.access import Actor
+from keelway.organizations.models import Membership, MembershipStatus
+from keelway.organizations.permissions import Permission, get_roles_with_permission
 from keelway.tracking.models import ReportingDevice
 from keelway.tracking.schemas import ReportingDeviceResponse
 from keelway.voyages.access import get_own_voyage, lock_own_voyage
@@ -20,7 +22,14 @@ def get_reporting_device(
     row = db.session.execute(
         select(ReportingDevice.device_id, User.id, User.display_name)
         .join(User)
-        .where(ReportingDevice.voyage_id == voyage.id, User.is_sharing_location)
+        .join(Membership, Membership.user_id == User.id)
+        .where(
+            ReportingDevice.voyage_id == voyage.id,
+            User.is_sharing_location,
+            Membership.org_id == voyage.org_id,
+            Membership.status == MembershipStatus.ACTIVE,
+            Membership.role.in_(get_roles_with_permission(Permission.OPERATE)),
+        )
     ).first()
     if row is None or voyage.status != VoyageStatus.IN_PROGRESS:
         return ReportingDeviceResponse(is_this_device=False, reporter_name=None)

@@ -5,6 +5,7 @@ from keelway.core.database import get_entity, lock_entity
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import Message, _
 from keelway.core.status_events import EntityType
+from keelway.documents.views import list_company_documents
 from keelway.notifications.sending import NotificationContent, notify_members
 from keelway.organizations.models import Organization, VerificationStatus
 from keelway.organizations.permissions import Permission
@@ -17,6 +18,8 @@ def approve_submission(submission_id: str, reviewer_id: str) -> None:
     submission = _record_decision(
         submission_id, reviewer_id, VerificationStatus.PENDING, VerificationStatus.VERIFIED
     )
+    for document in list_company_documents(submission.org_id):
+        document.is_approved = True
     _notify_decision(
         submission,
         "approved",

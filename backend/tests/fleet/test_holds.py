@@ -1,8 +1,8 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
 
+from dev.clock import clock
 from tests.bookings.factories import create_booking
 from tests.fleet.factories import build_holds, build_vessel_body, create_vessel
 from tests.operations.factories import record_entries
@@ -74,7 +74,7 @@ def test_hold_with_a_tally_entry_cannot_be_removed(owner):
         "bookingId": create_booking("deposit_paid", carrier=owner, voyage=voyage).id,
         "direction": "load",
         "tonnes": 100,
-        "at": datetime.now(UTC).isoformat(),
+        "at": clock.get_now().isoformat(),
     }
     record_entries(owner, voyage["id"], entry)
 

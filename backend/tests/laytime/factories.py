@@ -1,7 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
+from dev.clock import clock
 from keelway.laytime.calculator import calculate_laytime
 from keelway.laytime.facts import PortCallFacts, Stoppage
 from keelway.sof.models import PortCall
@@ -69,7 +70,7 @@ def create_laytime_booking(status="deposit_paid", **terms):
 
 def record_events(booking, **hours_ago_by_type):
     """Record load port events at whole hours before the start of today in UTC, and return them."""
-    midnight = datetime.now(UTC).replace(hour=0, minute=0, second=0, microsecond=0)
+    midnight = clock.get_now().replace(hour=0, minute=0, second=0, microsecond=0)
     items = [
         build_sof_entry(event_type, at=(midnight - timedelta(hours=hours)).isoformat())
         for event_type, hours in hours_ago_by_type.items()

@@ -1,10 +1,11 @@
 """Writes listings directly, without their source records."""
 
 from dataclasses import dataclass, field
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 from uuid import uuid4
 
+from dev.clock import clock
 from keelway.core.money import Currency
 from keelway.core.shipping import Packaging, VesselType
 from keelway.market import listings
@@ -13,7 +14,7 @@ from tests.support.client import get_json
 
 
 def get_future_date(day_count):
-    return datetime.now(UTC).date() + timedelta(days=day_count)
+    return clock.get_now().date() + timedelta(days=day_count)
 
 
 @dataclass(frozen=True)

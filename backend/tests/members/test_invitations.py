@@ -64,3 +64,11 @@ def test_line_break_in_organization_name_stays_out_of_the_subject(mailbox):
     invite(create_admin(name="Heron\nBcc: x@x.example"), create_user())
 
     assert mailbox.list_messages()[0].subject == "Join Heron Bcc: x@x.example on Keelway"
+
+
+def test_accepting_keeps_the_role_of_a_user_who_became_a_member_meanwhile():
+    admin, user = create_admin(), create_user()
+    invite_code = invite(admin, user, "viewer")
+    create_member(admin, "admin", user)
+
+    assert get_json(accept(user, invite_code))["role"] == "admin"

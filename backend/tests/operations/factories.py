@@ -1,17 +1,17 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
+from dev.clock import clock
 from tests.support.client import get_json
 
 
 def build_sof_entry(event_type="arrived", **overrides):
-    now = datetime.now(UTC).isoformat()
+    now = clock.get_now().isoformat()
     item = {"id": str(uuid4()), "kind": "sof", "portCall": "load", "type": event_type, "at": now}
     return item | overrides
 
 
 def build_position(**overrides):
-    now = datetime.now(UTC).isoformat()
+    now = clock.get_now().isoformat()
     item = {"id": str(uuid4()), "kind": "position", "lat": -24.0, "lon": -46.0, "reportedAt": now}
     return item | overrides
 

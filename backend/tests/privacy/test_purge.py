@@ -6,9 +6,10 @@ import pytest
 from sqlalchemy import select
 
 from dev.mailbox import mailbox
+from keelway.accounts.anonymous_user import ANONYMOUS_USER_EMAIL
 from keelway.core.columns import EMAIL, ID
 from keelway.core.database import db
-from keelway.privacy.purge import ANONYMOUS_USER_EMAIL, purge_user
+from keelway.privacy.purge import purge_user
 from keelway.privacy.references import ADDRESS_COLUMNS, AUTHOR_COLUMNS, OWNER_COLUMNS
 from keelway.wallet.models import Transaction
 from tests.back_office.factories import create_reviewer
@@ -174,12 +175,15 @@ def test_purge_removes_a_former_name_from_notifications():
     ("name", "text", "expected"),
     [
         ("Ana Lim", "Ana Lim, not Diana Lima", "[…], not Diana Lima"),
+        ("Budi", "Thank you, Budi. BUDI, not Budiman", "Thank you, […]. […], not Budiman"),
+        ("will", "Will will call", "[…] will call"),
         ("Santos", "Loading at Santos", "Loading at Santos"),
+        ("Heron", "Ask Heron at Heron Bulk Lines", "Ask […] at Heron Bulk Lines"),
         ("王伟", "请联系王伟先生", "请联系[…]先生"),
         ("A. (100%)", "Ask A. (100%) or AB (100%)", "Ask […] or AB (100%)"),
     ],
 )
-def test_purge_redacts_only_whole_distinctive_names(name, text, expected):
+def test_purge_redacts_a_name_only_where_it_means_the_person(name, text, expected):
     enquiry = create_enquiry()
     user = create_member(enquiry.carrier, "viewer", create_named_user(name))
     get_json(enquiry.post_message(enquiry.shipper, text))
@@ -188,6 +192,27 @@ def test_purge_redacts_only_whole_distinctive_names(name, text, expected):
 
     messages = get_json(enquiry.shipper.get(f"{enquiry.path}/messages"))["items"]
     assert expected in [message["text"] for message in messages]
+
+
+def test_purge_leaves_no_name_of_one_word(clock):
+    enquiry = create_enquiry()
+    user = create_member(enquiry.carrier, "manager", create_named_user("Suharto"))
+    request_deletion(user)
+    clock.advance_and_run_jobs(timedelta(days=27))
+    send_enquiry_message(enquiry.shipper, enquiry.body["id"], "Where is Suharto?")
+
+    clock.advance_and_run_jobs(timedelta(days=1))
+
+    assert list_locations("Suharto") == set()
+
+
+def test_anonymous_author_is_named_in_the_request_language(organization):
+    delete_and_purge(organization.admin)
+
+    path = f"/voyages/{organization.ids['voyage_id']}/sof"
+    response = organization.colleague.send_request("GET", path, {"Accept-Language": "es"})
+
+    assert response.json["load"]["signOff"]["signerName"] == "Usuario eliminado"
 
 
 def test_purge_redacts_only_the_address_from_agreed_terms():

@@ -2,9 +2,15 @@ from dataclasses import replace
 
 import pytest
 
-from keelway.core.sockets import enqueue_socket_disconnect, get_user_room, socketio
+from keelway.core.sockets import (
+    disconnect_sockets,
+    enqueue_socket_disconnect,
+    get_user_room,
+    socketio,
+)
 from keelway.organizations.memberships import find_membership
 from keelway.organizations.models import MembershipStatus
+from keelway.realtime import socket_handlers
 from keelway.voyages.access import add_voyage_party, set_voyage_following
 from tests.organizations.factories import create_admin, create_member, create_user
 from tests.realtime.factories import connect_socket, join_voyage, read_events
@@ -70,6 +76,20 @@ def test_party_without_cargo_cannot_join_the_voyage_room():
     assert join_voyage(socket, voyage_id) == "not_found"
     carrier.post(f"/voyages/{voyage_id}/close")
     assert read_statuses(socket) == []
+
+
+def test_disconnect_during_a_join_raises_nothing(monkeypatch):
+    carrier = create_admin()
+    voyage_id = create_draft_voyage(carrier)["id"]
+    socket = connect_socket(carrier)
+    user_room = get_user_room(carrier.user_id)
+    monkeypatch.setattr(
+        socket_handlers, "get_followed_voyage", lambda *_arguments: disconnect_sockets(user_room)
+    )
+
+    socket.emit("voyage:join", {"voyageId": voyage_id})
+
+    assert not socket.is_connected()
 
 
 def test_malformed_voyage_id_is_refused():

@@ -1,7 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
+from dev.clock import clock
 from tests.bookings.factories import create_booking, sail_voyage
 from tests.operations.factories import build_sof_entry, record_entries
 from tests.organizations.factories import create_admin
@@ -30,7 +31,7 @@ def create_booking_with_terms(**terms):
 
 
 def record_port_call(booking, port_call, hours):
-    start = datetime.now(UTC).replace(microsecond=0) - timedelta(
+    start = clock.get_now().replace(microsecond=0) - timedelta(
         days=30 if port_call == "load" else 9
     )
     times = (start, start, start + timedelta(hours=hours))

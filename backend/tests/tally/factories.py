@@ -1,7 +1,7 @@
 from dataclasses import dataclass
-from datetime import UTC, datetime
 from uuid import uuid4
 
+from dev.clock import clock
 from tests.bookings.factories import BookingFixture, create_booking, create_shipper
 from tests.cargo.factories import create_open_cargo_order
 from tests.fleet.factories import build_holds, create_vessel
@@ -30,7 +30,7 @@ class SharedVoyage:
             "bookingId": self.wheat.id,
             "direction": "load",
             "tonnes": tonnes,
-            "at": datetime.now(UTC).isoformat(),
+            "at": clock.get_now().isoformat(),
         } | overrides
 
     def record_tally(self, tonnes=100, **overrides):

@@ -1,8 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
 
+from dev.clock import clock
 from keelway.tally.totals import get_loaded_tonnes
 from tests.bookings.factories import create_shipper, sail_voyage
 from tests.operations.factories import build_position, record_entries, send_entries
@@ -86,7 +87,7 @@ def test_other_organization_gets_404(voyage, resource):
 
 def test_large_voyage_opens_with_small_responses_and_correct_totals(voyage):
     sail_voyage(voyage.id)
-    start = datetime.now(UTC) - timedelta(days=8)
+    start = clock.get_now() - timedelta(days=8)
     positions = [
         build_position(lat=index / 1000, reportedAt=(start + timedelta(minutes=index)).isoformat())
         for index in range(10_000)

@@ -1,7 +1,13 @@
 import pytest
 
 from tests.organizations.factories import create_admin
-from tests.tracking.factories import create_sailed_voyage
+from tests.tracking.factories import NOW, create_sailed_voyage
+
+
+@pytest.fixture(autouse=True)
+def _set_clock(clock):
+    """Reports are built relative to `NOW`, which is fixed when the tests are collected."""
+    clock.set_now(NOW)
 
 
 @pytest.fixture

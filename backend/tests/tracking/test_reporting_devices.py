@@ -56,3 +56,9 @@ def test_completion_ends_reporting(operator, voyage_id):
     get_json(operator.post(f"/voyages/{voyage_id}/complete"))
 
     assert not is_reporting(operator, voyage_id)
+
+
+def test_former_member_is_not_shown_as_reporting(carrier, operator, voyage_id):
+    operator.delete("/members/current")
+
+    assert get_json(carrier.get(f"/voyages/{voyage_id}/reporting-device"))["reporterName"] is None

@@ -30,6 +30,7 @@
         <div>
           <h2>{{ document.name }}</h2>
           <p class="muted">{{ document.mime.name }} · {{ document.size_bytes | filesizeformat }} · added {{ document.uploaded_at | format_instant }}</p>
+          {% if document.uploaded_at > submission.submitted_at %}<span class="pill warning">Added after this submission</span>{% endif %}
         </div>
         <a class="button secondary" href="{{ url_for('.download_document', document_id=document.id) }}" aria-label="Download {{ document.name }}">Download</a>
       </div>
