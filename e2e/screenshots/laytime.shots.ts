@@ -1,5 +1,5 @@
 import { signIn } from '../support/actors';
-import { createTrade } from '../support/bookings';
+import { createBooking, createTrade } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 
 test('laytime', async ({ openApp, capture }) => {
@@ -39,4 +39,11 @@ test('laytime terms', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'More terms' }).click();
   await page.getByText('Add holiday').first().scrollIntoViewIfNeeded();
   await capture(page, 'laytime-terms-more');
+});
+
+test('laytime without terms', async ({ openApp, capture }) => {
+  const { shipper, booking } = await createBooking('confirmed');
+  const page = await openApp(shipper, `/bookings/${booking.id}/laytime`);
+  await expect(page.getByText('No laytime terms')).toBeVisible();
+  await capture(page, 'laytime-empty');
 });

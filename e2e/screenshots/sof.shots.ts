@@ -1,12 +1,16 @@
 import { signIn } from '../support/actors';
+import { createBooking } from '../support/bookings';
 import { getDemoVoyageUrl } from '../support/demoVoyages';
 import { expect, test } from '../support/fixtures';
-import { drawSignature } from '../support/sof';
+import { storeEntries } from '../support/queue';
+import { drawSignature, recordEvent } from '../support/sof';
 
 test('sof in port', async ({ openApp, capture }) => {
   const operator = await signIn('ravi@selat.example');
   const page = await openApp(operator, `${await getDemoVoyageUrl(operator, 'IDBPN', 'VNSGN')}/sof`);
-  await page.getByRole('button', { name: 'Sign off' }).click();
+  await expect(page.getByRole('button', { name: 'Sign off' })).toBeVisible();
+await capture(page, 'sof');
+await page.getByRole('button', { name: 'Sign off' }).click();
   await drawSignature(page);
   await capture(page, 'sof-sign-off');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
@@ -42,4 +46,28 @@ test('sof after sign-off', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Corrected')).toBeVisible();
   await capture(page, 'sof-signed-off');
+});
+
+test('sof from sailing to completion', async ({ openApp, capture }) => {
+  const { carrier, voyage } = await createBooking('confirmed');
+  await recordEvent(carrier, voyage.id, {
+    type: 'loading_end',
+    remark: 'Draft survey by the independent surveyor completed; hatches closed and sealed in the presence of the shipper’s representative',
+  });
+  const item = { kind: 'sof', portCall: 'load', type: 'stoppage_end', at: new Date().toISOString() };
+  const page = await openApp(carrier, `/voyages/${voyage.id}/sof`);
+  await storeEntries(page, carrier, [{ voyageId: voyage.id, label: 'Resumed', item }]);
+  await expect(page.getByText('Not accepted')).toBeVisible();
+  await capture(page, 'sof-rejected');
+
+  await page.getByRole('button', { name: 'Sailed', exact: true }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await capture(page, 'sof-sailing');
+  await page.getByRole('button', { name: 'Start voyage' }).click();
+  await expect(page.getByRole('button', { name: /\d\d:\d\d Sailed$/ })).toBeVisible();
+
+  await recordEvent(carrier, voyage.id, { type: 'discharge_end', portCall: 'discharge' });
+  await page.getByRole('tab', { name: 'Rotterdam' }).click();
+  await expect(page.getByRole('button', { name: 'Complete voyage' })).toBeVisible();
+  await capture(page, 'sof-discharged');
 });

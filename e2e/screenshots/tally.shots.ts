@@ -1,4 +1,5 @@
 import { signIn } from '../support/actors';
+import { createBooking } from '../support/bookings';
 import { getDemoVoyageUrl } from '../support/demoVoyages';
 import { expect, test } from '../support/fixtures';
 
@@ -37,4 +38,18 @@ test('tally discrepancy', async ({ openApp, capture }) => {
   const page = await openApp(await signIn('ana@granaria.example'), `${url}/tally`);
   await expect(page.getByText(/t short/)).toBeVisible();
   await capture(page, 'tally-discrepancy');
+});
+
+test('before cargo work', async ({ openApp, capture }) => {
+  const { carrier, voyage } = await createBooking('confirmed');
+  const page = await openApp(carrier, `/voyages/${voyage.id}/tally`);
+  await expect(page.getByText('Nothing tallied yet')).toBeVisible();
+  await capture(page, 'tally-empty');
+  await page.getByRole('button', { name: 'Soybeans' }).click();
+  await capture(page, 'tally-booking-picker');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('tab', { name: 'Stowage' }).click();
+  await expect(page.getByText('is not stowed')).toBeVisible();
+  await capture(page, 'stowage-empty');
 });

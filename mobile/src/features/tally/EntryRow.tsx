@@ -41,7 +41,7 @@ export function EntryRow({ voyage, tally, row, onEdit }: EntryRowProps): ReactNo
         icon={DIRECTION_ICONS[row.direction]}
         title={row.isVoid ? t('withdraw.queueLabel', { description }) : description}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={
+        value={
           isUnsent(row.queued) ? (
             <QueueBadge entry={row.queued} />
           ) : (
