@@ -4,7 +4,7 @@ from typing import Literal
 
 from apiflask import APIFlask
 from apiflask.schema_adapters import registry
-from flask import request
+from flask import Response, request
 from flask.typing import ResponseReturnValue
 from flask_compress import Compress
 from flask_migrate import Migrate
@@ -63,6 +63,7 @@ def create_app(
     limiter.init_app(app)
     init_celery(app, settings.redis_url)
     register_error_handlers(app)
+    app.after_request(_forbid_caching)
     app.spec_processor(complete_spec)
     _register_features(app)
     # Sockets authenticate with a bearer token, not a cookie, so the origin grants nothing.
@@ -96,6 +97,13 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
         AUTO_404_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
     )
+
+
+def _forbid_caching(response: Response) -> Response:
+    """A phone's HTTP cache would keep the response, and on iOS its token, after sign-out."""
+    if request.path.startswith(API_PREFIX):
+        response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 def _register_features(app: APIFlask) -> None:

@@ -1,13 +1,12 @@
 """The statements that select what awaits a reviewer."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+from sqlalchemy import ColumnElement, exists, func, or_, select
 from sqlalchemy.orm import contains_eager
 
 from keelway.accounts.models import User
 from keelway.bookings.models import Booking, BookingStatus
 from keelway.core.database import db
+from keelway.core.pagination import AnySelect
 from keelway.organizations.models import (
     Membership,
     MembershipStatus,
@@ -25,8 +24,6 @@ from keelway.wallet.models import (
     Wallet,
 )
 
-Statement = Select[*tuple[Any, ...]]
-
 _OPEN_BOOKING_STATUSES = (
     BookingStatus.REQUESTED,
     BookingStatus.CONFIRMED,
@@ -35,15 +32,15 @@ _OPEN_BOOKING_STATUSES = (
 )
 
 
-def count_rows(statement: Statement) -> int:
+def count_rows(statement: AnySelect) -> int:
     return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
 
 
-def select_pending_submissions() -> Statement:
+def select_pending_submissions() -> AnySelect:
     return _select_submissions().where(VerificationSubmission.decided_at.is_(None))
 
 
-def select_approved_submissions(search_text: str) -> Statement:
+def select_approved_submissions(search_text: str) -> AnySelect:
     columns = (
         Organization.name,
         VerificationSubmission.legal_name,
@@ -57,7 +54,7 @@ def select_approved_submissions(search_text: str) -> Statement:
     )
 
 
-def select_pending_transfers(transaction_type: TransactionType) -> Statement:
+def select_pending_transfers(transaction_type: TransactionType) -> AnySelect:
     return (
         select(Transaction, Organization.name)
         .join(Organization, Organization.id == Transaction.org_id)
@@ -69,11 +66,11 @@ def select_pending_transfers(transaction_type: TransactionType) -> Statement:
     )
 
 
-def select_referred_statements() -> Statement:
+def select_referred_statements() -> AnySelect:
     return select(FreightStatement.id).filter_by(status=StatementStatus.REFERRED)
 
 
-def select_members(org_id: str | ColumnElement[str]) -> Statement:
+def select_members(org_id: str | ColumnElement[str]) -> AnySelect:
     """Select the active members who have not requested deletion."""
     return (
         select(User, Membership.role)
@@ -86,13 +83,13 @@ def select_members(org_id: str | ColumnElement[str]) -> Statement:
     )
 
 
-def select_funded_wallets(org_id: str | ColumnElement[str]) -> Statement:
+def select_funded_wallets(org_id: str | ColumnElement[str]) -> AnySelect:
     return select(Wallet).where(
         Wallet.org_id == org_id, Wallet.balance + Wallet.held + Wallet.reserved > 0
     )
 
 
-def select_open_bookings(org_id: str | ColumnElement[str]) -> Statement:
+def select_open_bookings(org_id: str | ColumnElement[str]) -> AnySelect:
     """A completed booking is open until its freight statement is paid."""
     has_unpaid_statement = exists().where(
         FreightStatement.booking_id == Booking.id, FreightStatement.status != StatementStatus.PAID
@@ -103,7 +100,7 @@ def select_open_bookings(org_id: str | ColumnElement[str]) -> Statement:
     )
 
 
-def select_organizations_without_admin() -> Statement:
+def select_organizations_without_admin() -> AnySelect:
     """An organization with no member, no funds and no open booking needs no admin."""
     org_id = Organization.id.expression
     has_members = select_members(org_id).exists()
@@ -117,7 +114,7 @@ def select_organizations_without_admin() -> Statement:
     )
 
 
-def _select_submissions() -> Statement:
+def _select_submissions() -> AnySelect:
     return (
         select(VerificationSubmission)
         .join(VerificationSubmission.organization)

@@ -1,20 +1,16 @@
 """Paging and formats for the pages, which are in English and use UTC."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
 
 from babel import Locale
 from babel.numbers import format_currency
 from flask import Response, request
 from flask_wtf import FlaskForm
-from sqlalchemy import Row
 
-from keelway.back_office.queues import Statement
 from keelway.core.html_pages import render_page
 from keelway.core.i18n import SOURCE_LANGUAGE
-from keelway.core.pagination import PageQuery, SortColumn, fetch_page
+from keelway.core.pagination import AnySelect, PageQuery, Rows, SortColumn, fetch_page
 
 
 def get_page_query() -> PageQuery:
@@ -22,9 +18,7 @@ def get_page_query() -> PageQuery:
     return PageQuery.model_construct(cursor=request.args.get("cursor"))
 
 
-def fetch_oldest_first(
-    statement: Statement, id_column: SortColumn
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+def fetch_oldest_first(statement: AnySelect, id_column: SortColumn) -> tuple[Rows, str | None]:
     return fetch_page(statement, get_page_query(), id_column, is_descending=False)
 
 

@@ -10,7 +10,9 @@ from typing import Any
 
 from flask import Response, send_file
 
-CsvValue = str | int | Decimal | date | None
+from keelway.core.i18n import Message, get_request_language
+
+CsvValue = str | Message | int | Decimal | date | None
 
 # For `blueprint.doc(responses=...)`.
 CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -30,7 +32,9 @@ def unescape_formula(text: str) -> str:
     return text[1:] if text.startswith("'") and _FORMULA_PATTERN.match(text) else text
 
 
-def write_csv(header: Sequence[str], rows: Iterable[Sequence[CsvValue]]) -> bytes:
+def write_csv(
+    header: Sequence[CsvValue], rows: Iterable[Sequence[CsvValue]], language: str
+) -> bytes:
     """Return UTF-8 with a byte order mark, which Excel needs to select that encoding.
 
     Pass numbers as `int` or `Decimal`: a negative number in a `str` is escaped as text.
@@ -38,24 +42,25 @@ def write_csv(header: Sequence[str], rows: Iterable[Sequence[CsvValue]]) -> byte
     output = io.StringIO()
     # Quoting keeps a semicolon from starting a new cell where that is the list separator.
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
-    writer.writerow(header)
-    writer.writerows([_format_value(value) for value in row] for row in rows)
+    writer.writerows([_format_value(value, language) for value in row] for row in (header, *rows))
     return output.getvalue().encode("utf-8-sig")
 
 
 def build_csv_response(
-    file_name: str, header: Sequence[str], rows: Iterable[Sequence[CsvValue]]
+    file_name: str, header: Sequence[Message], rows: Iterable[Sequence[CsvValue]]
 ) -> Response:
-    content = io.BytesIO(write_csv(header, rows))
+    content = io.BytesIO(write_csv(header, rows, get_request_language()))
     return send_file(content, mimetype="text/csv", as_attachment=True, download_name=file_name)
 
 
-def _format_value(value: CsvValue) -> str:
+def _format_value(value: CsvValue, language: str) -> str:
     match value:
         case None:
             return ""
         case str():
             return escape_formula(value)
+        case Message():
+            return escape_formula(value.render(language))
         case Decimal():
             return format(value, "f")
         case date():

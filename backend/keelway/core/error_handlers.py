@@ -6,9 +6,16 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from keelway.core.errors import ApiError, NotFoundError, UnavailableError, ValidationFailedError
+from keelway.core.errors import (
+    ApiError,
+    NotFoundError,
+    SizeLimitError,
+    UnavailableError,
+    ValidationFailedError,
+)
 from keelway.core.html_pages import render_message_page
 from keelway.core.i18n import Message, _, get_request_language
+from keelway.core.requests import API_PREFIX
 from keelway.core.schemas import build_error_body
 from keelway.core.validation_messages import get_field_messages
 
@@ -36,6 +43,8 @@ def _handle_http_error(error: HTTPError) -> Response:
         return _handle_api_error(ValidationFailedError(get_field_messages(error.__cause__)))
     if error.status_code == 404:
         return _handle_api_error(NotFoundError())
+    if error.status_code == 413:
+        return _handle_api_error(SizeLimitError(request.max_content_length or 0))
     response = _build_response(ApiError(*_describe_status(error.status_code)), error.status_code)
     response.headers.update(error.headers)
     return response
@@ -43,9 +52,6 @@ def _handle_http_error(error: HTTPError) -> Response:
 
 def _describe_status(status_code: int) -> tuple[str, Message]:
     match status_code:
-        case 413:
-            limit_mb = (request.max_content_length or 0) // 2**20
-            return "too_large", _("This is too large. The limit is {limit} MB.", limit=limit_mb)
         case 429:
             return "rate_limited", _("Too many attempts. Wait a few minutes and try again.")
         case _ if status_code < 500:
@@ -67,4 +73,4 @@ def _is_page_request() -> bool:
     """Return whether a browser is navigating to a URL outside the API."""
     accepted_types = request.accept_mimetypes
     prefers_html = accepted_types["text/html"] > accepted_types["application/json"]
-    return prefers_html and not request.path.startswith("/api/")
+    return prefers_html and not request.path.startswith(API_PREFIX)

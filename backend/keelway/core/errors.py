@@ -43,6 +43,12 @@ class TooLargeError(ApiError):
     status_code = 413
 
 
+class SizeLimitError(TooLargeError):
+    def __init__(self, limit_bytes: int) -> None:
+        message = _("This is too large. The limit is {limit} MB.", limit=limit_bytes // 2**20)
+        super().__init__("too_large", message)
+
+
 class UnsupportedFileError(ApiError):
     status_code = 415
 

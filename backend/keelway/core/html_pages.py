@@ -1,5 +1,7 @@
 """HTML pages that extend templates/base.html."""
 
+from collections.abc import Mapping
+
 from flask import Response, make_response, render_template
 
 from keelway.core.i18n import Message, get_request_language
@@ -23,3 +25,8 @@ def render_message_page(status_code: int, title: Message, message: Message) -> R
     return render_page(
         "message.html", status_code, title=title.render(language), message=message.render(language)
     )
+
+
+def translate_labels(labels: Mapping[str, Message]) -> dict[str, str]:
+    language = get_request_language()
+    return {key: message.render(language) for key, message in labels.items()}

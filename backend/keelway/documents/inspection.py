@@ -4,14 +4,13 @@ import os
 from dataclasses import dataclass
 from typing import BinaryIO
 
-from keelway.core.errors import TooLargeError, UnsupportedFileError
+from keelway.core.errors import SizeLimitError, UnsupportedFileError
 from keelway.core.i18n import _
 from keelway.documents.images import sanitize_image
 from keelway.documents.models import DocumentMime, DocumentPreviewError
 from keelway.documents.pdfs import UnreadablePdfError, count_pages
 
-MAX_FILE_MB = 25
-MAX_FILE_BYTES = MAX_FILE_MB * 2**20
+MAX_FILE_BYTES = 25 * 2**20
 
 _SIGNATURES = {
     b"%PDF-": DocumentMime.PDF,
@@ -32,9 +31,7 @@ class InspectedFile:
 def inspect_file(content: BinaryIO) -> InspectedFile:
     size_bytes = measure_size(content)
     if size_bytes > MAX_FILE_BYTES:
-        raise TooLargeError(
-            "too_large", _("This is too large. The limit is {limit} MB.", limit=MAX_FILE_MB)
-        )
+        raise SizeLimitError(MAX_FILE_BYTES)
     if size_bytes == 0:
         raise UnsupportedFileError("empty_file", _("This file is empty."))
     mime = _detect_mime(content.read(12))

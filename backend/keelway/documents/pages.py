@@ -10,7 +10,7 @@ from flask import Response
 from keelway.accounts.access import allow_anonymous
 from keelway.core.database import get_entity
 from keelway.core.errors import NotFoundError
-from keelway.core.html_pages import render_message_page, render_page
+from keelway.core.html_pages import render_message_page, render_page, translate_labels
 from keelway.core.i18n import _, get_request_language
 from keelway.documents import files
 from keelway.documents.links import LINK_PREFIX, find_active_link
@@ -66,7 +66,7 @@ def show_shared_document(token: str) -> Response:
         name=document.name,
         file_type=document.mime.name,
         size=_format_size(document.size_bytes, language),
-        labels={key: message.render(language) for key, message in messages.items()},
+        labels=translate_labels(messages),
         page_labels=[
             _("Page {number} of {count}", number=number, count=document.page_count).render(language)
             for number in range(1, min(document.page_count, MAX_SHOWN_PAGE_COUNT) + 1)

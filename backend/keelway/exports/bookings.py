@@ -1,11 +1,14 @@
 from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
-from keelway.bookings.models import Booking, BookingParty, BookingRole
+from keelway.bookings.actions import get_booking_role
+from keelway.bookings.labels import ROLE_LABELS, STATUS_LABELS
+from keelway.bookings.models import Booking, BookingParty
+from keelway.bookings.pricing import calculate_freight
 from keelway.cargo.models import CargoOrder
 from keelway.core.csv_files import CsvValue
 from keelway.core.database import db
-from keelway.core.money import round_money
+from keelway.core.i18n import _
 from keelway.exports.tonnes import format_tonnes
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
@@ -13,28 +16,28 @@ from keelway.organizations.models import Organization
 from keelway.ports.catalog import get_port
 
 HEADER = (
-    "Reference",
-    "Status",
-    "Our role",
-    "Shipper",
-    "Carrier",
-    "Vessel",
-    "IMO number",
-    "Commodity",
-    "Load port",
-    "Load port code",
-    "Discharge port",
-    "Discharge port code",
-    "Laycan start",
-    "Laycan end",
-    "Quantity (t)",
-    "Currency",
-    "Rate per tonne",
-    "Freight",
-    "Deposit (%)",
-    "Deposit",
-    "Requested (UTC)",
-    "Confirmed (UTC)",
+    _("Reference"),
+    _("Status"),
+    _("Our role"),
+    _("Shipper"),
+    _("Carrier"),
+    _("Vessel"),
+    _("IMO number"),
+    _("Commodity"),
+    _("Load port"),
+    _("Load port code"),
+    _("Discharge port"),
+    _("Discharge port code"),
+    _("Laycan start"),
+    _("Laycan end"),
+    _("Quantity (t)"),
+    _("Currency"),
+    _("Rate per tonne"),
+    _("Freight"),
+    _("Deposit (%)"),
+    _("Deposit"),
+    _("Requested (UTC)"),
+    _("Confirmed (UTC)"),
 )
 
 
@@ -61,8 +64,8 @@ def list_booking_rows(actor: Actor) -> list[list[CsvValue]]:
     return [
         [
             row.reference,
-            row.status,
-            BookingRole.SHIPPER if row.shipper_org_id == actor.org_id else BookingRole.CARRIER,
+            STATUS_LABELS[row.status],
+            ROLE_LABELS[get_booking_role(row, actor)],
             row.shipper_name,
             row.carrier_name,
             row.vessel_name,
@@ -77,7 +80,7 @@ def list_booking_rows(actor: Actor) -> list[list[CsvValue]]:
             format_tonnes(row.quantity_t),
             row.currency,
             row.rate,
-            round_money(row.quantity_t * row.rate),
+            calculate_freight(row.quantity_t, row.rate),
             row.deposit_pct,
             row.deposit_amount,
             row.requested_at.date(),

@@ -5,25 +5,15 @@ from sqlalchemy.orm import selectinload
 
 from keelway.core.csv_files import CsvValue
 from keelway.core.database import db
+from keelway.core.i18n import _
 from keelway.exports.tonnes import format_tonnes
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.vessel_imports.cells import LIST_SEPARATOR
+from keelway.vessel_imports.columns import COLUMN_TITLES
+from keelway.vessel_imports.names import TYPE_LABELS
 
-HEADER = (
-    "Name",
-    "IMO number",
-    "Type",
-    "DWT (t)",
-    "Length (m)",
-    "Beam (m)",
-    "Draft (m)",
-    "Built",
-    "Flag",
-    "Hold capacities (t)",
-    "Availability windows",
-    "Offered to market",
-)
+HEADER = (*COLUMN_TITLES.values(), _("Offered to market"))
 
 
 def list_vessel_rows(actor: Actor) -> list[list[CsvValue]]:
@@ -44,7 +34,7 @@ def _build_row(vessel: Vessel) -> list[CsvValue]:
     return [
         vessel.name,
         vessel.imo,
-        vessel.type,
+        TYPE_LABELS[vessel.type],
         format_tonnes(vessel.dwt),
         vessel.loa,
         vessel.beam,
@@ -53,5 +43,5 @@ def _build_row(vessel: Vessel) -> list[CsvValue]:
         vessel.flag,
         f" {LIST_SEPARATOR} ".join(holds),
         f" {LIST_SEPARATOR} ".join(windows),
-        "yes" if vessel.listed else "no",
+        _("Yes") if vessel.listed else _("No"),
     ]

@@ -13,7 +13,7 @@ DAY_SECONDS = 24 * HOUR_SECONDS
 # Bounds the weeks enumerated for one port call, and for one projection of time saved.
 MAX_SPAN_SECONDS = 5 * 365 * DAY_SECONDS
 
-_WEEKDAYS = ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")
+WEEKDAYS = ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")
 _WEEK = timedelta(weeks=1)
 
 
@@ -98,4 +98,4 @@ def _parse_time_of_week(value: str) -> timedelta:
     """Return the wall-clock offset from Monday 00:00 of a value such as `Sat 12:00`."""
     weekday, time_of_day = value.split()
     hours, minutes = map(int, time_of_day.split(":"))
-    return timedelta(days=_WEEKDAYS.index(weekday), hours=hours, minutes=minutes)
+    return timedelta(days=WEEKDAYS.index(weekday), hours=hours, minutes=minutes)

@@ -4,8 +4,8 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from keelway.accounts.access import allow_anonymous
-from keelway.core.html_pages import render_page
-from keelway.core.i18n import _, get_request_language
+from keelway.core.html_pages import render_page, translate_labels
+from keelway.core.i18n import _
 from keelway.members.invitations import CODE_ALPHABET, CODE_LENGTH
 
 blueprint = APIBlueprint("member_pages", __name__, enable_openapi=False)
@@ -22,11 +22,10 @@ LABELS = {
 @blueprint.get("/join/<code>")
 @allow_anonymous
 def show_invitation_page(code: str) -> Response:
-    language = get_request_language()
     is_valid = len(code) == CODE_LENGTH and set(code) <= set(CODE_ALPHABET)
     return render_page(
         "members/invitation.html",
         200 if is_valid else 404,
-        labels={key: message.render(language) for key, message in LABELS.items()},
+        labels=translate_labels(LABELS),
         code=code if is_valid else None,
     )

@@ -7,8 +7,8 @@ from apiflask import APIBlueprint
 from flask import Response, request
 
 from keelway.accounts.access import allow_anonymous
-from keelway.core.html_pages import render_page
-from keelway.core.i18n import _, get_request_language
+from keelway.core.html_pages import render_page, translate_labels
+from keelway.core.i18n import _
 from keelway.notifications.links import build_deep_link
 
 blueprint = APIBlueprint("notification_pages", __name__, enable_openapi=False)
@@ -23,9 +23,8 @@ LABELS = {
 @blueprint.get("/open/<entity_type>/<entity_id>")
 @allow_anonymous
 def show_record_link_page(**_path_parameters: str) -> Response:
-    language = get_request_language()
     return render_page(
         "notifications/open_record.html",
-        labels={key: message.render(language) for key, message in LABELS.items()},
+        labels=translate_labels(LABELS),
         deep_link=build_deep_link(request.full_path),
     )

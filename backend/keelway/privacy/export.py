@@ -3,7 +3,7 @@
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
 from keelway.accounts.models import Passkey, User, UserSession
 from keelway.accounts.schemas import UserResponse
@@ -11,6 +11,7 @@ from keelway.accounts.users import get_user
 from keelway.back_office.models import Decision
 from keelway.core.clock import get_now
 from keelway.core.database import db
+from keelway.core.pagination import AnySelect
 from keelway.core.status_events import StatusEvent
 from keelway.documents.models import Document
 from keelway.enquiries.models import EnquiryMessage
@@ -24,8 +25,6 @@ from keelway.sof.models import SofEntry, SofSignOff
 from keelway.tally.models import TallyEntry
 from keelway.tracking.models import PositionReport, ReportingDevice
 from keelway.wallet.models import Transaction
-
-Statement = Select[*tuple[Any, ...]]
 
 # By section name: the column that holds the user's id, and the names of the exported columns.
 SECTIONS: dict[str, tuple[ModelColumn, str]] = {
@@ -61,7 +60,7 @@ def build_export(user_id: str) -> DataExportResponse:
     )
 
 
-def _build_statements(user: User) -> list[tuple[str, Statement]]:
+def _build_statements(user: User) -> list[tuple[str, AnySelect]]:
     organization_name = Organization.name.label("organization_name")
     memberships = _select_columns(Membership, "org_id role status").add_columns(organization_name)
     invitations = _select_columns(Invitation, "role expires_at").add_columns(organization_name)
@@ -79,11 +78,11 @@ def _build_statements(user: User) -> list[tuple[str, Statement]]:
     ]
 
 
-def _select_columns(model: Any, column_names: str) -> Statement:
+def _select_columns(model: Any, column_names: str) -> AnySelect:
     columns = [getattr(model, name) for name in column_names.split()]
     return select(*columns).select_from(model).order_by(*model.__table__.primary_key)
 
 
-def _fetch_rows(statement: Statement) -> list[dict[str, Any]]:
+def _fetch_rows(statement: AnySelect) -> list[dict[str, Any]]:
     rows = db.session.execute(statement).mappings()
     return [{to_camel(name): value for name, value in row.items()} for row in rows]

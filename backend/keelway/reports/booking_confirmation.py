@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 
+from keelway.bookings.labels import STATUS_LABELS
 from keelway.bookings.models import BookingStatus
 from keelway.bookings.schemas import BookingResponse
 from keelway.bookings.views import get_booking_response
@@ -11,16 +12,6 @@ from keelway.reports.formats import format_money, format_percentage, format_time
 from keelway.reports.layout import Column, Fact, Report, Row
 from keelway.reports.laytime_terms import add_laytime_terms
 from keelway.reports.parties import create_booking_report
-
-STATUS_LABELS = {
-    BookingStatus.REQUESTED: _("Requested"),
-    BookingStatus.CONFIRMED: _("Confirmed"),
-    BookingStatus.REJECTED: _("Rejected"),
-    BookingStatus.DEPOSIT_PAID: _("Deposit paid"),
-    BookingStatus.ACTIVE: _("At sea"),
-    BookingStatus.COMPLETED: _("Delivered"),
-    BookingStatus.CANCELLED: _("Cancelled"),
-}
 
 
 def build_booking_confirmation(actor: Actor, booking_id: str, language: str) -> Report:

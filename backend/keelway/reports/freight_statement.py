@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 
+from keelway.bookings.labels import ROLE_LABELS
 from keelway.bookings.models import BookingRole
 from keelway.bookings.views import get_booking_response
 from keelway.core.i18n import Message, _
@@ -47,7 +48,6 @@ EVENT_LABELS = {
     StatementEventKind.DEPOSIT_REFUNDED: _("Deposit returned"),
     StatementEventKind.DEPOSIT_RELEASED: _("Deposit released"),
 }
-ROLE_LABELS = {BookingRole.SHIPPER: _("Shipper"), BookingRole.CARRIER: _("Carrier"), None: None}
 
 
 def build_freight_statement(actor: Actor, booking_id: str, language: str) -> Report:
@@ -119,7 +119,7 @@ def _get_total_label(statement: StatementResponse) -> Message:
 
 
 def _build_event_row(event: StatementEventResponse, currency: str) -> Row:
-    title = join_text(EVENT_LABELS[event.kind], ROLE_LABELS[event.role])
+    title = join_text(EVENT_LABELS[event.kind], event.role and ROLE_LABELS[event.role])
     amount = "" if event.amount is None else format_money(event.amount, currency)
     return Row(
         [format_time(event.at, "UTC"), join_text(title, event.remark, separator="\n"), amount]

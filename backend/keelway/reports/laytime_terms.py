@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from babel.dates import get_day_names
 
 from keelway.core.i18n import Message, _
+from keelway.laytime.port_calendar import WEEKDAYS
 from keelway.reports.formats import format_money, format_percentage, join_text
 from keelway.reports.labels import STOPPAGE_LABELS
 from keelway.reports.layout import Fact, Report
@@ -15,7 +16,6 @@ from keelway.voyages.laytime_terms import (
     PortLaytimeTerms,
 )
 
-WEEKDAYS = ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")
 DESPATCH_BASIS_LABELS = {
     DespatchBasis.WORKING_TIME_SAVED: _("Working time saved"),
     DespatchBasis.ALL_TIME_SAVED: _("All time saved"),

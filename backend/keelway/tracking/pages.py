@@ -11,7 +11,7 @@ from flask import Response
 
 from keelway.accounts.access import allow_anonymous
 from keelway.core.clock import get_now
-from keelway.core.html_pages import render_message_page, render_page
+from keelway.core.html_pages import render_message_page, render_page, translate_labels
 from keelway.core.i18n import _, get_request_language
 from keelway.ports.catalog import get_port
 from keelway.tracking.chart import build_chart
@@ -45,7 +45,7 @@ LABELS = {
 @allow_anonymous
 def show_tracking_page(token: str) -> Response:
     language = get_request_language()
-    labels = {key: message.render(language) for key, message in LABELS.items()}
+    labels = translate_labels(LABELS)
     voyage = find_linked_voyage(token)
     if voyage is None:
         return render_message_page(

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from enum import StrEnum
 
 from keelway.core.errors import FieldError
-from keelway.core.i18n import _
+from keelway.core.i18n import LANGUAGES, _
 from keelway.ports.search import normalize_name
 from keelway.vessel_imports.tables import Cell
 
@@ -30,6 +30,21 @@ class VesselColumn(StrEnum):
 
 REQUIRED_COLUMNS = (VesselColumn.NAME, VesselColumn.IMO, VesselColumn.TYPE, VesselColumn.DWT)
 
+# The headings of an export, which are recognized in every language.
+COLUMN_TITLES = {
+    VesselColumn.NAME: _("Vessel name"),
+    VesselColumn.IMO: _("IMO number"),
+    VesselColumn.TYPE: _("Vessel type"),
+    VesselColumn.DWT: _("DWT (t)"),
+    VesselColumn.LOA: _("Length (m)"),
+    VesselColumn.BEAM: _("Beam (m)"),
+    VesselColumn.DRAFT: _("Draft (m)"),
+    VesselColumn.BUILT_YEAR: _("Year built"),
+    VesselColumn.FLAG: _("Flag"),
+    VesselColumn.HOLDS: _("Hold capacities (t)"),
+    VesselColumn.AVAILABILITY: _("Availability windows"),
+}
+
 # Separated by commas, most specific first. A plain "Holds" is absent: it is usually their count.
 _HEADINGS = {
     VesselColumn.NAME: "vessel name, ship name, name of vessel, name of ship, vessel, ship, name, "
@@ -38,8 +53,7 @@ _HEADINGS = {
     VesselColumn.TYPE: "vessel type, ship type, type of vessel, type of ship, type, tipo, "
     "jenis kapal, 船型",
     VesselColumn.DWT: "summer dwt, summer deadweight, sdwt, dwt, deadweight, deadweight tonnage, "
-    "deadweight dwt, "
-    "peso muerto, porte bruto, tpb, 载重吨",
+    "deadweight dwt, peso muerto, porte bruto, tpb, 载重吨",
     VesselColumn.LOA: "loa, length overall, length, eslora, comprimento, panjang, 船长",
     VesselColumn.BEAM: "beam, breadth, manga, boca, lebar, 船宽",
     VesselColumn.DRAFT: "summer draft, summer draught, draft, draught, calado, sarat, 吃水",
@@ -50,7 +64,7 @@ _HEADINGS = {
     VesselColumn.AVAILABILITY: "availability windows",
 }
 # Only metric units are removed, so a column in feet or long tons is not recognized.
-_UNIT_PATTERN = re.compile(r"(?: (?:in|m|metres|meters|t|mt|metric|tons|tonnes))+$")
+_UNIT_PATTERN = re.compile(r"(?: (?:in|m|metres|meters|t|mt|metric|tons|tonnes|吨|米))+$")
 
 
 def _normalize_heading(heading: str) -> str:
@@ -60,7 +74,7 @@ def _normalize_heading(heading: str) -> str:
 _COLUMNS_BY_HEADING = {
     _normalize_heading(heading): column
     for column, headings in _HEADINGS.items()
-    for heading in headings.split(",")
+    for heading in (*headings.split(","), *map(COLUMN_TITLES[column].render, LANGUAGES))
 }
 
 

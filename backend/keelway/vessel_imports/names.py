@@ -4,12 +4,21 @@ from functools import cache
 
 from babel import Locale
 
-from keelway.core.i18n import LANGUAGES
+from keelway.core.i18n import LANGUAGES, _
 from keelway.core.schemas import COUNTRY_CODES
 from keelway.core.shipping import VesselType
 from keelway.ports.search import normalize_name
 
 MAX_NAME_LENGTH = 100
+
+# The names in an export, which are recognized in every language.
+TYPE_LABELS = {
+    VesselType.BULK: _("Bulk carrier"),
+    VesselType.TANKER: _("Tanker"),
+    VesselType.CONTAINER: _("Container ship"),
+    VesselType.GENERAL: _("General cargo"),
+    VesselType.TUG_BARGE: _("Tug and barge"),
+}
 
 _TYPE_NAMES = {
     VesselType.BULK: "bulk, bulker, bulk carrier, dry bulk, dry bulk carrier, ore carrier, "
@@ -45,7 +54,7 @@ def _build_key(name: str) -> str:
 _TYPES_BY_KEY = {
     _build_key(name): vessel_type
     for vessel_type, names in _TYPE_NAMES.items()
-    for name in names.split(",")
+    for name in (*names.split(","), *map(TYPE_LABELS[vessel_type].render, LANGUAGES))
 }
 
 

@@ -2,7 +2,7 @@ from collections.abc import Mapping, Sequence
 
 from babel.numbers import get_decimal_symbol
 
-from keelway.core.errors import TooLargeError
+from keelway.core.errors import SizeLimitError
 from keelway.core.i18n import _
 from keelway.fleet.editing import insert_vessels, lock_vessels_by_imo
 from keelway.fleet.models import Vessel
@@ -53,8 +53,7 @@ def _read_content(form: VesselImportForm) -> bytes:
     form.file.stream.seek(0)
     content = form.file.stream.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
-        message = _("This is too large. The limit is {limit} MB.", limit=MAX_FILE_BYTES // 2**20)
-        raise TooLargeError("too_large", message)
+        raise SizeLimitError(MAX_FILE_BYTES)
     return content
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from itertools import islice
+from itertools import chain, islice
 
 from keelway.core.errors import FieldError, TooLargeError
 from keelway.core.i18n import _
@@ -11,6 +11,12 @@ from keelway.vessel_imports.columns import (
     VesselColumn,
     find_columns,
     get_column_indexes,
+)
+from keelway.vessel_imports.row_kinds import (
+    append_imperial_units,
+    has_content,
+    is_total_row,
+    is_units_row,
 )
 from keelway.vessel_imports.tables import Cell, read_tables
 
@@ -46,7 +52,7 @@ def read_fleet_sheet(content: bytes) -> FleetSheet:
     """Return the first table of `content` that has a header row with the required columns."""
     fewest_missing = list(REQUIRED_COLUMNS)
     for table in read_tables(content):
-        rows = ((number, row) for number, row in enumerate(table.rows, start=1) if any(row))
+        rows = ((number, row) for number, row in enumerate(table.rows, start=1) if has_content(row))
         for _number, row in islice(rows, MAX_HEADER_SEARCH_ROW_COUNT):
             header = row[:MAX_COLUMN_COUNT]
             columns = find_columns(header)
@@ -60,15 +66,21 @@ def read_fleet_sheet(content: bytes) -> FleetSheet:
 
 
 def _read_sheet(name: str | None, header: Sequence[Cell], rows: NumberedRows) -> FleetSheet:
-    indexes = get_column_indexes(header)
+    first_rows = list(islice(rows, 1))
+    headings = header
+    if first_rows and is_units_row(first_rows[0][1], header):
+        headings = append_imperial_units(header, first_rows.pop()[1])
+    indexes = get_column_indexes(headings)
+    if missing := [column for column in REQUIRED_COLUMNS if column not in indexes]:
+        raise FieldError("file", _MISSING_COLUMN_MESSAGES[missing[0]])
     sheet_rows = (
         SheetRow(
             number,
             {column: row[index] for column, index in indexes.items() if index < len(row)},
             has_extra_cells=any(row[len(header) :]),
         )
-        for number, row in rows
-        if row != header
+        for number, row in chain(first_rows, rows)
+        if row != header and not is_total_row(row, indexes[VesselColumn.TYPE])
     )
     limited_rows = list(islice(sheet_rows, MAX_ROW_COUNT + 1))
     if len(limited_rows) > MAX_ROW_COUNT:
@@ -77,6 +89,6 @@ def _read_sheet(name: str | None, header: Sequence[Cell], rows: NumberedRows) ->
     if not limited_rows:
         raise FieldError("file", _("There are no vessels below the headings."))
     ignored_headings = [
-        str(cell) for index, cell in enumerate(header) if cell and index not in indexes.values()
+        str(cell) for index, cell in enumerate(headings) if cell and index not in indexes.values()
     ]
     return FleetSheet(name, ignored_headings, limited_rows)

@@ -2,7 +2,6 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from keelway.core.csv_files import CSV_RESPONSES, build_csv_response
-from keelway.core.i18n import get_request_language
 from keelway.core.idempotency import accept_idempotency_key
 from keelway.organizations.access import Actor, require_permission
 from keelway.organizations.permissions import Permission
@@ -20,7 +19,7 @@ from keelway.wallet.schemas import (
     WalletPage,
     WithdrawalRequest,
 )
-from keelway.wallet.statements import build_statement
+from keelway.wallet.statements import COLUMN_TITLES, build_statement
 
 blueprint = APIBlueprint("wallet", __name__)
 
@@ -46,8 +45,8 @@ def set_default_wallet(actor: Actor, body: DefaultWalletRequest) -> WalletPage:
 @blueprint.input(StatementQuery, "query", arg_name="query")
 @blueprint.doc(responses=CSV_RESPONSES)
 def download_wallet_statement(actor: Actor, wallet_id: str, query: StatementQuery) -> Response:
-    statement = build_statement(actor.org_id, wallet_id, query, get_request_language())
-    return build_csv_response(statement.file_name, statement.header, statement.rows)
+    statement = build_statement(actor.org_id, wallet_id, query)
+    return build_csv_response(statement.file_name, COLUMN_TITLES, statement.rows)
 
 
 @blueprint.get("/deposits")

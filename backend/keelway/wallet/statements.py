@@ -41,11 +41,10 @@ TYPE_LABELS = {
 @dataclass(frozen=True)
 class Statement:
     file_name: str
-    header: list[str]
     rows: list[list[CsvValue]]
 
 
-def build_statement(org_id: str, wallet_id: str, query: StatementQuery, language: str) -> Statement:
+def build_statement(org_id: str, wallet_id: str, query: StatementQuery) -> Statement:
     """`query` holds inclusive UTC dates. Running totals include earlier postings."""
     wallet = next((item for item in list_wallets(org_id) if item.id == wallet_id), None)
     if wallet is None:
@@ -55,7 +54,7 @@ def build_statement(org_id: str, wallet_id: str, query: StatementQuery, language
     rows: list[list[CsvValue]] = [
         [
             row.at.strftime("%Y-%m-%d %H:%M:%S"),
-            _get_posting_label(row.type, row.amount).render(language),
+            _get_posting_label(row.type, row.amount),
             row.reference,
             row.counterparty,
             wallet.currency,
@@ -67,8 +66,7 @@ def build_statement(org_id: str, wallet_id: str, query: StatementQuery, language
         ]
         for row in db.session.execute(_select_postings(wallet_id, query))
     ]
-    header = [title.render(language) for title in COLUMN_TITLES]
-    return Statement(f"keelway-statement-{wallet.currency}.csv", header, rows)
+    return Statement(f"keelway-statement-{wallet.currency}.csv", rows)
 
 
 def _get_posting_label(transaction_type: TransactionType, balance_change: Decimal) -> Message:

@@ -10,7 +10,7 @@ from keelway.core.csv_files import escape_formula, unescape_formula, write_csv
 
 
 def write_and_read_cell(value):
-    content = write_csv(["value"], [[value]]).decode("utf-8-sig")
+    content = write_csv(["value"], [[value]], "en").decode("utf-8-sig")
     return list(csv.reader(io.StringIO(content, newline="")))[1][0]
 
 

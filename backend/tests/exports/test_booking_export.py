@@ -4,8 +4,9 @@ import io
 from tests.bookings.factories import create_booking, create_shipper
 
 
-def export_bookings(client):
-    text = client.get("/exports/bookings").data.decode("utf-8-sig")
+def export_bookings(client, language="en"):
+    response = client.send_request("GET", "/exports/bookings", {"Accept-Language": language})
+    text = response.data.decode("utf-8-sig")
     return list(csv.DictReader(io.StringIO(text)))
 
 
@@ -16,8 +17,8 @@ def test_export_states_the_booking_terms():
 
     expected = {
         "Reference": booking.get_booking()["reference"],
-        "Status": "confirmed",
-        "Our role": "carrier",
+        "Status": "Confirmed",
+        "Our role": "Carrier",
         "Shipper": "Granaria Trading",
         "Quantity (t)": "1000",
         "Freight": "20000.00",
@@ -39,3 +40,9 @@ def test_export_omits_other_shippers_on_the_voyage():
     )
 
     assert [row["Shipper"] for row in export_bookings(first.shipper)] == ["Granaria Trading"]
+
+
+def test_export_is_in_the_request_language():
+    (row,) = export_bookings(create_booking("confirmed").carrier, "pt")
+
+    assert (row["Nosso papel"], row["Status"]) == ("Transportador", "Confirmada")

@@ -19,6 +19,9 @@ FILES = {
     "title_and_empty_rows": f"Our fleet\n\n{CSV},,,,\n\n",
     "invisible_characters": CSV.replace("Luís", "Luís\x00\u200b"),
     "repeated_header": CSV + CSV.splitlines()[0],
+    "total_row": CSV + 'Total,,,"38,200",\n',
+    "units_row": CSV.replace("Build\n", "Build\n-,,,t,-\n"),
+    "rule_row": CSV + "-----\n",
     "byte_order_mark": "\ufeff" + CSV.replace("\n", "\r\n"),
     "workbook": build_workbook(
         Notes=[["Prepared for the board"]],
@@ -55,6 +58,7 @@ def test_columns_in_other_units_are_reported_as_ignored(owner):
         ("", "Add a row of headings"),
         ("Name,IMO,Type,Gross Tons\nTern,9074729,bulk,8000", "No “DWT” column"),
         (f"{HEADER},DWT\nTern,9074729,bulk,8000,9000", "Two columns are named “DWT”"),
+        (f"{HEADER}\n,,,long tons\nTern,9074729,bulk,8000", "No “DWT” column"),
         (HEADER, "no vessels"),
         (f'{HEADER}\n"Tern,9074729,bulk,8000\nPetrel,9811000,bulk,9000', "Row 2 can’t be read"),
     ],
@@ -94,3 +98,13 @@ def test_sheet_that_spans_millions_of_cells_is_refused(owner):
     content = build_workbook(Fleet=[HEADINGS, *[[]] * 200, {"XFD": "note"}])
 
     assert get_error(upload_file(owner, content)) == (413, "too_large")
+
+
+def test_column_whose_units_row_says_feet_is_reported_as_ignored(owner):
+    response = upload_file(owner, f"{HEADER},LOA\n,,,t,ft\nTern,9074729,bulk,8000,390")
+
+    assert get_json(response)["ignoredColumns"] == ["LOA (ft)"]
+
+
+def test_vessel_named_total_is_read(owner):
+    assert preview_rows(owner, f"{HEADER}\nTotal,9074729,bulk,8000")[0]["status"] == "new"

@@ -9,6 +9,7 @@ from keelway.back_office.rendering import fetch_oldest_first, render_form_page
 from keelway.core.database import get_entity
 from keelway.core.errors import NotFoundError
 from keelway.core.html_pages import render_page
+from keelway.core.pagination import AnySelect
 from keelway.documents import files
 from keelway.documents.models import Document, DocumentEntityType
 from keelway.documents.views import list_company_documents
@@ -80,7 +81,7 @@ def _get_company_document(document_id: str) -> Document:
     return document
 
 
-def _render_list(statement: queues.Statement, search_text: str | None) -> Response:
+def _render_list(statement: AnySelect, search_text: str | None) -> Response:
     rows, next_cursor = fetch_oldest_first(statement, VerificationSubmission.id)
     return render_page(
         "back_office/submissions.html",
