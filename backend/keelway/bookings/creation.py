@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
+from sqlalchemy import insert
+
 from keelway.bookings.limits import check_freight_limit, check_order_quantity, check_vessel_capacity
 from keelway.bookings.messages import notify_requested
 from keelway.bookings.models import Booking, BookingNumber, BookingParty
@@ -12,7 +14,13 @@ from keelway.bookings.transitions import BOOKING_TRANSITIONS
 from keelway.cargo.access import add_cargo_order_party, get_own_cargo_order, lock_own_cargo_order
 from keelway.cargo.models import CargoOrder, CargoOrderStatus
 from keelway.core.clock import get_today
-from keelway.core.database import db, get_entity, insert_entity, lock_entity
+from keelway.core.database import (
+    execute_statement,
+    get_entity,
+    insert_entity,
+    insert_rows,
+    lock_entity,
+)
 from keelway.core.errors import ConflictError, FieldError, NotFoundError
 from keelway.core.i18n import _
 from keelway.core.money import Currency
@@ -154,10 +162,8 @@ def _insert_booking(
         )
     )
     BOOKING_TRANSITIONS.record_creation(booking, actor.user_id)
-    db.session.add_all(
-        BookingParty(org_id=org_id, booking_id=booking.id)
-        for org_id in (order.org_id, voyage.org_id)
-    )
+    party_ids = (order.org_id, voyage.org_id)
+    insert_rows(BookingParty, [{"org_id": each, "booking_id": booking.id} for each in party_ids])
     add_voyage_party(voyage.id, order.org_id)
     add_cargo_order_party(order.id, voyage.org_id)
     notify_requested(booking)
@@ -165,7 +171,5 @@ def _insert_booking(
 
 
 def _generate_reference() -> str:
-    sequence_row = BookingNumber()
-    db.session.add(sequence_row)
-    db.session.flush()
-    return f"KW-{get_today():%y}-{sequence_row.number:04}"
+    number = execute_statement(insert(BookingNumber)).lastrowid
+    return f"KW-{get_today():%y}-{number:04}"

@@ -1,12 +1,29 @@
 """The notifications about a booking: their text and their recipients."""
 
+from sqlalchemy import bindparam, select
+
 from keelway.bookings.models import Booking, BookingEndReason, BookingStatus
-from keelway.core.database import get_entity
+from keelway.core.database import execute_statement
 from keelway.core.i18n import Message, MoneyParameter, _
 from keelway.core.status_events import EntityType
 from keelway.notifications.sending import NotificationContent, notify_members
 from keelway.organizations.models import Organization
 from keelway.organizations.permissions import Permission
+
+_PARTY_NAMES_STATEMENT = select(
+    *(
+        select(Organization.name).filter_by(id=bindparam(role)).label(role)
+        for role in ("shipper", "carrier")
+    )
+)
+
+
+def fetch_party_names(booking: Booking) -> dict[str, object]:
+    """Return the message parameters `shipper` and `carrier`."""
+    result = execute_statement(
+        _PARTY_NAMES_STATEMENT, shipper=booking.shipper_org_id, carrier=booking.carrier_org_id
+    )
+    return result.one()._asdict()
 
 
 def notify_requested(booking: Booking) -> None:
@@ -116,8 +133,7 @@ def _describe_end(booking: Booking, reason: BookingEndReason) -> Message:
 def _build_parameters(booking: Booking) -> dict[str, object]:
     return {
         "reference": booking.reference,
-        "shipper": get_entity(Organization, booking.shipper_org_id).name,
-        "carrier": get_entity(Organization, booking.carrier_org_id).name,
+        **fetch_party_names(booking),
         "quantity": booking.quantity_t,
         "rate": MoneyParameter(booking.rate, booking.currency),
         "deposit": MoneyParameter(booking.deposit_amount, booking.currency),

@@ -1,7 +1,7 @@
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from keelway.bookings.models import Booking, BookingGroup, BookingParty, BookingStatus
-from keelway.core.database import db
+from keelway.core.database import execute_statement
 from keelway.core.status_events import EntityType, TransitionTable
 
 BOOKING_TRANSITIONS = TransitionTable(
@@ -28,6 +28,7 @@ STATUS_GROUPS = {
     BookingStatus.REJECTED: BookingGroup.PAST,
     BookingStatus.CANCELLED: BookingGroup.PAST,
 }
+_PARTIES_STATEMENT = update(BookingParty).where(BookingParty.booking_id == bindparam("id"))
 
 
 def change_booking_status(booking: Booking, status: BookingStatus, actor_id: str | None) -> None:
@@ -36,8 +37,4 @@ def change_booking_status(booking: Booking, status: BookingStatus, actor_id: str
     BOOKING_TRANSITIONS.change_status(booking, status, actor_id)
     booking.cancellation_proposed_by = booking.remark = None
     if STATUS_GROUPS[status] != previous_group:
-        db.session.execute(
-            update(BookingParty)
-            .where(BookingParty.booking_id == booking.id)
-            .values(status_group=STATUS_GROUPS[status])
-        )
+        execute_statement(_PARTIES_STATEMENT, id=booking.id, status_group=STATUS_GROUPS[status])

@@ -6,15 +6,18 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import joinedload
 
 from keelway.cargo.models import CargoOrder, CargoOrderParty
-from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.database import db, execute_statement, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
 from keelway.organizations.access import Actor
+
+_ADD_PARTY_STATEMENT = insert(CargoOrderParty).on_duplicate_key_update(
+    org_id=CargoOrderParty.org_id
+)
 
 
 def add_cargo_order_party(cargo_order_id: str, org_id: str) -> None:
     """Let `org_id` see the order from now on. An existing party is left unchanged."""
-    statement = insert(CargoOrderParty).values(cargo_order_id=cargo_order_id, org_id=org_id)
-    db.session.execute(statement.on_duplicate_key_update(org_id=org_id))
+    execute_statement(_ADD_PARTY_STATEMENT, cargo_order_id=cargo_order_id, org_id=org_id)
 
 
 def get_own_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:

@@ -43,7 +43,7 @@ def change_cargo_order_status(
 def set_derived_status(
     order: CargoOrder, actor_id: str | None, *, has_sailed: bool, is_delivered: bool
 ) -> None:
-    """Give an order the status that follows from its live bookings.
+    """Give an order the status that follows from its live bookings, and update its listing.
 
     `has_sailed` means that any of them has sailed, and `is_delivered` that there is at least one
     and all are completed. A draft or cancelled order is left unchanged.
@@ -57,7 +57,8 @@ def set_derived_status(
     else:
         status = CargoOrderStatus.OPEN if order.remaining_t > 0 else CargoOrderStatus.BOOKED
     if status != order.status:
-        change_cargo_order_status(order, status, actor_id)
+        CARGO_ORDER_TRANSITIONS.change_status(order, status, actor_id)
+    sync_cargo_listing(order)
 
 
 def reserve_cargo_tonnage(order: CargoOrder, quantity_t: Decimal) -> None:
@@ -65,10 +66,8 @@ def reserve_cargo_tonnage(order: CargoOrder, quantity_t: Decimal) -> None:
     if order.status != CargoOrderStatus.OPEN or quantity_t > order.remaining_t:
         raise ConflictError("cargo_unavailable", _("This cargo is no longer available."))
     order.booked_t += quantity_t
-    sync_cargo_listing(order)
 
 
 def release_cargo_tonnage(order: CargoOrder, quantity_t: Decimal) -> None:
     """Subtract from `booked_t`. Call `set_derived_status` afterwards."""
     order.booked_t -= quantity_t
-    sync_cargo_listing(order)

@@ -6,7 +6,6 @@ from keelway.cargo.lifecycle import (
     change_cargo_order_status,
     set_derived_status,
 )
-from keelway.cargo.listing import sync_cargo_listing
 from keelway.cargo.models import EDITABLE_STATUSES, CargoOrder, CargoOrderStatus, CargoVisibility
 from keelway.cargo.schemas import CargoOrderPatch, CargoOrderRequest
 from keelway.core.database import insert_entity
@@ -57,7 +56,6 @@ def update_cargo_order(actor: Actor, cargo_order_id: str, patch: CargoOrderPatch
     if changes.keys() & {"load_port", "discharge_port"}:
         _set_distance(order)
     set_derived_status(order, actor.user_id, has_sailed=False, is_delivered=False)
-    sync_cargo_listing(order)
     return order
 
 

@@ -1,14 +1,25 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date, datetime
 from enum import StrEnum
+from functools import cache
 from typing import Any, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
 from pymysql.constants import FIELD_TYPE
 from pymysql.converters import conversions
-from sqlalchemy import Connection, Engine, Executable, MetaData, Row
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy import (
+    Connection,
+    CursorResult,
+    Engine,
+    Executable,
+    MetaData,
+    Row,
+    bindparam,
+    insert,
+    select,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, SessionTransaction, mapped_column
 
 from keelway.core.columns import ID, STRING_ENUM, UtcDateTime
 from keelway.core.errors import NotFoundError
@@ -87,6 +98,20 @@ def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:
     return session.connection().execute(statement, parameters).all()
 
 
+def execute_statement(statement: Executable, /, **parameters: object) -> CursorResult[Any]:
+    """Like `fetch_rows`, but flush nothing, so that an entity's changes make one UPDATE later.
+
+    `statement` must not depend on pending changes, nor change the row of a loaded entity.
+    """
+    return db.session.connection().execute(statement, parameters)
+
+
+def insert_rows(model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
+    """Insert `rows`, which have the same keys, in one statement. Flush nothing."""
+    if rows:
+        db.session.connection().execute(_build_insert_statement(model), rows)
+
+
 def insert_entity(entity: EntityT) -> EntityT:
     """Add and flush `entity`, so that its id and defaults are set."""
     db.session.add(entity)
@@ -102,13 +127,39 @@ def get_entity(model: type[EntityT], entity_id: str) -> EntityT:
 
 
 def lock_entity(model: type[EntityT], entity_id: str) -> EntityT:
-    """Lock a row until the transaction ends, and reload it.
+    """Lock a row until the transaction ends, and reload it unless it is locked already.
 
     Lock in this order: organization, vessel, voyage, cargo order, booking, wallet, transaction.
     Lock rows of one table by ascending id.
     """
-    db.session.flush()
-    entity = db.session.get(model, entity_id, with_for_update=True, populate_existing=True)
+    entity = lock_entity_if_present(model, entity_id)
     if entity is None:
         raise NotFoundError
     return entity
+
+
+def lock_entity_if_present(model: type[EntityT], entity_id: str) -> EntityT | None:
+    session = db.session()
+    # The references also keep the entities in the session's weak identity map.
+    locked: dict[object, Any] = session.info.setdefault("locked_entities", {})
+    entity: EntityT | None = locked.get((_get_innermost_transaction(), model, entity_id))
+    if entity is None:
+        entity = session.scalar(_build_lock_statement(model), {"entity_id": entity_id})
+        locked[_get_innermost_transaction(), model, entity_id] = entity
+    return entity
+
+
+def _get_innermost_transaction() -> SessionTransaction | None:
+    session = db.session()
+    return session.get_nested_transaction() or session.get_transaction()
+
+
+@cache
+def _build_insert_statement(model: type[Base]) -> Executable:
+    return insert(Base.metadata.tables[model.__tablename__])
+
+
+@cache
+def _build_lock_statement(model: type[Entity]) -> Executable:
+    statement = select(model).where(model.id == bindparam("entity_id"))
+    return statement.with_for_update().execution_options(populate_existing=True)

@@ -5,6 +5,7 @@ from datetime import date
 from decimal import Decimal
 from functools import cache
 from pathlib import Path
+from string import Formatter
 from typing import Literal, get_args
 
 from babel.dates import format_date
@@ -31,8 +32,9 @@ class Message:
 
     def render(self, language: str) -> str:
         template = _load_catalog(language).get(self.template, self.template)
+        names = _list_placeholders(template)
         return template.format_map(
-            {name: _format_parameter(value, language) for name, value in self.parameters.items()}
+            {name: _format_parameter(self.parameters[name], language) for name in names}
         )
 
 
@@ -44,6 +46,11 @@ def _(template: str, /, **parameters: object) -> Message:
 def get_request_language() -> Language:
     best_match = request.accept_languages.best_match(LANGUAGES)
     return next((language for language in LANGUAGES if language == best_match), SOURCE_LANGUAGE)
+
+
+@cache
+def _list_placeholders(template: str) -> set[str]:
+    return {name for _text, name, _spec, _conversion in Formatter().parse(template) if name}
 
 
 def _format_parameter(value: object, language: str) -> str:

@@ -8,14 +8,14 @@ from functools import wraps
 from typing import Any
 
 from flask import Response, make_response, request
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, update
 from sqlalchemy.dialects.mysql import MEDIUMTEXT
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import DIGEST, ID
-from keelway.core.database import Base, db
+from keelway.core.database import Base, db, execute_statement, insert_rows
 from keelway.core.errors import FieldError
 from keelway.core.i18n import _
 from keelway.core.jobs import register_periodic_job
@@ -35,6 +35,11 @@ class IdempotencyRecord(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
 
 
+_UPDATE_STATEMENT = update(IdempotencyRecord).filter_by(
+    user_id=bindparam("owner_id"), key_digest=bindparam("key")
+)
+
+
 def accept_idempotency_key(view: Callable[..., Any]) -> Callable[..., Any]:
     """Decorate a JSON view, directly below its `require_permission` or `require_session`."""
 
@@ -44,30 +49,35 @@ def accept_idempotency_key(view: Callable[..., Any]) -> Callable[..., Any]:
         if not key:
             return view(**kwargs)
         actor = kwargs.get("actor")
-        record = IdempotencyRecord(
-            user_id=(actor or kwargs["identity"]).user_id,
-            key_digest=_hash_json([actor and actor.org_id, key]),
-            request_digest=_hash_json([request.path, request.get_json(force=True, silent=True)]),
-        )
+        user_id = (actor or kwargs["identity"]).user_id
+        key_digest = _hash_json([actor and actor.org_id, key])
+        request_digest = _hash_json([request.path, request.get_json(force=True, silent=True)])
         try:
             # A concurrent request with the same key blocks here until the first one ends.
-            db.session.add(record)
-            db.session.flush()
+            insert_rows(
+                IdempotencyRecord,
+                [{"user_id": user_id, "key_digest": key_digest, "request_digest": request_digest}],
+            )
         except IntegrityError:
             db.session.rollback()
-            return _replay_response(record)
+            return _replay_response(user_id, key_digest, request_digest)
         response = make_response(view(**kwargs))
-        record.status_code = response.status_code
-        record.response_body = response.get_data(as_text=True)
+        execute_statement(
+            _UPDATE_STATEMENT,
+            owner_id=user_id,
+            key=key_digest,
+            status_code=response.status_code,
+            response_body=response.get_data(as_text=True),
+        )
         return response
 
     replay_or_run.accepts_idempotency_key = True  # type: ignore[attr-defined]
     return replay_or_run
 
 
-def _replay_response(repeat: IdempotencyRecord) -> Response:
-    first = db.session.get_one(IdempotencyRecord, (repeat.user_id, repeat.key_digest))
-    if first.request_digest != repeat.request_digest:
+def _replay_response(user_id: str, key_digest: str, request_digest: str) -> Response:
+    first = db.session.get_one(IdempotencyRecord, (user_id, key_digest))
+    if first.request_digest != request_digest:
         raise FieldError(
             HEADER_NAME, _("This key was used for a different request."), "idempotency_key_reused"
         )

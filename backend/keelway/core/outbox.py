@@ -11,21 +11,23 @@ from typing import Any
 
 from celery import shared_task
 from kombu.exceptions import OperationalError as BrokerError
-from sqlalchemy import JSON, String, select
+from sqlalchemy import JSON, String, bindparam, delete, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import ID
-from keelway.core.database import Entity, db
+from keelway.core.database import Entity, db, execute_statement, insert_rows
 from keelway.core.ids import generate_id
 from keelway.core.jobs import register_periodic_job
-from keelway.core.transactions import call_after_commit, run_in_transaction
+from keelway.core.transactions import call_after_commit, call_before_commit, run_in_transaction
 
 logger = logging.getLogger(__name__)
 
 RETRY_INTERVAL = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(minutes=5)
 RETRY_BATCH_SIZE = 1000
+# A batch is one transaction, so a worker that is killed repeats at most this many messages.
+DELIVERY_BATCH_SIZE = 10
 
 OutboxHandler = Callable[..., None]
 _handlers: dict[str, OutboxHandler] = {}
@@ -42,6 +44,11 @@ class OutboxMessage(Entity):
     retry_at: Mapped[datetime] = mapped_column(index=True)
 
 
+_HAS_ID = OutboxMessage.id == bindparam("message_id")
+_LOCK_STATEMENT = select(OutboxMessage).where(_HAS_ID).with_for_update(skip_locked=True)
+_DELETE_STATEMENT = delete(OutboxMessage).where(_HAS_ID)
+
+
 def register_outbox_handler(kind: str) -> Callable[[OutboxHandler], OutboxHandler]:
     """Register the function that receives each `kind` payload as keyword arguments."""
 
@@ -53,16 +60,27 @@ def register_outbox_handler(kind: str) -> Callable[[OutboxHandler], OutboxHandle
 
 
 def enqueue_message(kind: str, payload: dict[str, Any], user_id: str | None = None) -> None:
-    message = OutboxMessage(
-        id=generate_id(),
-        kind=kind,
-        payload=payload,
-        user_id=user_id,
-        retry_at=get_now() + RETRY_INTERVAL,
-    )
-    db.session.add(message)
-    db.session.info.setdefault("outbox_ids", []).append(message.id)
+    """Store the message with the others of its transaction, just before the commit."""
+    session = db.session()
+    row = {
+        "id": generate_id(),
+        "kind": kind,
+        "payload": payload,
+        "user_id": user_id,
+        "retry_at": get_now() + RETRY_INTERVAL,
+    }
+    if session.in_nested_transaction():
+        # Stored now, so that a rollback to the savepoint removes it.
+        insert_rows(OutboxMessage, [row])
+    else:
+        session.info.setdefault("outbox_rows", []).append(row)
+        call_before_commit(_insert_enqueued_messages)
+    session.info.setdefault("outbox_ids", []).append(row["id"])
     call_after_commit(_dispatch_enqueued_messages)
+
+
+def _insert_enqueued_messages() -> None:
+    insert_rows(OutboxMessage, db.session.info.pop("outbox_rows"))
 
 
 def _dispatch_enqueued_messages() -> None:
@@ -74,8 +92,10 @@ def _dispatch_enqueued_messages() -> None:
 
 @shared_task
 def deliver_messages(message_ids: list[str]) -> None:
-    for message_id in message_ids:
-        run_in_transaction(partial(_deliver_message, message_id))
+    for start in range(0, len(message_ids), DELIVERY_BATCH_SIZE):
+        run_in_transaction(
+            partial(_deliver_batch, message_ids[start : start + DELIVERY_BATCH_SIZE])
+        )
 
 
 @register_periodic_job(RETRY_INTERVAL)
@@ -89,8 +109,13 @@ def retry_due_messages() -> None:
     deliver_messages(list(message_ids))
 
 
+def _deliver_batch(message_ids: list[str]) -> None:
+    for message_id in message_ids:
+        _deliver_message(message_id)
+
+
 def _deliver_message(message_id: str) -> None:
-    message = db.session.get(OutboxMessage, message_id, with_for_update={"skip_locked": True})
+    message = db.session.scalar(_LOCK_STATEMENT, {"message_id": message_id})
     if message is None:
         return
     try:
@@ -101,4 +126,4 @@ def _deliver_message(message_id: str) -> None:
         message.attempt_count += 1
         message.retry_at = get_now() + min(RETRY_INTERVAL * message.attempt_count, MAX_RETRY_DELAY)
     else:
-        db.session.delete(message)
+        execute_statement(_DELETE_STATEMENT, message_id=message_id)

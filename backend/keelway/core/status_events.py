@@ -11,7 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import ID
-from keelway.core.database import Entity, db
+from keelway.core.database import Entity, db, insert_rows
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import _
 from keelway.core.schemas import ResponseModel
@@ -90,19 +90,18 @@ class TransitionTable(Generic[StatusT]):
         self._record_event(entity, from_status, actor_id)
 
     def _record_event(self, entity: Entity, from_status: str | None, actor_id: str | None) -> None:
-        event = StatusEvent(
+        event = StatusChangeResponse(
             entity_type=self.entity_type,
             entity_id=entity.id,
             from_status=from_status,
             to_status=getattr(entity, self.status_attribute),
-            actor_id=actor_id,
             at=get_now(),
         )
-        db.session.add(event)
+        insert_rows(StatusEvent, [vars(event) | {"actor_id": actor_id}])
         rooms = [get_organization_room(getattr(entity, name)) for name in self.party_attributes]
         if self.entity_type == EntityType.VOYAGE:
             rooms.append(get_voyage_room(entity.id))
-        enqueue_socket_event(rooms, "status", StatusChangeResponse.model_validate(event))
+        enqueue_socket_event(rooms, "status", event)
 
 
 _HISTORY_STATEMENT = (

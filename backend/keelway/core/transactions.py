@@ -42,21 +42,32 @@ def run_for_each_id(operation: Callable[[str], object], entity_ids: Iterable[str
         raise ExceptionGroup(f"{operation.__name__} failed", errors)
 
 
+def call_before_commit(callback: Callable[[], None]) -> None:
+    """Register `callback` to run once, as the last step of the current transaction."""
+    _register_callback("before_commit", callback)
+
+
 def call_after_commit(callback: Callable[[], None]) -> None:
     """Register `callback` to run once if the current transaction commits."""
-    callbacks = db.session.info.setdefault("after_commit", [])
-    if callback not in callbacks:
-        callbacks.append(callback)
+    _register_callback("after_commit", callback)
 
 
 def get_error_number(error: OperationalError) -> int | None:
     return error.orig.args[0] if error.orig and error.orig.args else None
 
 
+def _register_callback(stage: str, callback: Callable[[], None]) -> None:
+    callbacks = db.session.info.setdefault(stage, [])
+    if callback not in callbacks:
+        callbacks.append(callback)
+
+
 def _run_once(operation: Callable[[], ResultT]) -> ResultT:
     session = db.session()
     try:
         result = operation()
+        for callback in session.info.pop("before_commit", []):
+            callback()
         session.commit()
     except Exception:
         session.rollback()

@@ -1,6 +1,6 @@
 """Starts an enquiry about a listing, or an offer of a vessel on a cargo order."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.cargo.access import (
     add_cargo_order_party,
@@ -8,7 +8,7 @@ from keelway.cargo.access import (
     get_visible_cargo_order,
 )
 from keelway.cargo.models import CargoOrder, CargoOrderStatus
-from keelway.core.database import db, get_entity, insert_entity
+from keelway.core.database import db, get_entity, insert_entity, insert_rows
 from keelway.core.errors import ConflictError, FieldError, NotFoundError
 from keelway.core.i18n import _
 from keelway.enquiries.access import EnquiryAction, lock_enquiry_for_action
@@ -29,6 +29,20 @@ from keelway.organizations.access import Actor
 from keelway.voyages.access import add_voyage_party, get_visible_voyage
 from keelway.voyages.models import Voyage
 
+_ACTIVE_ENQUIRY_STATEMENT = (
+    select(Enquiry)
+    .where(
+        Enquiry.shipper_org_id == bindparam("shipper_org_id"),
+        Enquiry.carrier_org_id == bindparam("carrier_org_id"),
+        Enquiry.vessel_id == bindparam("vessel_id"),
+        Enquiry.voyage_id.is_not_distinct_from(bindparam("voyage_id")),
+        Enquiry.cargo_order_id.is_not_distinct_from(bindparam("cargo_order_id")),
+        Enquiry.status.in_(ACTIVE_STATUSES),
+    )
+    .limit(1)
+    .with_for_update()
+)
+
 
 def start_enquiry(actor: Actor, body: EnquiryRequest) -> Enquiry:
     """Start a thread, or continue the active one that has the same parties and records."""
@@ -45,13 +59,9 @@ def start_enquiry(actor: Actor, body: EnquiryRequest) -> Enquiry:
         "voyage_id": voyage.id if voyage else None,
         "cargo_order_id": order.id if order else None,
     }
-    enquiry = db.session.scalar(
-        select(Enquiry)
-        .filter_by(**subject)
-        .where(Enquiry.status.in_(ACTIVE_STATUSES))
-        .limit(1)
-        .with_for_update()
-    ) or _insert_enquiry(actor, Enquiry(from_org_id=actor.org_id, **subject))
+    enquiry = db.session.scalar(_ACTIVE_ENQUIRY_STATEMENT, subject) or _insert_enquiry(
+        actor, Enquiry(from_org_id=actor.org_id, **subject)
+    )
     append_message(actor, enquiry, EnquiryMessageKind.TEXT, body.text)
     return enquiry
 
@@ -100,15 +110,16 @@ def _insert_enquiry(actor: Actor, enquiry: Enquiry) -> Enquiry:
     insert_entity(enquiry)
     ENQUIRY_TRANSITIONS.record_creation(enquiry, actor.user_id)
     boxes = {enquiry.from_org_id: EnquiryBox.SENT, enquiry.to_org_id: EnquiryBox.INBOX}
-    db.session.add_all(
-        EnquiryParty(
-            enquiry_id=enquiry.id,
-            org_id=org_id,
-            counterparty_id=enquiry.get_counterparty_id(org_id),
-            box=box,
-        )
+    parties = [
+        {
+            "enquiry_id": enquiry.id,
+            "org_id": org_id,
+            "counterparty_id": enquiry.get_counterparty_id(org_id),
+            "box": box,
+        }
         for org_id, box in boxes.items()
-    )
+    ]
+    insert_rows(EnquiryParty, parties)
     add_vessel_party(enquiry.vessel_id, enquiry.shipper_org_id)
     if enquiry.voyage_id:
         add_voyage_party(enquiry.voyage_id, enquiry.shipper_org_id)

@@ -1,9 +1,9 @@
 """Every change to an enquiry appends a message, which also informs the counterparty."""
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 
 from keelway.accounts.models import User
-from keelway.core.database import db, get_entity, insert_entity
+from keelway.core.database import execute_statement, insert_entity
 from keelway.core.sockets import enqueue_socket_event, get_organization_room
 from keelway.enquiries.access import EnquiryAction, lock_enquiry_for_action
 from keelway.enquiries.models import (
@@ -19,7 +19,16 @@ from keelway.enquiries.schemas import EnquiryMessageResponse
 from keelway.enquiries.transitions import change_enquiry_status
 from keelway.enquiries.unread import clear_unread_count, increment_unread_counts
 from keelway.enquiries.views import build_message_response
+from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
+from keelway.organizations.models import Organization
+
+_PARTIES_STATEMENT = update(EnquiryParty).where(EnquiryParty.enquiry_id == bindparam("id"))
+_NAMES_STATEMENT = select(
+    select(User.display_name).filter_by(id=bindparam("user_id")).label("author"),
+    select(Organization.name).filter_by(id=bindparam("org_id")).label("sender"),
+    select(Vessel.name).filter_by(id=bindparam("vessel_id")).label("vessel"),
+)
 
 
 def send_message(actor: Actor, enquiry_id: str, text: str) -> EnquiryMessageResponse:
@@ -59,15 +68,15 @@ def append_message(
             quote_id=quote.id if quote else None,
         )
     )
-    db.session.execute(
-        update(EnquiryParty).filter_by(enquiry_id=enquiry.id).values(last_message_id=message.id)
-    )
+    execute_statement(_PARTIES_STATEMENT, id=enquiry.id, last_message_id=message.id)
     clear_unread_count(actor, enquiry.id)
     increment_unread_counts(enquiry.id, enquiry.get_counterparty_id(actor.org_id))
-    notify_counterparty(enquiry, message)
+    names = execute_statement(
+        _NAMES_STATEMENT, user_id=actor.user_id, org_id=actor.org_id, vessel_id=enquiry.vessel_id
+    ).one()
+    notify_counterparty(enquiry, message, names.sender, names.vessel)
 
-    author_name = get_entity(User, actor.user_id).display_name
-    response = build_message_response(enquiry, message, quote, author_name)
+    response = build_message_response(enquiry, message, quote, names.author)
     rooms = [get_organization_room(org_id) for org_id in (enquiry.from_org_id, enquiry.to_org_id)]
     enqueue_socket_event(rooms, "enquiry:message", response)
     return response

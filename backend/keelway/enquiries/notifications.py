@@ -1,16 +1,16 @@
-from keelway.core.database import get_entity
 from keelway.core.i18n import Message, MoneyParameter, _
 from keelway.core.status_events import EntityType
 from keelway.enquiries.models import Enquiry, EnquiryMessage, EnquiryMessageKind
 from keelway.notifications.sending import NotificationContent, notify_members
-from keelway.organizations.models import Organization
 from keelway.organizations.permissions import Permission
 
 PREVIEW_LENGTH = 140
 
 
-def notify_counterparty(enquiry: Enquiry, message: EnquiryMessage) -> None:
-    title, body = _describe_message(enquiry, message)
+def notify_counterparty(
+    enquiry: Enquiry, message: EnquiryMessage, sender_name: str, vessel_name: str
+) -> None:
+    title, body = _describe_message(enquiry, message, sender_name, vessel_name)
     content = NotificationContent(
         kind=f"enquiry.{message.kind}",
         entity_type=EntityType.ENQUIRY,
@@ -22,10 +22,12 @@ def notify_counterparty(enquiry: Enquiry, message: EnquiryMessage) -> None:
     notify_members(enquiry.get_counterparty_id(message.org_id), Permission.TRADE, content)
 
 
-def _describe_message(enquiry: Enquiry, message: EnquiryMessage) -> tuple[Message, Message]:
+def _describe_message(
+    enquiry: Enquiry, message: EnquiryMessage, sender_name: str, vessel_name: str
+) -> tuple[Message, Message]:
     parameters: dict[str, object] = {
-        "sender": get_entity(Organization, message.org_id).name,
-        "vessel": enquiry.vessel.name,
+        "sender": sender_name,
+        "vessel": vessel_name,
         "text": _build_preview(message.text),
     }
     if quote := enquiry.latest_quote:

@@ -1,8 +1,9 @@
 from datetime import datetime
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, case, update
 
-from keelway.core.database import db
+from keelway.core.columns import UtcDateTime
+from keelway.core.database import execute_statement
 from keelway.core.status_events import EntityType, TransitionTable
 from keelway.enquiries.models import Enquiry, EnquiryParty, EnquiryStatus
 from keelway.organizations.access import Actor
@@ -15,6 +16,18 @@ ENQUIRY_TRANSITIONS = TransitionTable(
     },
     party_attributes=("shipper_org_id", "carrier_org_id"),
 )
+_DUE_DATE_STATEMENT = (
+    update(EnquiryParty)
+    .where(EnquiryParty.enquiry_id == bindparam("id"))
+    .values(
+        answer_due_at=case(
+            (
+                EnquiryParty.org_id != bindparam("actor_org_id"),
+                bindparam("due_at", type_=UtcDateTime),
+            )
+        )
+    )
+)
 
 
 def change_enquiry_status(
@@ -22,9 +35,6 @@ def change_enquiry_status(
 ) -> None:
     """Move the locked `enquiry` to `status`. `answer_due_at` applies to the counterparty."""
     ENQUIRY_TRANSITIONS.change_status(enquiry, status, actor.user_id)
-    statement = update(EnquiryParty).where(EnquiryParty.enquiry_id == enquiry.id)
-    db.session.execute(statement.values(answer_due_at=None))
-    if answer_due_at:
-        db.session.execute(
-            statement.where(EnquiryParty.org_id != actor.org_id).values(answer_due_at=answer_due_at)
-        )
+    execute_statement(
+        _DUE_DATE_STATEMENT, id=enquiry.id, actor_org_id=actor.org_id, due_at=answer_due_at
+    )

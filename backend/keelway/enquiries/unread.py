@@ -1,32 +1,38 @@
 """Per-user counts of unread messages."""
 
-from sqlalchemy import and_, delete, func, select
+from sqlalchemy import and_, bindparam, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 
-from keelway.core.database import db
+from keelway.core.database import db, execute_statement
 from keelway.enquiries.access import lock_visible_enquiry
 from keelway.enquiries.models import EnquiryParty, EnquiryUnreadCount
 from keelway.enquiries.schemas import EnquiryUnreadResponse
 from keelway.organizations.access import Actor
-from keelway.organizations.memberships import list_users_with_permission
-from keelway.organizations.permissions import Permission
+from keelway.organizations.models import Membership, MembershipStatus
 
 UNREAD_JOIN_CONDITION = and_(
     EnquiryUnreadCount.enquiry_id == EnquiryParty.enquiry_id,
     EnquiryUnreadCount.org_id == EnquiryParty.org_id,
 )
+_INCREMENT_STATEMENT = (
+    insert(EnquiryUnreadCount)
+    .from_select(
+        ["user_id", "org_id", "enquiry_id"],
+        select(Membership.user_id, Membership.org_id, bindparam("enquiry")).where(
+            Membership.org_id == bindparam("organization"),
+            Membership.status == MembershipStatus.ACTIVE,
+        ),
+    )
+    .on_duplicate_key_update(unread_count=EnquiryUnreadCount.unread_count + 1)
+)
+_CLEAR_STATEMENT = delete(EnquiryUnreadCount).filter_by(
+    user_id=bindparam("user_id"), org_id=bindparam("org_id"), enquiry_id=bindparam("enquiry_id")
+)
 
 
 def increment_unread_counts(enquiry_id: str, org_id: str) -> None:
     """Add one unread message for each member of `org_id`."""
-    rows = [
-        {"user_id": user.id, "org_id": org_id, "enquiry_id": enquiry_id}
-        for user in list_users_with_permission(org_id, Permission.READ)
-    ]
-    if rows:
-        statement = insert(EnquiryUnreadCount).values(rows)
-        next_count = EnquiryUnreadCount.unread_count + 1
-        db.session.execute(statement.on_duplicate_key_update(unread_count=next_count))
+    execute_statement(_INCREMENT_STATEMENT, enquiry=enquiry_id, organization=org_id)
 
 
 def mark_enquiry_read(actor: Actor, enquiry_id: str) -> None:
@@ -34,10 +40,8 @@ def mark_enquiry_read(actor: Actor, enquiry_id: str) -> None:
 
 
 def clear_unread_count(actor: Actor, enquiry_id: str) -> None:
-    db.session.execute(
-        delete(EnquiryUnreadCount).filter_by(
-            user_id=actor.user_id, org_id=actor.org_id, enquiry_id=enquiry_id
-        )
+    execute_statement(
+        _CLEAR_STATEMENT, user_id=actor.user_id, org_id=actor.org_id, enquiry_id=enquiry_id
     )
 
 

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 
 from sqlalchemy import and_, or_, select
 
-from keelway.accounts.users import get_user
 from keelway.core.database import db
 from keelway.core.i18n import _
 from keelway.core.outbox import enqueue_message, register_outbox_handler
@@ -46,7 +45,7 @@ def send_alerts(listing_ids: list[str]) -> None:
             title=_("New match for “{search}”", search=search.name),
             body=_("{title} is on the Market.", title=card.title),
         )
-        notify_user(get_user(search.user_id), search.org_id, content)
+        notify_user(search.user_id, search.org_id, content)
 
 
 def _list_matching_searches(listing: Listing) -> list[SavedSearch]:

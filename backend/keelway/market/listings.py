@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select, update
 
-from keelway.core.database import db
+from keelway.core.database import db, execute_statement, insert_rows
 from keelway.core.money import AMOUNT_LIMIT, Currency
 from keelway.core.shipping import Packaging, VesselType
 from keelway.market.alerts import enqueue_alerts
@@ -17,6 +17,15 @@ from keelway.market.models import MAX_SEARCH_TEXT_LENGTH, Listing, ListingKind, 
 from keelway.market.schemas import ListingCard, ListingPort
 from keelway.ports.catalog import get_port
 from keelway.ports.search import normalize_name
+
+_UPDATE_STATEMENT = update(Listing).where(Listing.id == bindparam("listing_id"))
+_DELETE_STATEMENT = delete(Listing).where(Listing.source_id == bindparam("source_id"))
+_DELETE_OTHERS_STATEMENT = _DELETE_STATEMENT.where(Listing.id.not_in(bindparam("listing_ids")))
+_VOYAGE_CARDS_STATEMENT = (
+    select(Listing.card)
+    .where(Listing.vessel_id == bindparam("vessel_id"), Listing.source_id != Listing.vessel_id)
+    .with_for_update()
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -64,13 +73,16 @@ def sync_vessel(vessel: ListedVessel, windows: Sequence[ListedWindow]) -> None:
         )
         for window in dict.fromkeys(windows)
     ]
-    _replace_listings(vessel.id, window_cards or [card])
+    cards = window_cards or [card]
+    listing_ids = [each.id for each in cards]
+    execute_statement(_DELETE_OTHERS_STATEMENT, source_id=vessel.id, listing_ids=listing_ids)
+    _store_listings(vessel.id, cards)
 
 
 def sync_voyage(voyage_id: str, vessel: ListedVessel, shipment: ListedShipment) -> None:
     identity = {"id": voyage_id, "voyage_id": voyage_id, "kind": ListingKind.VOYAGE}
     card = _build_vessel_card(vessel).model_copy(update=identity | vars(shipment))
-    _replace_listings(voyage_id, [card] if shipment.available_t > 0 else [])
+    _sync_shipment(card)
 
 
 def sync_cargo_order(
@@ -85,24 +97,19 @@ def sync_cargo_order(
         packaging=packaging,
         **vars(shipment),
     )
-    _replace_listings(cargo_order_id, [card] if shipment.available_t > 0 else [])
+    _sync_shipment(card)
 
 
 def sync_vessel_particulars(vessel: ListedVessel) -> None:
     """Copy a vessel's name, type and deadweight to the listings of its voyages."""
-    listings = db.session.scalars(
-        select(Listing)
-        .where(Listing.vessel_id == vessel.id, Listing.source_id != vessel.id)
-        .with_for_update()
-    )
     particulars = {"title": vessel.name, "vessel_type": vessel.type, "dwt": vessel.dwt}
-    for listing in listings.all():
-        card = ListingCard.model_validate_json(listing.card)
-        write_listing_columns(listing, card.model_copy(update=particulars))
+    for row in execute_statement(_VOYAGE_CARDS_STATEMENT, vessel_id=vessel.id).all():
+        card = ListingCard.model_validate_json(row.card).model_copy(update=particulars)
+        execute_statement(_UPDATE_STATEMENT, listing_id=card.id, **build_listing_columns(card))
 
 
 def remove_listing(source_id: str) -> None:
-    db.session.execute(delete(Listing).where(Listing.source_id == source_id))
+    execute_statement(_DELETE_STATEMENT, source_id=source_id)
 
 
 def is_vessel_on_market(vessel_id: str) -> bool:
@@ -125,37 +132,43 @@ def _build_vessel_card(vessel: ListedVessel) -> ListingCard:
     )
 
 
-def _replace_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
-    stored = db.session.scalars(select(Listing).where(Listing.source_id == source_id))
-    remaining = {listing.id: listing for listing in stored}
-    new_ids = [card.id for card in cards if card.id not in remaining]
+def _sync_shipment(card: ListingCard) -> None:
+    if card.available_t > 0:
+        _store_listings(card.id, [card])
+    else:
+        remove_listing(card.id)
+
+
+def _store_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
+    new_rows = {}
     for card in cards:
-        listing = remaining.pop(card.id, None) or Listing(id=card.id, source_id=source_id)
-        write_listing_columns(listing, card)
-        db.session.add(listing)
-    for listing in remaining.values():
-        db.session.delete(listing)
-    if new_ids:
-        enqueue_alerts(new_ids)
+        columns = build_listing_columns(card)
+        if not execute_statement(_UPDATE_STATEMENT, listing_id=card.id, **columns).rowcount:
+            new_rows[card.id] = columns | {"id": card.id, "source_id": source_id}
+    if new_rows:
+        insert_rows(Listing, list(new_rows.values()))
+        enqueue_alerts(list(new_rows))
 
 
-def write_listing_columns(listing: Listing, card: ListingCard) -> None:
+def build_listing_columns(card: ListingCard) -> dict[str, object]:
     card.load_port_details = _describe_port(card.load_port)
     card.discharge_port_details = _describe_port(card.discharge_port)
-    listing.tab = MarketTab.CARGO if card.kind == ListingKind.CARGO else MarketTab.VESSELS
-    listing.org_id = card.org_id
-    listing.vessel_id = card.vessel_id
-    listing.vessel_type = card.vessel_type
-    listing.packaging = card.packaging
-    listing.dwt = card.dwt or card.available_t
-    listing.available_t = card.available_t
-    listing.load_port = card.load_port
-    listing.discharge_port = card.discharge_port
-    listing.sort_date = card.laycan_start or date.max
-    listing.end_date = card.laycan_end or date.max
-    listing.sort_rate = _calculate_sort_rate(card)
-    listing.search_text = _build_search_text(card)
-    listing.card = card.model_dump_json(by_alias=True)
+    return {
+        "tab": MarketTab.CARGO if card.kind == ListingKind.CARGO else MarketTab.VESSELS,
+        "org_id": card.org_id,
+        "vessel_id": card.vessel_id,
+        "vessel_type": card.vessel_type,
+        "packaging": card.packaging,
+        "dwt": card.dwt or card.available_t,
+        "available_t": card.available_t,
+        "load_port": card.load_port,
+        "discharge_port": card.discharge_port,
+        "sort_date": card.laycan_start or date.max,
+        "end_date": card.laycan_end or date.max,
+        "sort_rate": _calculate_sort_rate(card),
+        "search_text": _build_search_text(card),
+        "card": card.model_dump_json(by_alias=True),
+    }
 
 
 def _describe_port(code: str | None) -> ListingPort | None:

@@ -56,14 +56,14 @@ def notify_left(user: User, membership: Membership) -> None:
     notify_members(membership.org_id, Permission.ADMINISTER, content, user.id)
 
 
-def notify_role_changed(user: User, membership: Membership) -> None:
+def notify_role_changed(membership: Membership) -> None:
     body = _(
         "Your role at {organization} is now {role}.",
         organization=membership.organization.name,
         role=ROLE_NAMES[membership.role],
     )
     content = _build_content(membership, "role_changed", _("Your role changed"), body)
-    notify_user(user, membership.org_id, content)
+    notify_user(membership.user_id, membership.org_id, content)
 
 
 def notify_removed(user: User, membership: Membership) -> None:

@@ -53,7 +53,7 @@ def change_role(actor: Actor, membership_id: str, role: Role) -> None:
     _check_not_last_admin(membership)
     membership.role = role
     if membership.user_id != actor.user_id:
-        messages.notify_role_changed(get_user(membership.user_id), membership)
+        messages.notify_role_changed(membership)
     enqueue_socket_disconnect(get_user_room(membership.user_id))
 
 

@@ -2,10 +2,10 @@
 
 from urllib.parse import urlencode
 
-from keelway.notifications.models import Notification
+from keelway.notifications.schemas import NotificationResponse
 
 
-def build_record_path(notification: Notification) -> str:
+def build_record_path(notification: NotificationResponse) -> str:
     query = urlencode({"orgId": notification.org_id, "notificationId": notification.id})
     return f"/open/{notification.entity_type}/{notification.entity_id}?{query}"
 

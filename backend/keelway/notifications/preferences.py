@@ -10,11 +10,6 @@ from keelway.notifications.schemas import NotificationPreferencePatch
 DEFAULT_CHANNELS = {"is_push_enabled": True, "is_email_enabled": False}
 
 
-def get_preference(user_id: str, category: NotificationCategory) -> NotificationPreference:
-    stored = db.session.get(NotificationPreference, (user_id, category))
-    return stored or _build_default(category)
-
-
 def list_preferences(user_id: str) -> list[NotificationPreference]:
     rows = db.session.scalars(select(NotificationPreference).filter_by(user_id=user_id))
     stored = {row.category: row for row in rows}

@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select, union_all
+from sqlalchemy import bindparam, select, union_all
 
-from keelway.core.database import db
+from keelway.core.database import db, fetch_rows
 from keelway.core.errors import ApiError, ConflictError, ValidationFailedError
 from keelway.core.i18n import _
 from keelway.core.schemas import build_error_body
@@ -27,6 +27,13 @@ from keelway.voyages.access import lock_own_voyage
 from keelway.voyages.announcements import announce_voyage_change
 from keelway.voyages.entries import VoyageEntry
 from keelway.voyages.models import Voyage, VoyageStatus
+
+_STORED_ENTRIES_STATEMENT = union_all(
+    *(
+        select(model.id, model.voyage_id).where(model.id.in_(bindparam("entry_ids")))
+        for model in (SofEntry, TallyEntry, PositionReport)
+    )
+)
 
 
 def apply_entries(
@@ -74,11 +81,8 @@ def apply_entries(
 
 def _find_stored_entries(entry_ids: list[str]) -> dict[str, str]:
     """Map each stored id among `entry_ids` to its voyage."""
-    statements = [
-        select(model.id, model.voyage_id).where(model.id.in_(entry_ids))
-        for model in (SofEntry, TallyEntry, PositionReport)
-    ]
-    return {row.id: row.voyage_id for row in db.session.execute(union_all(*statements))}
+    rows = fetch_rows(_STORED_ENTRIES_STATEMENT, entry_ids=entry_ids)
+    return {row.id: row.voyage_id for row in rows}
 
 
 def _record_entry(actor: Actor, voyage: Voyage, item: EntryRequest | InvalidEntry) -> VoyageEntry:

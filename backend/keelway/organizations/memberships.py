@@ -1,13 +1,10 @@
-from collections.abc import Sequence
-
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from keelway.accounts.models import User
 from keelway.core.database import db, insert_entity
 from keelway.core.pagination import PageQuery, fetch_page
 from keelway.organizations.models import Membership, MembershipStatus
-from keelway.organizations.permissions import Permission, Role, get_roles_with_permission
+from keelway.organizations.permissions import Role
 from keelway.organizations.schemas import MembershipPage
 
 
@@ -31,15 +28,3 @@ def list_user_memberships(user_id: str, query: PageQuery) -> MembershipPage:
     )
     rows, next_cursor = fetch_page(statement, query, Membership.id, is_descending=False)
     return MembershipPage(items=[row.Membership for row in rows], next_cursor=next_cursor)
-
-
-def list_users_with_permission(org_id: str, permission: Permission) -> Sequence[User]:
-    return db.session.scalars(
-        select(User)
-        .join(Membership, Membership.user_id == User.id)
-        .where(
-            Membership.org_id == org_id,
-            Membership.status == MembershipStatus.ACTIVE,
-            Membership.role.in_(get_roles_with_permission(permission)),
-        )
-    ).all()

@@ -7,7 +7,6 @@ from sqlalchemy import select
 
 from keelway.accounts.models import User, UserSession
 from keelway.accounts.sessions import revoke_session
-from keelway.accounts.users import get_user
 from keelway.core.clock import get_now
 from keelway.core.database import db, lock_entity
 from keelway.core.i18n import _
@@ -60,7 +59,7 @@ def _end_membership(
         if candidate.membership_id in successor_membership_ids:
             successor = lock_entity(Membership, candidate.membership_id)
             successor.role = Role.ADMIN
-            notify_role_changed(get_user(successor.user_id), successor)
+            notify_role_changed(successor)
     notify_left(user, membership)
 
 

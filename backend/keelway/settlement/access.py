@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from keelway.bookings.access import get_visible_booking
+from keelway.bookings.access import get_booking_keys
 from keelway.bookings.actions import get_booking_role
 from keelway.bookings.models import Booking, BookingRole
 from keelway.core.database import db, lock_entity
@@ -19,6 +19,11 @@ _REQUIRED_ROLES = {
     StatementAction.DISPUTE: BookingRole.SHIPPER,
     StatementAction.REISSUE: BookingRole.CARRIER,
 }
+_RELOAD_STATEMENT = (
+    select(FreightStatement)
+    .filter_by(booking_id=bindparam("booking_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -36,11 +41,7 @@ def lock_statement(
     booking_id: str, actor_id: str | None = None, role: BookingRole | None = None
 ) -> LockedStatement:
     booking = lock_entity(Booking, booking_id)
-    statement = db.session.scalar(
-        select(FreightStatement)
-        .filter_by(booking_id=booking_id)
-        .execution_options(populate_existing=True)
-    )
+    statement = db.session.scalar(_RELOAD_STATEMENT, {"booking_id": booking_id})
     if statement is None:
         raise NotFoundError
     return LockedStatement(booking, statement, actor_id, role)
@@ -50,7 +51,7 @@ def lock_statement_for_action(
     actor: Actor, booking_id: str, action: StatementAction, revision: int
 ) -> LockedStatement:
     """Raise a 409 unless `revision` is current and the status allows `action`."""
-    role = get_booking_role(get_visible_booking(actor, booking_id), actor)
+    role = get_booking_role(get_booking_keys(actor, booking_id), actor)
     check_role(role, action)
     locked = lock_statement(booking_id, actor.user_id, role)
     if locked.statement.revision != revision:

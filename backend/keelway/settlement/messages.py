@@ -1,13 +1,14 @@
 """The notifications about a freight statement: their text and their recipients."""
 
+from decimal import Decimal
+
+from keelway.bookings.messages import fetch_party_names
 from keelway.bookings.models import Booking, BookingRole
-from keelway.core.database import get_entity
 from keelway.core.i18n import Message, MoneyParameter, _
 from keelway.core.status_events import EntityType
 from keelway.notifications.sending import NotificationContent, notify_members
-from keelway.organizations.models import Organization
 from keelway.organizations.permissions import Permission
-from keelway.settlement.models import StatementEvent, StatementEventKind
+from keelway.settlement.models import StatementEventKind
 
 _TEXTS = {
     StatementEventKind.ISSUED: (
@@ -53,24 +54,22 @@ _TEXTS = {
 }
 
 
-def notify_event(booking: Booking, event: StatementEvent) -> None:
-    """Notify each party other than the one that caused `event`."""
-    title, body = _TEXTS[event.kind]
-    parameters: dict[str, object] = {
-        "reference": booking.reference,
-        "shipper": get_entity(Organization, booking.shipper_org_id).name,
-        "carrier": get_entity(Organization, booking.carrier_org_id).name,
-    }
-    if event.amount is not None:
-        parameters["amount"] = MoneyParameter(event.amount, booking.currency)
+def notify_event(
+    booking: Booking, kind: StatementEventKind, role: BookingRole | None, amount: Decimal | None
+) -> None:
+    """Notify each party other than `role`, which caused the event."""
+    title, body = _TEXTS[kind]
+    parameters = fetch_party_names(booking) | {"reference": booking.reference}
+    if amount is not None:
+        parameters["amount"] = MoneyParameter(amount, booking.currency)
     content = NotificationContent(
-        kind=f"payment.statement_{event.kind}",
+        kind=f"payment.statement_{kind}",
         entity_type=EntityType.FREIGHT_STATEMENT,
         entity_id=booking.id,
         title=title,
         body=Message(body.template, parameters),
     )
-    if event.role != BookingRole.SHIPPER:
+    if role != BookingRole.SHIPPER:
         notify_members(booking.shipper_org_id, Permission.PAY, content)
-    if event.role != BookingRole.CARRIER:
+    if role != BookingRole.CARRIER:
         notify_members(booking.carrier_org_id, Permission.PAY, content)

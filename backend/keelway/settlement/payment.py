@@ -34,8 +34,8 @@ def record_outside_payment(actor: Actor, booking_id: str, revision: int) -> None
     """A held deposit keeps its release date, because the payee's word alone must not move it."""
     locked = lock_statement_for_action(actor, booking_id, StatementAction.RECORD_PAYMENT, revision)
     locked.statement.is_paid_outside = True
-    record_event(locked, StatementEventKind.PAID_OUTSIDE, locked.statement.payable_amount)
     _mark_paid(locked)
+    record_event(locked, StatementEventKind.PAID_OUTSIDE, locked.statement.payable_amount)
 
 
 def release_deposit_if_due(booking_id: str) -> None:

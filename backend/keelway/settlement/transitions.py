@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from keelway.core.database import insert_entity
+from keelway.core.database import insert_rows
 from keelway.core.status_events import EntityType, TransitionTable
 from keelway.settlement.access import LockedStatement
 from keelway.settlement.messages import notify_event
@@ -44,15 +44,16 @@ def record_event(
 ) -> None:
     """Append to the history, and notify the parties."""
     statement = locked.statement
-    event = StatementEvent(
-        statement_id=statement.id,
-        kind=kind,
-        role=locked.role,
-        revision=statement.revision,
-        loaded_t=statement.loaded_t,
-        demurrage_amount=statement.demurrage_amount,
-        despatch_amount=statement.despatch_amount,
-        amount=amount,
-        remark=remark or None,
-    )
-    notify_event(locked.booking, insert_entity(event))
+    event = {
+        "statement_id": statement.id,
+        "kind": kind,
+        "role": locked.role,
+        "revision": statement.revision,
+        "loaded_t": statement.loaded_t,
+        "demurrage_amount": statement.demurrage_amount,
+        "despatch_amount": statement.despatch_amount,
+        "amount": amount,
+        "remark": remark or None,
+    }
+    insert_rows(StatementEvent, [event])
+    notify_event(locked.booking, kind, locked.role, amount)

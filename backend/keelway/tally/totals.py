@@ -3,27 +3,28 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, bindparam, func, select
 
-from keelway.core.database import db
+from keelway.core.database import fetch_rows
 from keelway.tally.models import TallyDirection, TallyEntry
 from keelway.tally.schemas import TallySubtotal, TallyTotals
 
 IS_CURRENT = and_(~TallyEntry.is_replaced, ~TallyEntry.is_void)
+_KEYS = (TallyEntry.hold_id, TallyEntry.booking_id, TallyEntry.direction)
+_SUBTOTALS_STATEMENT = (
+    select(
+        *_KEYS,
+        func.sum(TallyEntry.tonnes).label("tonnes"),
+        func.coalesce(func.sum(TallyEntry.pieces), 0).label("pieces"),
+    )
+    .where(TallyEntry.voyage_id == bindparam("voyage_id"), IS_CURRENT)
+    .group_by(*_KEYS)
+)
 
 
 def list_subtotals(voyage_id: str) -> list[TallySubtotal]:
     """Return one sum for each combination of hold, booking and direction that has entries."""
-    keys = (TallyEntry.hold_id, TallyEntry.booking_id, TallyEntry.direction)
-    rows = db.session.execute(
-        select(
-            *keys,
-            func.sum(TallyEntry.tonnes).label("tonnes"),
-            func.coalesce(func.sum(TallyEntry.pieces), 0).label("pieces"),
-        )
-        .where(TallyEntry.voyage_id == voyage_id, IS_CURRENT)
-        .group_by(*keys)
-    )
+    rows = fetch_rows(_SUBTOTALS_STATEMENT, voyage_id=voyage_id)
     return [TallySubtotal.model_validate(row) for row in rows]
 
 

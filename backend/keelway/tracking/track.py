@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import bindparam, func, select
 
-from keelway.core.database import db
+from keelway.core.database import db, execute_statement
 from keelway.tracking.models import PositionReport
 
 MAX_TRACK_POINT_COUNT = 240
@@ -18,7 +18,7 @@ _POINT_COUNT_STATEMENT = _POINTS_STATEMENT.with_only_columns(func.count())
 def extend_track(voyage_id: str, trusted_reports: Sequence[PositionReport]) -> None:
     """Add `trusted_reports`, then keep one point per interval, doubling it until they fit."""
     parameters = {"voyage_id": voyage_id}
-    stored_count = db.session.execute(_POINT_COUNT_STATEMENT, parameters).scalar_one()
+    stored_count = execute_statement(_POINT_COUNT_STATEMENT, **parameters).scalar_one()
     has_room = stored_count + len(trusted_reports) <= MAX_TRACK_POINT_COUNT
     stored_points = [] if has_room else db.session.scalars(_POINTS_STATEMENT, parameters).all()
     candidates = sorted([*stored_points, *trusted_reports], key=lambda point: point.reported_at)

@@ -3,12 +3,23 @@
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
-from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.database import db, execute_statement, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
 from keelway.core.sockets import enqueue_socket_disconnect, get_follower_room
 from keelway.organizations.access import Actor
 from keelway.voyages.models import Voyage, VoyageParty
 
+_INSERT_PARTY = insert(VoyageParty)
+_ADD_PARTY_STATEMENT = _INSERT_PARTY.on_duplicate_key_update(org_id=VoyageParty.org_id)
+_SET_FOLLOWING_STATEMENT = _INSERT_PARTY.on_duplicate_key_update(
+    is_following=_INSERT_PARTY.inserted.is_following
+)
+_FOLLOWERS_STATEMENT = select(VoyageParty.org_id).filter_by(
+    voyage_id=bindparam("voyage_id"), is_following=True
+)
+_VESSEL_ID_STATEMENT = select(Voyage.vessel_id).filter_by(
+    id=bindparam("voyage_id"), org_id=bindparam("org_id")
+)
 _FOLLOWED_VOYAGE_STATEMENT = (
     select(Voyage)
     .join(VoyageParty)
@@ -22,24 +33,21 @@ _FOLLOWED_VOYAGE_STATEMENT = (
 
 def add_voyage_party(voyage_id: str, org_id: str) -> None:
     """Let `org_id` see the voyage from now on. An existing party is left unchanged."""
-    statement = insert(VoyageParty).values(voyage_id=voyage_id, org_id=org_id, is_following=False)
-    db.session.execute(statement.on_duplicate_key_update(org_id=org_id))
+    execute_statement(_ADD_PARTY_STATEMENT, voyage_id=voyage_id, org_id=org_id, is_following=False)
 
 
 def set_voyage_following(voyage_id: str, org_id: str, is_following: bool) -> None:
     """Make `org_id` a party, and set whether it sees the voyage's operations."""
-    statement = insert(VoyageParty).values(
-        voyage_id=voyage_id, org_id=org_id, is_following=is_following
+    execute_statement(
+        _SET_FOLLOWING_STATEMENT, voyage_id=voyage_id, org_id=org_id, is_following=is_following
     )
-    db.session.execute(statement.on_duplicate_key_update(is_following=is_following))
     if not is_following:
         enqueue_socket_disconnect(get_follower_room(voyage_id, org_id))
 
 
 def list_following_org_ids(voyage_id: str) -> list[str]:
     """Return the carrier and the shippers that have cargo on the voyage."""
-    statement = select(VoyageParty.org_id).filter_by(voyage_id=voyage_id, is_following=True)
-    return list(db.session.scalars(statement))
+    return list(execute_statement(_FOLLOWERS_STATEMENT, voyage_id=voyage_id).scalars())
 
 
 def get_own_voyage(actor: Actor, voyage_id: str) -> Voyage:
@@ -47,6 +55,15 @@ def get_own_voyage(actor: Actor, voyage_id: str) -> Voyage:
     if voyage.org_id != actor.org_id:
         raise NotFoundError
     return voyage
+
+
+def get_own_vessel_id(actor: Actor, voyage_id: str) -> str:
+    """Return the vessel of the actor's voyage, whose lock precedes that of the voyage."""
+    result = execute_statement(_VESSEL_ID_STATEMENT, voyage_id=voyage_id, org_id=actor.org_id)
+    vessel_id: str | None = result.scalar()
+    if vessel_id is None:
+        raise NotFoundError
+    return vessel_id
 
 
 def lock_own_voyage(actor: Actor, voyage_id: str) -> Voyage:

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from keelway.core.database import db, get_entity, insert_entity
+from keelway.core.database import get_entity, insert_entity, lock_entity_if_present
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.i18n import _
 from keelway.core.money import AMOUNT_LIMIT, Currency
@@ -15,7 +15,7 @@ from keelway.ports.itinerary import (
     copy_itinerary,
 )
 from keelway.sea_routes.service import get_sea_route
-from keelway.voyages.access import get_own_voyage, lock_own_voyage, set_voyage_following
+from keelway.voyages.access import get_own_vessel_id, lock_own_voyage, set_voyage_following
 from keelway.voyages.announcements import notify_laycan_changed
 from keelway.voyages.laytime_terms import LaytimeTerms
 from keelway.voyages.lifecycle import VOYAGE_TRANSITIONS, change_voyage_status
@@ -128,13 +128,13 @@ def _set_distance(voyage: Voyage) -> None:
 
 def _lock_vessel_and_voyage(actor: Actor, voyage_id: str, new_vessel_id: str = "") -> Voyage:
     """Lock the vessel first, so that its deadweight and archival cannot change meanwhile."""
-    voyage = get_own_voyage(actor, voyage_id)
-    _lock_usable_vessel(actor, new_vessel_id or voyage.vessel_id)
+    vessel_id = get_own_vessel_id(actor, voyage_id)
+    _lock_usable_vessel(actor, new_vessel_id or vessel_id)
     return lock_own_voyage(actor, voyage_id)
 
 
 def _lock_usable_vessel(actor: Actor, vessel_id: str) -> Vessel:
-    vessel = db.session.get(Vessel, vessel_id, with_for_update=True, populate_existing=True)
+    vessel = lock_entity_if_present(Vessel, vessel_id)
     if vessel is None or vessel.org_id != actor.org_id or vessel.is_archived:
         raise FieldError("vesselId", _("Choose a vessel from your fleet."))
     return vessel

@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from keelway.core.database import db, insert_entity
+from keelway.core.database import db
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import MoneyParameter, _
 from keelway.core.money import Currency
@@ -20,6 +20,13 @@ from keelway.wallet.models import (
     Wallet,
 )
 from keelway.wallet.wallets import get_or_open_wallet
+
+_LOCK_STATEMENT = (
+    select(Deposit)
+    .filter_by(booking_id=bindparam("booking_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -45,7 +52,7 @@ def hold_deposit(booking: BookingParties, amount: Decimal) -> None:
         amount,
     )
     post_transfer(Leg(transaction, Account.BALANCE), Leg(transaction, Account.HELD))
-    insert_entity(
+    db.session.add(
         Deposit(
             wallet_id=transaction.wallet_id,
             booking_id=booking.booking_id,
@@ -108,12 +115,7 @@ def _pay_from_account(
 
 
 def _lock_deposit(booking_id: str) -> Deposit | None:
-    return db.session.scalar(
-        select(Deposit)
-        .filter_by(booking_id=booking_id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
+    return db.session.scalar(_LOCK_STATEMENT, {"booking_id": booking_id})
 
 
 def _deduct_from_deposit(

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from keelway.core.database import db, insert_entity, lock_entity
+from keelway.core.database import db, insert_rows, lock_entity
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import MoneyParameter, _
 from keelway.core.ids import generate_id
@@ -45,6 +45,7 @@ def build_transaction(
     if amount <= 0 or amount != round_money(amount):
         raise ValueError(f"amount must be positive with at most 2 decimals, got {amount}")
     return Transaction(
+        id=generate_id(),
         wallet_id=wallet.id,
         org_id=wallet.org_id,
         currency=wallet.currency,
@@ -63,22 +64,25 @@ def post_transfer(source: Leg, destination: Leg) -> None:
     wallet_ids = sorted({source.transaction.wallet_id, destination.transaction.wallet_id})
     wallets = {wallet_id: lock_entity(Wallet, wallet_id) for wallet_id in wallet_ids}
 
-    posting_id = generate_id()
-    for leg, change in ((source, -amount), (destination, amount)):
-        wallet = wallets[leg.transaction.wallet_id]
+    changes = ((source, -amount), (destination, amount))
+    for leg, change in changes:
         if leg.account != Account.EXTERNAL:
-            _apply_change(wallet, leg.account, change)
-        insert_entity(leg.transaction)
-        db.session.add(
-            LedgerEntry(
-                posting_id=posting_id,
-                transaction_id=leg.transaction.id,
-                wallet_id=wallet.id,
-                account=leg.account,
-                amount=change,
-            )
-        )
+            _apply_change(wallets[leg.transaction.wallet_id], leg.account, change)
+    db.session.add_all([source.transaction, destination.transaction])
     db.session.flush()
+
+    posting_id = generate_id()
+    entries = [
+        {
+            "posting_id": posting_id,
+            "transaction_id": leg.transaction.id,
+            "wallet_id": leg.transaction.wallet_id,
+            "account": leg.account,
+            "amount": change,
+        }
+        for leg, change in changes
+    ]
+    insert_rows(LedgerEntry, entries)
 
 
 def check_wallet_limit(wallet: Wallet, increase: Decimal) -> None:

@@ -4,7 +4,7 @@ import logging
 import secrets
 from decimal import Decimal
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from keelway.core.database import db, get_entity, insert_entity, lock_entity
 from keelway.core.errors import FieldError, UnavailableError
@@ -39,6 +39,10 @@ RETURN_PATH = "/payments/return"
 # Omits characters that are easy to confuse when typed into a bank's form.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
 REFERENCE_LENGTH = 10
+
+_PENDING_SUM_STATEMENT = select(func.sum(Transaction.amount)).filter_by(
+    wallet_id=bindparam("wallet_id"), type=TransactionType.TOPUP, status=TransactionStatus.PENDING
+)
 
 
 def list_top_up_methods() -> list[PaymentMethod]:
@@ -126,10 +130,7 @@ def _generate_transfer_reference() -> str:
 
 
 def _sum_pending_top_ups(wallet: Wallet) -> Decimal:
-    statement = select(func.sum(Transaction.amount)).filter_by(
-        wallet_id=wallet.id, type=TransactionType.TOPUP, status=TransactionStatus.PENDING
-    )
-    return db.session.scalar(statement) or ZERO
+    return db.session.scalar(_PENDING_SUM_STATEMENT, {"wallet_id": wallet.id}) or ZERO
 
 
 def _credit_top_up(top_up: Transaction, actor_id: str | None) -> None:

@@ -18,6 +18,9 @@ from keelway.wallet.schemas import (
     WalletResponse,
 )
 
+_WALLET_STATEMENT = select(Wallet).filter_by(
+    org_id=bindparam("org_id"), currency=bindparam("currency")
+)
 _WALLETS_STATEMENT = (
     select(
         Organization.wallet_id.label("default_id"),
@@ -39,7 +42,7 @@ _WALLETS_STATEMENT = (
 
 
 def find_wallet(org_id: str, currency: Currency) -> Wallet | None:
-    return db.session.scalar(select(Wallet).filter_by(org_id=org_id, currency=currency))
+    return db.session.scalar(_WALLET_STATEMENT, {"org_id": org_id, "currency": currency})
 
 
 def get_balance(org_id: str, currency: Currency) -> Decimal:
@@ -60,7 +63,7 @@ def get_or_open_wallet(org_id: str, currency: Currency) -> Wallet:
         .values(id=wallet_id, org_id=org_id, currency=currency)
         .on_duplicate_key_update(currency=currency)
     )
-    return db.session.scalars(select(Wallet).filter_by(org_id=org_id, currency=currency)).one()
+    return db.session.scalars(_WALLET_STATEMENT, {"org_id": org_id, "currency": currency}).one()
 
 
 def list_wallets(org_id: str) -> list[WalletResponse]:

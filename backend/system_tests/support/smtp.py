@@ -25,7 +25,11 @@ class SmtpServer:
             self._controller = None
 
     def list_texts(self, recipient):
-        return [message.get_content() for message in self.messages if message["To"] == recipient]
+        return [
+            message.get_body(("plain",)).get_content()
+            for message in self.messages
+            if message["To"] == recipient
+        ]
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(
