@@ -21,7 +21,7 @@ test('a link opened while signed out opens its screen after sign-in', async ({ o
   await signInWithCode(page, email);
 
   await expect(page.getByLabel('Invite code')).toHaveValue('ABCD');
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: /^Good / })).toBeVisible();
 });
 

@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 const config = JSON.parse(
   execFileSync(
@@ -12,6 +14,8 @@ const config = JSON.parse(
         EXPO_PUBLIC_API_URL: 'https://api.keelway.example',
         GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
         GOOGLE_MAPS_ANDROID_API_KEY: 'android-key',
+        SENTRY_ORG: 'acme',
+        SENTRY_PROJECT: 'keelway',
       },
     },
   ),
@@ -32,9 +36,37 @@ test('both platforms open keelway links', () => {
   expect(JSON.stringify(application.activity[0]['intent-filter'])).toContain('"keelway"');
 });
 
-test('passkeys are associated with the host of the API', () => {
+test('iOS associates passkeys and links with the host of the API', () => {
   expect(entitlements['com.apple.developer.associated-domains']).toEqual([
     'webcredentials:api.keelway.example',
+    'applinks:api.keelway.example',
+  ]);
+});
+
+test('Android opens only invitation and record links of that host', () => {
+  const verifiedData = application.activity[0]['intent-filter']
+    .filter(({ $ }) => $?.['android:autoVerify'] === 'true')
+    .flatMap(({ data }) => data.map(({ $ }) => Object.values($)));
+
+  expect(verifiedData).toEqual([
+    ['https', 'api.keelway.example', '/join/'],
+    ['https', 'api.keelway.example', '/open/'],
+  ]);
+});
+
+test('every icon and splash image exists', () => {
+  const { icon, android, plugins } = config;
+
+  const assetPaths = JSON.stringify([icon, android, plugins]).match(/\.\/assets\/[^"]+/g);
+
+  expect(assetPaths).toContain('./assets/splash-icon.png');
+  expect(assetPaths.filter((file) => !existsSync(path.join(__dirname, file)))).toEqual([]);
+});
+
+test('source maps are uploaded to the configured Sentry project', () => {
+  expect(config.plugins).toContainEqual([
+    '@sentry/react-native/expo',
+    { organization: 'acme', project: 'keelway' },
   ]);
 });
 
@@ -66,6 +98,14 @@ test('iOS asks only for the permissions in use, each with its own text', () => {
     // expo-dev-client removes this entry from release builds.
     NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher /),
   });
+});
+
+test.each(['es', 'id', 'pt', 'zh-Hans'])('every permission text has a %s translation', (locale) => {
+  const { ios } = JSON.parse(readFileSync(path.join(__dirname, config.locales[locale]), 'utf8'));
+
+  const keys = Object.keys(infoPlist).filter((key) => /^Keelway /.test(infoPlist[key]));
+
+  expect(Object.keys(ios).sort()).toEqual(keys.sort());
 });
 
 test('the Android manifest asks only for the permissions in use', () => {

@@ -7,8 +7,18 @@ const LOCATION_USAGE =
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Both platforms verify a domain only over HTTPS, so a development server has none.
+const apiHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
 // Must equal the server's relying party id, whose default is the same host.
-const passkeyDomain = process.env.PASSKEY_DOMAIN ?? (apiUrl && new URL(apiUrl).hostname);
+const passkeyDomain = process.env.PASSKEY_DOMAIN ?? apiHost;
+/** The links in mail. The server lists the same paths for iOS. */
+const APP_LINK_PATHS = ['/join/', '/open/'];
+
+const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
+// The plugin uploads source maps during a release build, which fails without a project.
+const sentryPlugins: ExpoConfig['plugins'] = project
+  ? [['@sentry/react-native/expo', { organization, project, url }]]
+  : [];
 
 const config: ExpoConfig = {
   name: 'Keelway',
@@ -27,7 +37,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : [],
+    associatedDomains: [
+      ...(passkeyDomain ? [`webcredentials:${passkeyDomain}`] : []),
+      ...(apiHost ? [`applinks:${apiHost}`] : []),
+    ],
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -40,6 +53,14 @@ const config: ExpoConfig = {
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     // Expo's template asks for it; only the development menu draws over other apps.
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: apiHost
+      ? APP_LINK_PATHS.map((pathPrefix) => ({
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: { scheme: 'https', host: apiHost, pathPrefix },
+        }))
+      : [],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -68,7 +89,7 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', { faceIDPermission: 'Keelway uses Face ID to unlock the app.' }],
     ['expo-localization', { supportedLocales: ['en', 'es', 'id', 'pt', 'zh-Hans'] }],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#C9301C' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C9301C' }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
@@ -92,6 +113,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0C1016' },
       },
     ],
+    ...sentryPlugins,
   ],
 };
 

@@ -23,6 +23,7 @@ export function createMemoryStorage() {
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   return {
     apiUrl: 'https://api.keelway.example',
+    linkPrefixes: ['keelway://', 'https://api.keelway.example'],
     SheetTextInput: TextInput,
     DateTimeDialog: FakeDateTimeDialog,
     CheckoutView: FakeCheckoutView,
@@ -36,6 +37,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     passkeys: { isSupported: true, createCredential: jest.fn(), getCredential: jest.fn() },
     biometrics: { checkEnrollment: async () => true, verifyUser: async () => true },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
+    moveScreenReaderFocus: jest.fn(),
     files: createFakeFiles(),
     location: createFakeLocation(),
     OnlineMap: null,

@@ -18,6 +18,7 @@ export async function renderForm({
   onSubmit = jest.fn(),
 }) {
   const navigation = createNavigationContainerRef();
+  const adapters = createFakeAdapters();
 
   function Form() {
     const form = useZodForm(z.object(createShape(useFieldSchemas())), defaultValues);
@@ -35,7 +36,7 @@ export async function renderForm({
   }
 
   render(
-    <PlatformContext value={createFakeAdapters()}>
+    <PlatformContext value={adapters}>
       <UiProvider>
         <NavigationContainer
           ref={navigation}
@@ -50,7 +51,7 @@ export async function renderForm({
     </PlatformContext>,
   );
   await screen.findByText('Save');
-  return { onSubmit, getRouteName: () => navigation.getCurrentRoute()?.name };
+  return { onSubmit, adapters, getRouteName: () => navigation.getCurrentRoute()?.name };
 }
 
 export async function pressText(text: string) {

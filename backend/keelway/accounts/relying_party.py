@@ -7,6 +7,8 @@ from webauthn.helpers import bytes_to_base64url
 from keelway.core.settings import get_settings
 
 RELYING_PARTY_NAME = "Keelway"
+# The links in mail, which iOS opens in the app. mobile/app.config.ts lists them for Android.
+APP_LINK_PATHS = ("/join/*", "/open/*")
 
 
 def get_relying_party_id() -> str:
@@ -27,7 +29,11 @@ def list_allowed_origins() -> list[str]:
 def build_apple_association() -> dict[str, object]:
     settings = get_settings()
     app_ids = [f"{settings.apple_team_id}.{settings.app_id}"] if settings.apple_team_id else []
-    return {"webcredentials": {"apps": app_ids}}
+    components = [{"/": path} for path in APP_LINK_PATHS]
+    return {
+        "webcredentials": {"apps": app_ids},
+        "applinks": {"details": [{"appIDs": app_ids, "components": components}]},
+    }
 
 
 def build_android_association() -> list[dict[str, object]]:

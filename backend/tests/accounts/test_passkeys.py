@@ -147,5 +147,9 @@ def test_association_files_name_the_configured_apps():
     apple = client.get("/.well-known/apple-app-site-association").json
     [android] = client.get("/.well-known/assetlinks.json").json
 
-    assert apple == {"webcredentials": {"apps": ["TEAM123456.com.keelway.app"]}}
+    app_ids = ["TEAM123456.com.keelway.app"]
+    assert apple["webcredentials"] == {"apps": app_ids}
+    assert apple["applinks"]["details"] == [
+        {"appIDs": app_ids, "components": [{"/": "/join/*"}, {"/": "/open/*"}]}
+    ]
     assert android["target"]["sha256_cert_fingerprints"] == [FINGERPRINT]

@@ -17,6 +17,7 @@ export const previewAdapters: PlatformAdapters = {
   // Browser tests set `apiUrl`, so that one export serves a server on any port.
   apiUrl:
     localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5100',
+  linkPrefixes: [location.origin],
   SheetTextInput: TextInput,
   DateTimeDialog: BrowserDateTimeDialog,
   CheckoutView: BrowserCheckoutView,
@@ -33,6 +34,7 @@ export const previewAdapters: PlatformAdapters = {
     verifyUser: async (message) => confirm(message),
   },
   haptics: { playSelection() {}, playSuccess() {}, playError() {} },
+  moveScreenReaderFocus() {},
   files: browserFiles,
   location: browserLocation,
   OnlineMap: null,

@@ -10,6 +10,7 @@ import { useAppLockLifecycle } from '../features/settings/appLock';
 import { useLanguageLifecycle } from '../features/settings/language';
 import { LockScreen } from '../features/settings/LockScreen';
 import { linking } from '../navigation/linking';
+import { usePlatform } from '../platform/PlatformContext';
 import { ScreenBannerContext, UiProvider, useTheme } from '../ui';
 import { AppDrawer } from './AppDrawer';
 import { features } from './features';
@@ -47,6 +48,8 @@ export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
   const lockStatus = useAppLockLifecycle(isSessionRestored);
   const organizationId = useSession()?.organizationId;
   const theme = useNavigationTheme();
+  const { linkPrefixes } = usePlatform();
+  const linkingOptions = useMemo(() => ({ ...linking, prefixes: linkPrefixes }), [linkPrefixes]);
   useQueryErrorToast();
 
   if (!isSessionRestored || !isCacheLoaded || !isLanguageLoaded || lockStatus === 'loading')
@@ -55,7 +58,7 @@ export function AppContent({ onReady }: { onReady?: () => void }): ReactNode {
   return (
     <NavigationContainer
       theme={theme}
-      linking={linking}
+      linking={linkingOptions}
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >

@@ -1,14 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 
 import { useSession } from '../features/session';
 import { useTheme } from '../ui';
+import { useAndroidBack } from '../ui/useAndroidBack';
 import { DrawerContent } from './DrawerContent';
 
 const DOCKED_MIN_WINDOW_WIDTH = 900;
+/** A large phone in landscape is as wide as a tablet, but not as tall. */
+const DOCKED_MIN_WINDOW_HEIGHT = 500;
 const DRAWER_MAX_WIDTH = 320;
 const MIN_OVERLAY_WIDTH = 48;
 
@@ -18,10 +21,11 @@ export const OpenDrawerContext = createContext<(() => void) | null>(null);
 export function AppDrawer({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('app');
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const hasOrganization = Boolean(useSession()?.organizationId);
   const [status, setStatus] = useState<'open' | 'closing' | 'closed'>('closed');
-  const isDocked = hasOrganization && width >= DOCKED_MIN_WINDOW_WIDTH;
+  const isDocked =
+    hasOrganization && width >= DOCKED_MIN_WINDOW_WIDTH && height >= DOCKED_MIN_WINDOW_HEIGHT;
   const isAvailable = hasOrganization && !isDocked;
   if (!isAvailable && status !== 'closed') setStatus('closed');
   const isOpen = status === 'open';
@@ -29,15 +33,7 @@ export function AppDrawer({ children }: { children: ReactNode }): ReactNode {
   const openDrawer = (): void => setStatus('open');
   const closeDrawer = (): void =>
     setStatus((current) => (current === 'open' ? 'closing' : current));
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStatus('closing');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen]);
+  useAndroidBack(closeDrawer, isOpen);
 
   return (
     <Drawer

@@ -9,6 +9,7 @@ import { useSession } from '../features/session';
 import type { StackScreens } from '../navigation/featureModule';
 import type { RootStackParamList } from '../navigation/routes';
 import { features } from './features';
+import { keepTabsAtBottom } from './keepTabsAtBottom';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
@@ -77,10 +78,12 @@ export function RootNavigator(): ReactElement {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // iOS 26 would treat a stroke on the signature pad or a drag on a map as a swipe back.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       // Opens a deep link that arrived while signed out, once the user has signed in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      UNSTABLE_router={keepTabsAtBottom}
     >
       {renderAvailableScreens()}
     </Stack.Navigator>

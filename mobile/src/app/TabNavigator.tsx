@@ -54,6 +54,8 @@ export function TabNavigator(): ReactNode {
             component={component as ComponentType}
             options={{
               title: t(`tabs.${name}`),
+              // The default label on iOS appends "tab, 1 of 5" in English.
+              tabBarAccessibilityLabel: t(`tabs.${name}`),
               tabBarIcon: ({ color }) => <TabIcon color={color} size={22} />,
             }}
           />

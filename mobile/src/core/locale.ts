@@ -15,6 +15,8 @@ interface LocaleConventions {
   groupSeparator: '.' | ',';
   /** `¤` is the currency symbol and `#` the amount. */
   moneyPattern: string;
+  /** Outside English, a bare `$` can mean another currency. */
+  usdSymbol: string;
   /** dayjs format strings. */
   datePatterns: {
     day: string;
@@ -32,6 +34,7 @@ const english: LocaleConventions = {
   decimalSeparator: '.',
   groupSeparator: ',',
   moneyPattern: '¤#',
+  usdSymbol: '$',
   datePatterns: {
     day: 'D',
     dayMonth: 'D MMM',
@@ -43,7 +46,12 @@ const english: LocaleConventions = {
   isMonthFirst: false,
 };
 
-const decimalComma: LocaleConventions = { ...english, decimalSeparator: ',', groupSeparator: '.' };
+const decimalComma: LocaleConventions = {
+  ...english,
+  decimalSeparator: ',',
+  groupSeparator: '.',
+  usdSymbol: 'US$',
+};
 
 export const LOCALE_CONVENTIONS: Record<Language, LocaleConventions> = {
   en: english,
@@ -52,6 +60,7 @@ export const LOCALE_CONVENTIONS: Record<Language, LocaleConventions> = {
   pt: { ...decimalComma, moneyPattern: '¤\u00A0#' },
   zh: {
     ...english,
+    usdSymbol: 'US$',
     datePatterns: {
       day: 'D日',
       dayMonth: 'M月D日',

@@ -22,3 +22,20 @@ test('a time in a repeated hour has two instants', () => {
     '2027-10-31T01:30:00.000Z',
   ]);
 });
+
+test.each([
+  ['America/Coyhaique', '2027-07-01T09:00'],
+  ['America/Nuuk', '2027-07-01T11:00'],
+  ['Asia/Kolkata', '2027-07-01T17:30'],
+  ['Europe/Kyiv', '2027-07-01T15:00'],
+  ['Pacific/Kanton', '2027-07-02T01:00'],
+])('%s converts on a phone that lacks the zone', (timeZone, expected) => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options.timeZone === timeZone) throw new RangeError('Invalid timezone name');
+    return new DateTimeFormat(locale, options);
+  });
+
+  expect(convertToWallClock('2027-07-01T12:00:00Z', timeZone)).toBe(expected);
+  spy.mockRestore();
+});

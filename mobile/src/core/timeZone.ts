@@ -4,13 +4,21 @@ export type Instant = string | number | Date;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
+/** Zones of the port list that an older phone lacks, each with a name that has the same offsets. */
+const FALLBACK_TIME_ZONES: Partial<Record<string, string>> = {
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 // Constructing an Intl.DateTimeFormat is slow on Hermes.
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
-function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
+function createNumericFormat(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: 'numeric',
@@ -19,6 +27,16 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
       minute: 'numeric',
       hour12: false,
     });
+  } catch (error) {
+    // Hermes takes its zones from the operating system.
+    const fallbackTimeZone = FALLBACK_TIME_ZONES[timeZone];
+    if (!fallbackTimeZone) throw error;
+    return createNumericFormat(fallbackTimeZone);
+  }
+}
+
+function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
+  const format = formatsByTimeZone.get(timeZone) ?? createNumericFormat(timeZone);
   formatsByTimeZone.set(timeZone, format);
   return format;
 }

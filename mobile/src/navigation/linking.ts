@@ -75,12 +75,16 @@ export const screenPaths: Record<Exclude<keyof RootStackParamList, 'Tabs'>, stri
   Document: 'documents/:documentId',
 };
 
-export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['keelway://'],
+export const linking: Omit<LinkingOptions<RootStackParamList>, 'prefixes'> = {
   config: {
     // The tabs lie under every linked screen, so Back stays in the app.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: tabPaths }, ...screenPaths },
+    screens: {
+      Tabs: { screens: tabPaths },
+      ...screenPaths,
+      // The alias is the link in an invitation's mail.
+      OrganizationSetup: { path: screenPaths.OrganizationSetup, alias: ['join/:inviteCode'] },
+    },
   },
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);

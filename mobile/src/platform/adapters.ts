@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps, View } from 'react-native';
 
 import type { EnumerableStorage, KeyValueStorage } from '../core/storage';
 import type { Biometrics, Passkeys } from './authentication';
@@ -44,6 +44,8 @@ export interface DateTimeDialogProps {
 export interface PlatformAdapters {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
+  /** The prefixes of the URLs that open the app. */
+  linkPrefixes: string[];
   /** The text input to use inside a bottom sheet. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: (input?: TextInput | null) => void }>;
   /** Open while it is mounted. */
@@ -60,6 +62,7 @@ export interface PlatformAdapters {
   passkeys: Passkeys;
   biometrics: Biometrics;
   haptics: Haptics;
+  moveScreenReaderFocus: (view: View) => void;
   localNotifications: LocalNotifications;
   files: Files;
   location: BackgroundLocation;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlatform } from '../platform/PlatformContext';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ErrorNotice } from './ErrorNotice';
@@ -42,6 +43,7 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { haptics } = usePlatform();
   return (
     <Sheet visible={visible} onClose={onClose} title={title} dismissible={!loading}>
       <Text tone="secondary">{message}</Text>
@@ -60,7 +62,10 @@ export function ConfirmSheet({
           variant={destructive ? 'danger' : 'primary'}
           loading={loading}
           disabled={disabled}
-          onPress={onConfirm}
+          onPress={() => {
+            haptics.playSelection();
+            onConfirm();
+          }}
         />
         <Button
           label={cancelLabel ?? t('actions.cancel')}

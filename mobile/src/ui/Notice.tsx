@@ -12,6 +12,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, spacing, useTheme, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconComponent> = {
   neutral: Info,
@@ -41,6 +42,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactNode {
   const { tones } = useTheme();
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <Row
       align="flex-start"

@@ -1,6 +1,6 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type ReactNode } from 'react';
+import { useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,10 +18,25 @@ interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
+/** Unlike `canGoBack()`, also correct for a screen that is mounted together with the one below it. */
+function useHasScreenBelow(): boolean {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const subscribe = useCallback(
+    (listener: () => void) => navigation?.addListener('state', listener) ?? (() => {}),
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const state = navigation?.getState();
+    return state?.type === 'stack' && state.routes[0]?.key !== route?.key;
+  });
+}
+
 export function ScreenHeader({ title, subtitle, trailing, onBack }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
-  const goBack = onBack ?? (navigation?.canGoBack() ? () => navigation.goBack() : undefined);
+  const hasScreenBelow = useHasScreenBelow();
+  const goBack = onBack ?? (hasScreenBelow ? () => navigation?.goBack() : undefined);
   return (
     <Row style={styles.header}>
       {goBack && <IconButton icon={ChevronLeft} label={t('actions.back')} onPress={goBack} />}

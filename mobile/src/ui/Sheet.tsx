@@ -1,28 +1,25 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePlatform } from '../platform/PlatformContext';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './modalLayers';
 import { Row } from './Row';
+import { SheetScrollView } from './SheetScrollView';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from './theme';
 import { registerOpenSheet } from './toastStore';
+import { useAndroidBack } from './useAndroidBack';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -51,7 +48,16 @@ export interface SheetProps {
  * that is provided between `UiProvider` and the sheet.
  */
 export function Sheet({ visible, ...sheetProps }: SheetProps): ReactNode {
-  return visible ? <PresentedSheet {...sheetProps} /> : null;
+  return visible ? <OpenSheet {...sheetProps} /> : null;
+}
+
+/** Hides the sheet while a screen that opened later, such as a linked record, covers its own. */
+function OpenSheet(props: Omit<SheetProps, 'visible'>): ReactNode {
+  const navigation = useContext(NavigationContext);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => navigation?.addListener('blur', () => setIsCovered(true)), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => setIsCovered(false)), [navigation]);
+  return isCovered ? null : <PresentedSheet {...props} />;
 }
 
 function PresentedSheet({
@@ -66,7 +72,9 @@ function PresentedSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const { moveScreenReaderFocus } = usePlatform();
   const modalRef = useRef<BottomSheetModal>(null);
+  const headingRef = useRef<View>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -74,14 +82,15 @@ function PresentedSheet({
     return registerOpenSheet();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (dismissible) onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismissible, onClose]);
+  function requestClose(): void {
+    if (dismissible) onClose();
+  }
+  useAndroidBack(requestClose);
+
+  function focusHeading(snapIndex: number): void {
+    const isOpenWithoutInput = snapIndex === 0 && !Keyboard.isVisible();
+    if (isOpenWithoutInput && headingRef.current) moveScreenReaderFocus(headingRef.current);
+  }
 
   function handleDismiss(): void {
     // Unmounting also ends in onDismiss, when the caller may already have opened another sheet.
@@ -93,6 +102,7 @@ function PresentedSheet({
       role="dialog"
       aria-modal
       aria-label={title}
+      onAccessibilityEscape={requestClose}
       style={[
         styles.content,
         !scroll && styles.fill,
@@ -101,9 +111,11 @@ function PresentedSheet({
     >
       <Row>
         <Stack gap="none" fill>
-          <Text variant="section" role="heading">
-            {title}
-          </Text>
+          <View ref={headingRef} accessible>
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+          </View>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </Stack>
         <IconButton icon={X} label={t('actions.close')} disabled={!dismissible} onPress={onClose} />
@@ -127,17 +139,15 @@ function PresentedSheet({
       snapPoints={scroll ? undefined : FULL_HEIGHT_SNAP_POINTS}
       enablePanDownToClose={dismissible}
       keyboardBlurBehavior="restore"
+      onChange={focusHeading}
       onDismiss={handleDismiss}
+      containerComponent={ModalLayer}
       backdropComponent={dismissible ? ClosingBackdrop : StaticBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
-      {scroll ? (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      ) : (
-        content
-      )}
+      {scroll ? <SheetScrollView>{content}</SheetScrollView> : content}
     </BottomSheetModal>
   );
 }

@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { BaseLayer } from './modalLayers';
 import { createPaperTheme } from './paperTheme';
 import { useTheme } from './theme';
 import { ToastHost } from './ToastHost';
@@ -36,7 +37,9 @@ export function UiProvider({ children, overlay }: UiProviderProps): ReactNode {
         <KeyboardProvider>
           <PaperProvider theme={paperTheme}>
             <View aria-hidden={Boolean(overlay)} collapsable={false} style={{ flex: 1 }}>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <BottomSheetModalProvider>
+                <BaseLayer>{children}</BaseLayer>
+              </BottomSheetModalProvider>
               <ToastHost />
             </View>
             {overlay ? (

@@ -5,7 +5,7 @@ import {
   NETWORK_FAILURE,
   TIMEOUT_FAILURE,
 } from '../../../test/fakeApi';
-import { createApiClient } from './client';
+import { createApiClient, REQUEST_TIMEOUT_MS } from './client';
 import { ApiError, NetworkError } from './errors';
 
 const config = {
@@ -68,6 +68,19 @@ test.each([
 
   await expect(request).rejects.toBeInstanceOf(NetworkError);
   await expect(request).rejects.toMatchObject({ isTimeout });
+});
+
+test('a network failure at the end of the timeout is a timeout, as Android reports it', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+  fakeApi.on('get', '/api/v1/me', () => {
+    clock.mockReturnValue(REQUEST_TIMEOUT_MS);
+    return NETWORK_FAILURE;
+  });
+
+  await expect(createApiClient(config).get('/api/v1/me')).rejects.toMatchObject({
+    isTimeout: true,
+  });
+  clock.mockRestore();
 });
 
 test('getSource returns the absolute URL and the authorization header', () => {

@@ -70,15 +70,19 @@ function createFormData(form: NonNullable<UntypedOptions['form']>): FormData {
   return formData;
 }
 
-function convertError(error: AxiosError): ApiError | NetworkError {
+function convertError(error: AxiosError, elapsedMs: number): ApiError | NetworkError {
   const body = errorBodySchema.safeParse(error.response?.data);
   if (error.response && body.success) {
     const { code, message, fields } = body.data;
     return new ApiError({ status: error.response.status, code, message, fields: fields ?? {} });
   }
+  // Android reports an expired timeout as a network failure.
+  const timeoutMs = error.config?.timeout ?? 0;
+  const isTimeout =
+    error.code === AxiosError.ETIMEDOUT || (timeoutMs > 0 && elapsedMs >= timeoutMs);
   // A response without the API's error body came from a proxy or a captive portal. The axios error
   // is not kept as the cause because it holds the token.
-  return new NetworkError({ isTimeout: error.code === AxiosError.ETIMEDOUT, cause: error.message });
+  return new NetworkError({ isTimeout, cause: error.message });
 }
 
 /** Creates a client whose every request is sent as one user of one organization. */
@@ -101,6 +105,7 @@ export function createApiClient(config: ApiClientConfig): ApiClient {
     options: UntypedOptions = {},
   ): Promise<unknown> {
     const { form, onUploadProgress } = options;
+    const startedAt = Date.now();
     try {
       const response = await http.request<unknown>({
         method,
@@ -118,7 +123,7 @@ export function createApiClient(config: ApiClientConfig): ApiClient {
       return response.data;
     } catch (caughtError) {
       if (isCancel(caughtError) || !isAxiosError(caughtError)) throw caughtError;
-      const error = convertError(caughtError);
+      const error = convertError(caughtError, Date.now() - startedAt);
       if (error instanceof ApiError) config.onApiError?.(error);
       throw error;
     }

@@ -18,13 +18,12 @@ export interface MoneyOptions {
 export const MINUS_SIGN = '−';
 
 const CURRENCY_SYMBOLS: Record<string, string> = {
-  USD: '$',
   EUR: '€',
   GBP: '£',
   SGD: 'S$',
   CNY: 'CN¥',
   IDR: 'Rp',
-} satisfies Record<Currency, string>;
+} satisfies Record<Exclude<Currency, 'USD'>, string>;
 
 /** Formats with group separators, rounding half up in decimal arithmetic. */
 export function formatNumber(
@@ -62,9 +61,9 @@ export function formatMoney(
 ): string {
   const rounded = new Big(amount).round(MONEY_DECIMALS, Big.roundHalfUp);
   const digits = formatNumber(rounded.abs(), language, { minDecimals: MONEY_DECIMALS });
-  const text = LOCALE_CONVENTIONS[language].moneyPattern
-    .replace('#', digits)
-    .replace('¤', () => CURRENCY_SYMBOLS[currency] ?? currency);
+  const { moneyPattern, usdSymbol } = LOCALE_CONVENTIONS[language];
+  const symbol = currency === 'USD' ? usdSymbol : (CURRENCY_SYMBOLS[currency] ?? currency);
+  const text = moneyPattern.replace('#', digits).replace('¤', () => symbol);
   if (rounded.lt(0)) return MINUS_SIGN + text;
   return showSign && rounded.gt(0) ? `+${text}` : text;
 }

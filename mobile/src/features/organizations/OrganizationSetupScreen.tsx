@@ -39,28 +39,18 @@ function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): Re
       onChange={setMode}
     />
   );
-  const accountRow =
-    memberships.length === 0 ? (
-      <>
-        <Divider />
-        <AccountRow />
-        <Button
-          variant="muted"
-          icon={Settings}
-          label={t('title', { ns: 'settings' })}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </>
-    ) : (
-      // An invitation's link opens this screen with nothing below it.
-      !navigation.canGoBack() && (
-        <Button
-          variant="muted"
-          label={t('setup.notNow')}
-          onPress={() => navigation.replace('Tabs')}
-        />
-      )
-    );
+  const accountRow = memberships.length === 0 && (
+    <>
+      <Divider />
+      <AccountRow />
+      <Button
+        variant="muted"
+        icon={Settings}
+        label={t('title', { ns: 'settings' })}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
 
   if (mode === 'join') {
     return (

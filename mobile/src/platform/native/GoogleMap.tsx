@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, {
   Marker,
   Polyline,
@@ -7,6 +7,7 @@ import MapView, {
   type Camera,
   type LatLng,
 } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Waypoint } from '../../core/distance';
 import { buildGeodesicLine, wrapLongitude } from '../../core/map/geodesic';
@@ -26,7 +27,9 @@ import { reportError } from './reportError';
 
 const LINE_STYLES = {
   solid: { strokeWidth: 3 },
-  dotted: { strokeWidth: 2, lineDashPattern: [6, 10] },
+  // Google's iOS SDK reads a dash pattern in metres, so an ocean route would become a million spans.
+  dotted:
+    Platform.OS === 'android' ? { strokeWidth: 2, lineDashPattern: [6, 10] } : { strokeWidth: 1.5 },
   muted: { strokeWidth: 1 },
 };
 const Z_INDEXES = { waypoint: 1, origin: 2, destination: 2, vessel: 3 };
@@ -100,9 +103,12 @@ export function GoogleMap(props: MapSurfaceProps): ReactNode {
   const labelAnchors = layoutLabels(props);
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
-    if (isReady && isFitted) map.current?.animateCamera(convertToCamera(viewport));
-  }, [isReady, isFitted, viewport]);
+    if (!isReady || !isFitted) return;
+    if (isMotionReduced) map.current?.setCamera(convertToCamera(viewport));
+    else map.current?.animateCamera(convertToCamera(viewport));
+  }, [isReady, isFitted, isMotionReduced, viewport]);
 
   async function publishCamera(): Promise<void> {
     const camera = await map.current?.getCamera();

@@ -25,6 +25,8 @@ export function SignaturePad({
       ref={viewRef}
       penColor={penColor}
       minDistance={2}
+      // Without it, an enclosing scroll view on Android takes over a vertical stroke.
+      nestedScrollEnabled
       webStyle={`
         .m-signature-pad, .m-signature-pad--body {
           border: none; box-shadow: none; background-color: ${backgroundColor};

@@ -1,4 +1,3 @@
-import Constants, { ExecutionEnvironment } from 'expo-constants';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -9,6 +8,7 @@ import {
   type LocationFix,
   type LocationPermission,
 } from '../location';
+import { isExpoGo } from './expoGo';
 import { reportError } from './reportError';
 
 const TASK_NAME = 'voyage-position';
@@ -30,10 +30,6 @@ function convertToFix({ coords, timestamp }: Location.LocationObject): LocationF
   };
 }
 
-function isExpoGo(): boolean {
-  return Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
-}
-
 function convertPermission({
   granted,
   canAskAgain,
@@ -48,12 +44,12 @@ function convertPermission({
  */
 export const backgroundLocation: BackgroundLocation = {
   async getPermission() {
-    if (isExpoGo()) return 'unsupported';
+    if (isExpoGo) return 'unsupported';
     return convertPermission(await Location.getForegroundPermissionsAsync());
   },
 
   async requestPermission() {
-    if (isExpoGo()) return 'unsupported';
+    if (isExpoGo) return 'unsupported';
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
     // "Always" is optional. It lets iOS relaunch the app after terminating it.
     if (Platform.OS === 'ios') await Location.requestBackgroundPermissionsAsync();
@@ -88,7 +84,7 @@ export const backgroundLocation: BackgroundLocation = {
     }),
 
   async stopUpdates() {
-    if (!isExpoGo() && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) {
+    if (!isExpoGo && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
     }
   },

@@ -1,6 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { createURL } from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
 
 import type { PlatformAdapters } from '../adapters';
 import { backgroundLocation } from './backgroundLocation';
@@ -20,11 +22,13 @@ import { reportError } from './reportError';
 import { secureStorage } from './secureStorage';
 import { SignaturePad } from './SignaturePad';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '');
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
 
 export const nativeAdapters: PlatformAdapters = {
   apiUrl,
+  // `createURL` returns Expo Go's own prefix there. The API's origin serves the universal links.
+  linkPrefixes: [createURL('/'), 'keelway://', apiUrl],
   SheetTextInput: BottomSheetTextInput,
   DateTimeDialog,
   CheckoutView,
@@ -38,6 +42,7 @@ export const nativeAdapters: PlatformAdapters = {
   passkeys,
   biometrics,
   haptics,
+  moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   localNotifications,
   files,
   location: backgroundLocation,

@@ -1,7 +1,7 @@
-import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Passkey, type PasskeyError } from 'react-native-passkey';
 
 import type { PasskeyFailure, PasskeyResult, Passkeys } from '../authentication';
+import { isExpoGo } from './expoGo';
 
 const FAILURES: Partial<Record<string, PasskeyFailure>> = {
   UserCancelled: 'cancelled',
@@ -28,9 +28,7 @@ async function awaitResult<Credential>(
 }
 
 export const passkeys: Passkeys = {
-  // Expo Go does not contain the native module.
-  isSupported:
-    Constants.executionEnvironment !== ExecutionEnvironment.StoreClient && Passkey.isSupported(),
+  isSupported: !isExpoGo && Passkey.isSupported(),
   createCredential: (options) => awaitResult(Passkey.create(options)),
   getCredential: (options) => awaitResult(Passkey.get(options)),
 };

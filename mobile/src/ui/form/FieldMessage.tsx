@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** Shows `error` if there is one, otherwise `hint`. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
+  useAnnouncement(error);
   if (!error) return hint ? <Text variant="caption">{hint}</Text> : null;
   return (
     <View role="alert" aria-live="polite" style={styles.error}>

@@ -99,3 +99,13 @@ test('a keystroke does not render another field', async () => {
   await fillField('IMO number', '98');
   expect(onHoldRender).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['9074729', 'playSuccess'],
+  ['9074728', 'playError'],
+])('submitting IMO number %s calls haptics.%s', async (imo, method) => {
+  const { adapters } = await renderVesselForm();
+  await fillField('IMO number', imo);
+  await pressText('Save');
+  expect(adapters.haptics[method]).toHaveBeenCalledTimes(1);
+});

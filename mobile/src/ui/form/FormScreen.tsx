@@ -2,7 +2,9 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { ErrorNotice } from '../ErrorNotice';
@@ -42,12 +44,19 @@ export function FormScreen<TValues extends FieldValues, TOutput, TResult>({
   secondarySubmit,
   onSuccess,
 }: FormScreenProps<TValues, TOutput, TResult>): ReactNode {
+  const { haptics } = usePlatform();
+  const animated = !useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const scrollToField = useCallback((frame: View) => {
-    if (!contentRef.current) return;
-    frame.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
-  }, []);
+  const scrollToField = useCallback(
+    (frame: View) => {
+      if (!contentRef.current) return;
+      frame.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y, animated }),
+      );
+    },
+    [animated],
+  );
 
   const [isSecondaryPressed, setIsSecondaryPressed] = useState(false);
   const pressedHandlerRef = useRef(onSubmit);
@@ -56,6 +65,7 @@ export function FormScreen<TValues extends FieldValues, TOutput, TResult>({
     const result = await pressedHandlerRef.current(values);
     // The saved values become the defaults, so the form is no longer dirty.
     form.reset(form.getValues(), { keepValues: true });
+    haptics.playSuccess();
     return result;
   }
   const { submit, isSubmitting, error } = useFormSubmit(form, saveValues, onSuccess);

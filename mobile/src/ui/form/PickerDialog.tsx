@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -26,8 +26,17 @@ export function PickerDialog({
 }: PickerDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.backdrop}>
+    <Modal
+      transparent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.backdrop}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.dialog}>
           <Card gap="lg">
             <Text variant="section" role="heading">
@@ -40,18 +49,18 @@ export function PickerDialog({
             </ButtonRow>
           </Card>
         </View>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,
-    backgroundColor: 'rgba(0, 0, 0, 0.5)',
   },
   dialog: { width: '100%', maxWidth: 360 },
 });

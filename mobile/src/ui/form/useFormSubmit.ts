@@ -21,7 +21,7 @@ export function useFormSubmit<TValues extends FieldValues, TOutput, TResult>(
   onSubmit: (values: TOutput) => TResult | Promise<TResult>,
   onSuccess?: (result: TResult) => void,
 ): FormSubmission {
-  const { reportError } = usePlatform();
+  const { haptics, reportError } = usePlatform();
   const isPendingRef = useRef(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<unknown>(null);
@@ -40,7 +40,7 @@ export function useFormSubmit<TValues extends FieldValues, TOutput, TResult>(
       await form.handleSubmit(async (values) => {
         setIsSubmitting(true);
         setSuccess({ result: await onSubmit(values) });
-      })();
+      }, haptics.playError)();
     } catch (submitError) {
       setError(applyServerErrors(form, submitError));
       if (!(submitError instanceof ApiError || submitError instanceof NetworkError)) {
