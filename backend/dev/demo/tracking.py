@@ -27,7 +27,7 @@ REPORT_AGES = {
 def seed_tracks(demo: Demo) -> None:
     for key, age in REPORT_AGES.items():
         voyage = demo.voyages[key]
-        carrier = next(admin for admin in demo.admins.values() if admin.org_id == voyage.org_id)
+        carrier = demo.get_admin(voyage.org_id)
         apply_entries(carrier, voyage.id, _build_reports(key, voyage, get_now() - age), "en")
 
 

@@ -8,10 +8,9 @@ UNVERIFIED_TRADE = Trade("Newwake Pioneer", "GRPIR", "EGALY", 7_500, "18.00", ""
 
 
 def seed_voyages(demo: Demo) -> None:
-    admins_by_org_id = {admin.org_id: admin for admin in demo.admins.values()}
     for key, trade in (TRADES | {"unverified": UNVERIFIED_TRADE}).items():
         vessel = demo.vessels[trade.vessel_name]
-        admin = admins_by_org_id[vessel.org_id]
+        admin = demo.get_admin(vessel.org_id)
         terms = {
             "vessel_id": vessel.id,
             "capacity_t": trade.capacity_t,

@@ -68,7 +68,7 @@ def build_freight_statement(actor: Actor, booking_id: str, language: str) -> Rep
     )
     report.add_heading(_("History"))
     report.add_table(
-        [Column(_("Time"), 24), Column(_("Event"), 50), amount_column],
+        [Column(_("Time"), 28), Column(_("Event"), 46), amount_column],
         [_build_event_row(event, statement.currency) for event in statement.history],
     )
     return report

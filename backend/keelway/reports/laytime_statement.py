@@ -37,8 +37,8 @@ REASON_LABELS = {
     **{LaytimeReason(reason): label for reason, label in STOPPAGE_LABELS.items()},
 }
 PERIOD_COLUMNS = (
-    Column(_("From and to (port time)"), 32),
-    Column(_("Period"), 34),
+    Column(_("From and to (port time)"), 35),
+    Column(_("Period"), 31),
     Column(_("Counts"), 12, "right"),
     Column(_("Time counted"), 22, "right"),
 )

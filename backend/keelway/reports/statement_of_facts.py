@@ -12,7 +12,7 @@ from keelway.sof.schemas import SofEntryResponse, SofPortCallResponse, SofSignOf
 from keelway.sof.views import get_sof_response
 from keelway.voyages.views import get_voyage_response
 
-COLUMNS = (Column(_("Port time"), 30), Column(_("Event"), 24), Column(_("Remark"), 46))
+COLUMNS = (Column(_("Port time"), 35), Column(_("Event"), 25), Column(_("Remark"), 40))
 SIGNATURE_WIDTH, SIGNATURE_HEIGHT = 60.0, 20.0
 
 

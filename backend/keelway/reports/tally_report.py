@@ -29,9 +29,9 @@ TOTAL_COLUMNS = (
     Column(_("Pieces discharged"), 14, "right"),
 )
 ENTRY_COLUMNS = (
-    Column(_("Port time"), 32),
+    Column(_("Port time"), 35),
     Column(_("Hold"), 10),
-    Column(_("Booking"), 30),
+    Column(_("Booking"), 27),
     Column(_("Tonnes"), 14, "right"),
     Column(_("Pieces"), 14, "right"),
 )
