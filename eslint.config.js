@@ -36,7 +36,7 @@ const NO_NATIVE_ADAPTERS = {
   regex: '/platform/native',
   message: 'Only entry points choose adapters; call usePlatform().',
 };
-const NO_APP = { regex: '^\\..*/app/', message: 'Only entry points import src/app.' };
+const NO_SHELL = { regex: '^\\..*/shell/', message: 'Only entry points import src/shell.' };
 const NO_FEATURES = { regex: '/features/', message: 'Shared code must not import a feature.' };
 const NO_REACT = {
   regex: '^(react|react-native.*|react-i18next|expo.*)$|/ui/',
@@ -101,16 +101,16 @@ module.exports = defineConfig(
   {
     files: ['mobile/src/features/**'],
     ignores: TEST_FILES,
-    rules: restrictImports(NO_NATIVE_ADAPTERS, NO_APP, NO_AXIOS),
+    rules: restrictImports(NO_NATIVE_ADAPTERS, NO_SHELL, NO_AXIOS),
   },
   {
     files: ['mobile/src/{ui,navigation,platform}/**'],
     ignores: TEST_FILES,
-    rules: restrictImports(NO_NATIVE_ADAPTERS, NO_APP, NO_FEATURES),
+    rules: restrictImports(NO_NATIVE_ADAPTERS, NO_SHELL, NO_FEATURES),
   },
   {
     files: ['mobile/src/core/**'],
     ignores: TEST_FILES,
-    rules: restrictImports(NO_NATIVE_ADAPTERS, NO_APP, NO_FEATURES, NO_REACT),
+    rules: restrictImports(NO_NATIVE_ADAPTERS, NO_SHELL, NO_FEATURES, NO_REACT),
   },
 );

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
-import { App } from './src/app/App';
+import { App } from './src/shell/App';
 import { reportFix } from './src/features/tracking/reporting/reporter';
 import { nativeAdapters } from './src/platform/native';
 import { initCrashReporting } from './src/platform/native/crashReporting';

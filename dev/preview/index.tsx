@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
-import { App } from '../../mobile/src/app/App';
+import { App } from '../../mobile/src/shell/App';
 import { previewAdapters } from './adapters';
 import { followFontScale } from './followFontScale';
 import { MailboxLink } from './MailboxLink';

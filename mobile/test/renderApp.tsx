@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 
-import { AppContent } from '../src/app/AppContent';
-import { AppProviders } from '../src/app/AppProviders';
+import { AppContent } from '../src/shell/AppContent';
+import { AppProviders } from '../src/shell/AppProviders';
 import { createProviderProps, type RenderOptions } from './renderScreen';
 
 /** Renders the whole app from a cold start. */

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
-import { AppProviders } from '../src/app/AppProviders';
+import { AppProviders } from '../src/shell/AppProviders';
 import type { Session } from '../src/features/session';
 import { createQueryClient } from '../src/features/session/queryClient';
 import { createSessionStore } from '../src/features/session/sessionStore';

@@ -8,7 +8,7 @@ export type StackScreens = {
 
 export type TabScreens = { [Name in keyof TabParamList]?: ComponentType<TabScreenProps<Name>> };
 
-/** What a feature adds to the app. `src/app/features.ts` lists every module. */
+/** What a feature adds to the app. `src/shell/features.ts` lists every module. */
 export interface FeatureModule {
   tabs?: TabScreens;
   /** Screens that need an active organization. */

@@ -7,7 +7,7 @@ import { renderApp } from '../../../test/renderApp';
 import { buildMembership, buildSession } from '../../../test/sessionFactories';
 
 jest.mock('../home/HomeScreen', () => ({ HomeScreen: () => null }));
-jest.mock('../../app/TabHeader', () => ({ TabHeader: () => null }));
+jest.mock('../../shell/TabHeader', () => ({ TabHeader: () => null }));
 
 test('opens the record of the tap that launched the app, in its organization', async () => {
   const bookingUrl = '/api/v1/bookings/booking-1';
