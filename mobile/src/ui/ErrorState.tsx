@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
-import { getErrorKind, getErrorMessage, type ErrorKind } from './errorMessage';
+import { getErrorKind, getErrorMessage, isRefusal, type ErrorKind } from './errorMessage';
 import type { IconComponent } from './Icon';
 
 const ICONS: Record<ErrorKind, IconComponent> = {
@@ -38,7 +38,9 @@ export function ErrorState({
       icon={ICONS[kind]}
       title={t(`errors.${kind}.title`)}
       message={error ? getErrorMessage(error, t) : t(`errors.${kind}.message`)}
-      action={onRetry && { label: t('actions.retry'), onPress: onRetry }}
+      action={
+        onRetry && !isRefusal(error) ? { label: t('actions.retry'), onPress: onRetry } : undefined
+      }
     />
   );
 }

@@ -71,4 +71,10 @@ describe.each([
       expect(screen.queryByText('Baltic Heron')).toBeNull();
     },
   );
+
+  test.each([403, 404])('offers no Retry after a %d response', async (status) => {
+    await renderWithFailedRefetch(new ApiError({ status, code: 'refused', message: 'Refused.' }));
+    await screen.findByText('Refused.');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
 });

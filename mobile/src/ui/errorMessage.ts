@@ -11,6 +11,11 @@ export function getErrorKind(error: unknown): ErrorKind {
   return 'unexpected';
 }
 
+/** Whether the server refused with 403 or 404, which a retry does not change. */
+export function isRefusal(error: unknown): boolean {
+  return ['forbidden', 'notFound'].includes(getErrorKind(error));
+}
+
 /**
  * Returns user-facing text for `error`: the server's message for an `ApiError`, and never the
  * technical message of another exception. `t` may be bound to any namespace.

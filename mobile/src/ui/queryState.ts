@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getErrorKind } from './errorMessage';
+import { isRefusal } from './errorMessage';
 
 /** The part of a TanStack Query result, plain or infinite, that the state components read. */
 export interface QueryState<Data> extends Pick<UseQueryResult, 'isPaused' | 'isFetching'> {
@@ -11,6 +11,5 @@ export interface QueryState<Data> extends Pick<UseQueryResult, 'isPaused' | 'isF
 
 /** Returns the cached data, unless the server has since answered 403 or 404. */
 export function getVisibleData<Data>({ data, error }: QueryState<Data>): Data | undefined {
-  const errorKind = getErrorKind(error);
-  return errorKind === 'forbidden' || errorKind === 'notFound' ? undefined : data;
+  return isRefusal(error) ? undefined : data;
 }
