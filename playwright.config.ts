@@ -12,8 +12,8 @@ import {
 const STARTUP_TIMEOUT_MS = 600_000;
 
 export default defineConfig({
-  // The tests share one server and its adjustable clock.
-  workers: 1,
+  // Each journey creates its own organizations, or only reads the demo data.
+  workers: '50%',
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 2 : 0,
   globalTeardown: './e2e/support/writeContactSheet.ts',
@@ -35,6 +35,8 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.shots.ts',
+      // These tests also change the demo data.
+      workers: 1,
       timeout: 300_000,
     },
   ],

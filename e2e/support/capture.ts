@@ -10,11 +10,16 @@ export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots')
 
 const PHONE_WIDTH = 390;
 
-/** Waits until `page` has stopped loading, then calls `captureCurrentState`. */
-export async function captureVariants(page: Page, name: string): Promise<void> {
+export async function waitUntilLoaded(page: Page): Promise<void> {
+  // The network is also idle while the bundle is evaluated.
+  await expect(page.locator('body')).toHaveText(/\S/, { useInnerText: true });
   // A page with a `srcdoc` frame, such as a document preview, never reports this state.
   if (page.frames().length === 1) await page.waitForLoadState('networkidle');
   await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+}
+
+export async function captureVariants(page: Page, name: string): Promise<void> {
+  await waitUntilLoaded(page);
   await captureCurrentState(page, name);
 }
 
