@@ -31,6 +31,6 @@ test('unsent entries', async ({ openApp, capture }) => {
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await capture(page, 'unsent-entries');
-await page.getByRole('button', { name: 'Discard' }).last().click();
-await capture(page, 'unsent-entry-discard');
+  await page.getByRole('button', { name: 'Discard' }).last().click();
+  await capture(page, 'unsent-entry-discard');
 });

@@ -12,9 +12,9 @@ test('IFS Plan', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'Edit plan' }).click();
   await expect(page.getByRole('button', { name: 'Add port call' })).toBeVisible();
   await capture(page, 'plan-route');
-await page.getByTestId('route-map').getByRole('button', { name: 'Waypoint 2' }).click();
-await capture(page, 'plan-waypoint');
-await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByTestId('route-map').getByRole('button', { name: 'Waypoint 2' }).click();
+  await capture(page, 'plan-waypoint');
+  await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('tab', { name: 'Speed and fuel' }).click();
   await page.getByLabel('Bunker on board', { exact: true }).fill('380');

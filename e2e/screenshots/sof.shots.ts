@@ -9,8 +9,8 @@ test('sof in port', async ({ openApp, capture }) => {
   const operator = await signIn('ravi@selat.example');
   const page = await openApp(operator, `${await getDemoVoyageUrl(operator, 'IDBPN', 'VNSGN')}/sof`);
   await expect(page.getByRole('button', { name: 'Sign off' })).toBeVisible();
-await capture(page, 'sof');
-await page.getByRole('button', { name: 'Sign off' }).click();
+  await capture(page, 'sof');
+  await page.getByRole('button', { name: 'Sign off' }).click();
   await drawSignature(page);
   await capture(page, 'sof-sign-off');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
@@ -52,9 +52,15 @@ test('sof from sailing to completion', async ({ openApp, capture }) => {
   const { carrier, voyage } = await createBooking('confirmed');
   await recordEvent(carrier, voyage.id, {
     type: 'loading_end',
-    remark: 'Draft survey by the independent surveyor completed; hatches closed and sealed in the presence of the shipper’s representative',
+    remark:
+      'Draft survey by the independent surveyor completed; hatches closed and sealed in the presence of the shipper’s representative',
   });
-  const item = { kind: 'sof', portCall: 'load', type: 'stoppage_end', at: new Date().toISOString() };
+  const item = {
+    kind: 'sof',
+    portCall: 'load',
+    type: 'stoppage_end',
+    at: new Date().toISOString(),
+  };
   const page = await openApp(carrier, `/voyages/${voyage.id}/sof`);
   await storeEntries(page, carrier, [{ voyageId: voyage.id, label: 'Resumed', item }]);
   await expect(page.getByText('Not accepted')).toBeVisible();

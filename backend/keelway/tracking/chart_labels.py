@@ -13,7 +13,7 @@ Point = tuple[float, float]
 
 # The browser measures the text, so these estimate its size at the font size of tracking.css.
 CHARACTER_WIDTH, LABEL_HEIGHT = 8.5, 16
-MARKER_GAP, LINE_CLEARANCE, VESSEL_RADIUS = 11, 3, 20
+MARKER_GAP, CLEARANCE, VESSEL_RADIUS = 11, 6, 20
 LINE_SAMPLE_SPACING = 4
 # A covered sample of a line costs 1.
 COLLISION_COST = 1000
@@ -50,10 +50,11 @@ def lay_out_labels(
         obstacles.append(Box(*vessel, VESSEL_RADIUS, VESSEL_RADIUS))
 
     def compute_cost(box: Box) -> int:
-        center, half_size = np.array([box.x, box.y]), np.array([box.half_width, box.half_height])
+        center = np.array([box.x, box.y])
+        half_size = np.array([box.half_width, box.half_height]) + CLEARANCE
         is_clipped = bool((np.minimum(center, np.array(chart_size) - center) < half_size).any())
         collision_count = is_clipped + sum(box.overlaps(obstacle) for obstacle in obstacles)
-        is_covered = (np.abs(samples - center) < half_size + LINE_CLEARANCE).all(axis=1)
+        is_covered = (np.abs(samples - center) < half_size).all(axis=1)
         return collision_count * COLLISION_COST + int(is_covered.sum())
 
     labels = []

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n/useFormat';
 import { CapacityBar, Row, Stack, Text } from '../../ui';
@@ -16,8 +17,7 @@ export function HoldBar({ hold, emptyLabel }: { hold: HoldPlan; emptyLabel: stri
     .join(', ');
   return (
     <Stack gap="sm">
-      <Row align="flex-start">
-        <Stack fill>
+      <Row align="flex-start" wrap style={styles.header}><Stack style={styles.title}>
           <Text variant="bodyStrong">
             {title} <Text variant="caption">{contents || emptyLabel}</Text>
           </Text>
@@ -37,3 +37,5 @@ export function HoldBar({ hold, emptyLabel }: { hold: HoldPlan; emptyLabel: stri
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ header: { rowGap: 0 }, title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' } });

@@ -85,7 +85,7 @@ export function EntryPad({ voyage, tally, defaultSelection }: EntryPadProps): Re
             {formatAmount(total)}
           </Text>
         </Stack>
-        <Button label={t('add')} disabled={!hasAmount} onPress={submit} />
+        <Button fill label={t('add')} disabled={!hasAmount} onPress={submit} />
       </Row>
       {pickerName && (
         <ActionSheet

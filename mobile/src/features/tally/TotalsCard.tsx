@@ -81,15 +81,15 @@ function TotalsRow({
       {label}
     </Text>
   );
-  // A booking's name is too long for the first column, which then holds its description.
+  // A booking, which has a description, is too long for the first column.
   const isTitleAbove = isStacked || description !== undefined;
-  const caption = description && <Text variant="footnote">{description}</Text>;
+  
   return (
     <Stack gap="none">
       {isTitleAbove && title}
-      {isStacked && caption}
+      {description && <Text variant="footnote">{description}</Text>}
       <Row align="flex-start">
-        {!isStacked && <Stack fill>{caption || title}</Stack>}
+        {!isStacked && <Stack fill>{!isTitleAbove && title}</Stack>}
         {DIRECTIONS.map((direction) => {
           const { tonnes, pieces } = totals[direction];
           return (

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { fakeApi } from '../../../test/fakeApi';
 import { fillField, pressText } from '../../../test/renderForm';
 import { renderScreen } from '../../../test/renderScreen';
+import { buildVoyage } from '../../../test/voyageFactories';
 import { getEntryQueue } from '../../core/queue/entryQueue';
 import { PositionFormScreen } from './PositionFormScreen';
 
 async function renderForm() {
+fakeApi.on('get', '/api/v1/voyages/voyage-1', buildVoyage());
   const { adapters } = await renderScreen(PositionFormScreen, { params: { voyageId: 'voyage-1' } });
   return getEntryQueue(adapters.storage, 'user-1');
 }

@@ -16,6 +16,7 @@ import {
 } from '../../ui/form';
 import { useEditableEntry, useEntryActions } from '../offline';
 import { usePermission } from '../session';
+import { useVoyage } from '../voyages/queries';
 
 const MAX_SPEED_KN = 60;
 /** The server rejects a time that is further ahead. */
@@ -29,7 +30,8 @@ export function PositionFormScreen({ route, navigation }: ScreenProps<'PositionF
   const { t } = useTranslation('tracking', { keyPrefix: 'form' });
   const format = useFormat();
   const fields = useFieldSchemas();
-  const canOperate = usePermission('operate');
+  const voyage = useVoyage(route.params.voyageId).data;
+const canOperate = usePermission('operate');
   const { enqueue, replace } = useEntryActions(route.params.voyageId);
   const failedEntry = useEditableEntry(route.params.failedEntryId, 'position');
   const [openedAt] = useState(() => new Date().toISOString());
@@ -58,8 +60,7 @@ export function PositionFormScreen({ route, navigation }: ScreenProps<'PositionF
   return (
     <FormScreen
       form={form}
-      title={t('title')}
-      submitLabel={t('submit')}
+      title={t('title')} subtitle={voyage?.vessel.name} submitLabel={t('submit')}
       onSubmit={savePosition}
       onSuccess={() => {
         showToast({ message: t('saved') });

@@ -39,7 +39,6 @@ function LinkCard({ link }: { link: TrackingLink }): ReactNode {
     <>
       <ListGroup>
         <ListRow
-          icon={Link}
           title={label}
           subtitle={t('expires', { time: format.dateTime(expiresAt) })}
           trailing={

@@ -7,6 +7,9 @@ import { radius, spacing, useTheme } from '../theme';
 import { getLabelGap } from './labelLayout';
 import { useMapColors } from './mapColors';
 
+/** Larger text would exceed the size that `layoutLabels` estimates, and leave the map. */
+const MAX_FONT_SCALE = 1.15;
+
 /** Its padding clears the glyph, so any edge can be anchored at the position. */
 export function MarkerLabel({ marker }: { marker: MapMarker }): ReactNode {
   const { colors, tones } = useTheme();
@@ -25,7 +28,7 @@ export function MarkerLabel({ marker }: { marker: MapMarker }): ReactNode {
           variant="footnote"
           weight="semibold"
           tone={marker.isHighlighted ? 'warning' : 'neutral'}
-          numberOfLines={1}
+          numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {marker.label}
         </Text>
