@@ -7,6 +7,9 @@ import type { VoyageSection } from '../../navigation/routes';
 import { Chip, ChipRow } from '../../ui';
 import { listSections } from './sections';
 
+/** The chips that fit a small phone in every language. */
+const VISIBLE_CHIP_COUNT = 3;
+
 interface SectionChipsProps {
   voyage: Schema<'VoyageResponse'>;
   /** The open section. Omit it outside the operations screen. */
@@ -18,8 +21,9 @@ export function SectionChips({ voyage, selected }: SectionChipsProps): ReactNode
   const { t } = useTranslation('operations');
   const navigation = useNavigation();
   const sections = listSections(voyage);
+const isBeyondScreen = selected && sections.indexOf(selected) >= VISIBLE_CHIP_COUNT;
   return (
-    <ChipRow role={selected && 'tablist'} startsAtEnd={selected === sections.at(-1)}>
+    <ChipRow role={selected && 'tablist'} startsAtEnd={isBeyondScreen}>
       {sections.map((section) => (
         <Chip
           key={section}

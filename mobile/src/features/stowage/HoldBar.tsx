@@ -17,7 +17,8 @@ export function HoldBar({ hold, emptyLabel }: { hold: HoldPlan; emptyLabel: stri
     .join(', ');
   return (
     <Stack gap="sm">
-      <Row align="flex-start" wrap style={styles.header}><Stack style={styles.title}>
+      <Row align="flex-start" wrap style={styles.header}>
+        <Stack style={styles.title}>
           <Text variant="bodyStrong">
             {title} <Text variant="caption">{contents || emptyLabel}</Text>
           </Text>
@@ -38,4 +39,7 @@ export function HoldBar({ hold, emptyLabel }: { hold: HoldPlan; emptyLabel: stri
   );
 }
 
-const styles = StyleSheet.create({ header: { rowGap: 0 }, title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' } });
+const styles = StyleSheet.create({
+  header: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

@@ -83,7 +83,7 @@ function TotalsRow({
   );
   // A booking, which has a description, is too long for the first column.
   const isTitleAbove = isStacked || description !== undefined;
-  
+
   return (
     <Stack gap="none">
       {isTitleAbove && title}

@@ -8,7 +8,7 @@ import { getEntryQueue } from '../../core/queue/entryQueue';
 import { PositionFormScreen } from './PositionFormScreen';
 
 async function renderForm() {
-fakeApi.on('get', '/api/v1/voyages/voyage-1', buildVoyage());
+  fakeApi.on('get', '/api/v1/voyages/voyage-1', buildVoyage());
   const { adapters } = await renderScreen(PositionFormScreen, { params: { voyageId: 'voyage-1' } });
   return getEntryQueue(adapters.storage, 'user-1');
 }

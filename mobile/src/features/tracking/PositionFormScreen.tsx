@@ -31,7 +31,7 @@ export function PositionFormScreen({ route, navigation }: ScreenProps<'PositionF
   const format = useFormat();
   const fields = useFieldSchemas();
   const voyage = useVoyage(route.params.voyageId).data;
-const canOperate = usePermission('operate');
+  const canOperate = usePermission('operate');
   const { enqueue, replace } = useEntryActions(route.params.voyageId);
   const failedEntry = useEditableEntry(route.params.failedEntryId, 'position');
   const [openedAt] = useState(() => new Date().toISOString());
@@ -60,7 +60,9 @@ const canOperate = usePermission('operate');
   return (
     <FormScreen
       form={form}
-      title={t('title')} subtitle={voyage?.vessel.name} submitLabel={t('submit')}
+      title={t('title')}
+      subtitle={voyage?.vessel.name}
+      submitLabel={t('submit')}
       onSubmit={savePosition}
       onSuccess={() => {
         showToast({ message: t('saved') });

@@ -41,7 +41,7 @@ function RouteCards({ voyage }: { voyage: Voyage }): ReactNode {
 
 function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
   const { id, isOwn, isFollowing, isOnMarket, status } = voyage;
-  const hasSailed = status === 'in_progress' || status === 'completed';
+  const hasCargo = isFollowing && voyage.bookedT > 0;
   const bookings = isFollowing && status !== 'draft' && <BookingsSection voyageId={id} />;
   const terms = (isOwn || isOnMarket) && (
     <>
@@ -53,12 +53,12 @@ function VoyageCards({ voyage }: { voyage: Voyage }): ReactNode {
     <>
       <VoyageNotice voyage={voyage} />
       <RouteCards voyage={voyage} />
-      {/* After sailing, the cargo on board matters more than the offer. */}
-      {hasSailed ? bookings : terms}
+      {/* Booked cargo matters more than the offer. */}
+      {hasCargo ? bookings : terms}
       {!isOwn && <OrganizationRow organization={voyage.organization} />}
       <VoyageVesselCard voyage={voyage} />
       {isOwn && isOnMarket && <MatchesCard subject={{ voyageId: id }} />}
-      {hasSailed ? terms : bookings}
+      {hasCargo ? terms : bookings}
       <VoyageHistory voyage={voyage} />
     </>
   );

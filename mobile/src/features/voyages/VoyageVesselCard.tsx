@@ -18,7 +18,10 @@ export function VoyageVesselCard({ voyage }: { voyage: Voyage }): ReactNode {
   const navigation = useNavigation();
   const { id, type, dwt, imo, builtYear, flag } = voyage.vessel;
   const { fontScale } = useWindowDimensions();
-const particulars = [[t('vessel.dwt', { dwt: format.number(dwt) }), builtYear], [t('vessel.imo', { imo }), flag && format.country(flag)]].map((parts) => parts.filter(Boolean).join(' · '));
+  const particulars = [
+    [t('vessel.dwt', { dwt: format.number(dwt) }), builtYear],
+    [t('vessel.imo', { imo }), flag && format.country(flag)],
+  ].map((parts) => parts.filter(Boolean).join(' · '));
   const canOpen = voyage.isOwn || voyage.isOnMarket;
   return (
     <Card
@@ -29,7 +32,11 @@ const particulars = [[t('vessel.dwt', { dwt: format.number(dwt) }), builtYear], 
         {fontScale <= MAX_PROFILE_FONT_SCALE && <VesselProfile type={type} width={PROFILE_WIDTH} />}
         <Stack gap="none" fill>
           <Text variant="bodyStrong">{t(`fleet:types.${type}`)}</Text>
-          {particulars.map((line) => <Text key={line} variant="caption">{line}</Text>)}
+          {particulars.map((line) => (
+            <Text key={line} variant="caption">
+              {line}
+            </Text>
+          ))}
         </Stack>
         {canOpen && <Icon icon={ChevronRight} tone="secondary" />}
       </Row>

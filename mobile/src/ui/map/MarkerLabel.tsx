@@ -28,7 +28,8 @@ export function MarkerLabel({ marker }: { marker: MapMarker }): ReactNode {
           variant="footnote"
           weight="semibold"
           tone={marker.isHighlighted ? 'warning' : 'neutral'}
-          numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {marker.label}
         </Text>
