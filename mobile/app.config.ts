@@ -14,10 +14,14 @@ const passkeyDomain = process.env.PASSKEY_DOMAIN ?? apiHost;
 /** The links in mail. The server lists the same paths for iOS. */
 const APP_LINK_PATHS = ['/join/', '/open/'];
 
-const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
+const sentryOptions = {
+  organization: process.env.SENTRY_ORG,
+  project: process.env.SENTRY_PROJECT,
+  url: process.env.SENTRY_URL,
+};
 // The plugin uploads source maps during a release build, which fails without a project.
-const sentryPlugins: ExpoConfig['plugins'] = project
-  ? [['@sentry/react-native/expo', { organization, project, url }]]
+const sentryPlugins: ExpoConfig['plugins'] = sentryOptions.project
+  ? [['@sentry/react-native/expo', sentryOptions]]
   : [];
 
 const config: ExpoConfig = {

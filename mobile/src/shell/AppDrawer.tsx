@@ -5,8 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 
 import { useSession } from '../features/session';
-import { useTheme } from '../ui';
-import { useAndroidBack } from '../ui/useAndroidBack';
+import { useAndroidBack, useTheme } from '../ui';
 import { DrawerContent } from './DrawerContent';
 
 const DOCKED_MIN_WINDOW_WIDTH = 900;

@@ -61,6 +61,7 @@ export * from './toastStore';
 export * from './TotalRow';
 export * from './Touchable';
 export * from './UiProvider';
+export * from './useAndroidBack';
 export * from './VerifiedBadge';
 export * from './VerifiedName';
 export * from './vessel/VesselProfile';

@@ -1,3 +1,2 @@
 export { DocumentsRow } from './DocumentsRow';
 export { DocumentUploadList } from './DocumentUploadList';
-export { useDocumentSummary } from './queries';

@@ -1,4 +1,4 @@
-export { isCarrier, type Account, type Membership } from './account';
+export { isCarrier, type Membership } from './account';
 export { PermissionGuard } from './PermissionGuard';
 export { loadSession, type Session } from './storedSession';
 export { useAllItems } from './useAllItems';

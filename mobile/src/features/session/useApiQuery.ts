@@ -64,7 +64,7 @@ export function createPagedQueryOptions(
   });
 }
 
-export function isInScope(queryKey: QueryKey, [userId, organizationId]: ScopeKey): boolean {
+function isInScope(queryKey: QueryKey, [userId, organizationId]: ScopeKey): boolean {
   return queryKey[0] === userId && queryKey[1] === organizationId;
 }
 

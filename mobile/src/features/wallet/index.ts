@@ -1,3 +1,2 @@
-export { useSetDefaultWallet, useWallets, type Wallet } from './queries';
+export { useSetDefaultWallet, type Wallet } from './queries';
 export { useFunds, type Funds } from './useFunds';
-export { getWallet } from './wallets';

@@ -25,13 +25,11 @@ import { MarkerLabel } from '../../ui/map/MarkerLabel';
 import type { MapMarker, MapSurfaceProps } from '../map';
 import { reportError } from './reportError';
 
-const LINE_STYLES = {
-  solid: { strokeWidth: 3 },
-  // Google's iOS SDK reads a dash pattern in metres, so an ocean route would become a million spans.
-  dotted:
-    Platform.OS === 'android' ? { strokeWidth: 2, lineDashPattern: [6, 10] } : { strokeWidth: 1.5 },
-  muted: { strokeWidth: 1 },
-};
+const STROKE_WIDTHS = { solid: 3, dotted: 2, muted: 1 };
+const DASH_PATTERN = [6, 10];
+const METRES_PER_DEGREE = 111_320;
+/** Bounds the number of dashes, which iOS computes for the whole line at any zoom. */
+const MIN_METRES_PER_POINT = 250;
 const Z_INDEXES = { waypoint: 1, origin: 2, destination: 2, vessel: 3 };
 /** Google draws a marker's view into a bitmap. Redrawing it continuously drains the battery. */
 const MARKER_REDRAW_MS = 500;
@@ -48,6 +46,13 @@ function convertToWaypoint({ latitude, longitude }: LatLng): Waypoint {
 function convertToCamera({ center, scale }: Viewport): Camera {
   const zoom = convertScaleToZoom(scale);
   return { center: convertToLatLng(unprojectFromWorld(center)), zoom, heading: 0, pitch: 0 };
+}
+
+/** Google's iOS SDK reads the lengths in metres. */
+function computeDashPattern({ scale }: Viewport): number[] {
+  if (Platform.OS === 'android') return DASH_PATTERN;
+  const metresPerPoint = Math.max(MIN_METRES_PER_POINT, METRES_PER_DEGREE / scale);
+  return DASH_PATTERN.map((length) => length * metresPerPoint);
 }
 
 function GoogleMarker({
@@ -146,7 +151,8 @@ export function GoogleMap(props: MapSurfaceProps): ReactNode {
       {lines.map(({ key, waypoints, variant }) => (
         <Polyline
           key={key}
-          {...LINE_STYLES[variant]}
+          strokeWidth={STROKE_WIDTHS[variant]}
+          lineDashPattern={variant === 'dotted' ? computeDashPattern(viewport) : undefined}
           geodesic
           coordinates={buildGeodesicLine(waypoints).map(convertToLatLng)}
           strokeColor={colors.lines[variant]}

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../../platform/PlatformContext';
-import { ErrorState, Screen, ScreenHeader } from '../../../ui';
+import { ErrorState, Screen, ScreenHeader, useAndroidBack } from '../../../ui';
 
 interface CheckoutProps {
   url: string;
@@ -15,6 +16,7 @@ export function Checkout({ url, returnUrl, onClose }: CheckoutProps): ReactNode 
   const { t } = useTranslation('wallet');
   const { CheckoutView } = usePlatform();
   const [hasLoadError, setHasLoadError] = useState(false);
+  useAndroidBack(onClose, useIsFocused());
   const title = t('topUp.checkoutTitle');
   return (
     <Screen scroll={false} header={<ScreenHeader title={title} onBack={onClose} />}>
