@@ -75,4 +75,6 @@ def _load_catalog(language: str) -> dict[str, str]:
     if not path.exists():
         return {}
     with path.open("rb") as file:
-        return {str(entry.id): str(entry.string) for entry in read_po(file) if entry.string}
+        entries = read_po(file)
+    # The entry with an empty id is the file's header.
+    return {str(entry.id): str(entry.string) for entry in entries if entry.id and entry.string}

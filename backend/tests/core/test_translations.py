@@ -3,6 +3,7 @@ from string import Formatter
 
 import pytest
 
+from keelway.core.i18n import Message
 from scripts.update_translations import (
     SOURCE_DIRECTORY,
     TARGET_LANGUAGES,
@@ -61,6 +62,11 @@ def test_translations_keep_the_placeholders(messages):
     ]
 
     assert mismatched_ids == []
+
+
+@pytest.mark.parametrize("language", TARGET_LANGUAGES)
+def test_empty_message_stays_empty(language):
+    assert Message("", {}).render(language) == ""
 
 
 @pytest.mark.parametrize(
