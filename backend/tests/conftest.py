@@ -2,7 +2,9 @@ import pytest
 
 from dev.clock import clock as adjustable_clock
 from dev.mailbox import mailbox as memory_mailbox
+from tests.organizations.factories import create_admin
 from tests.support import application
+from tests.voyages.factories import create_published_voyage
 
 
 @pytest.fixture(autouse=True)
@@ -20,3 +22,18 @@ def clock():
 @pytest.fixture
 def mailbox():
     return memory_mailbox
+
+
+@pytest.fixture
+def owner():
+    return create_admin()
+
+
+@pytest.fixture
+def carrier():
+    return create_admin()
+
+
+@pytest.fixture
+def voyage_id(carrier):
+    return create_published_voyage(carrier)["id"]

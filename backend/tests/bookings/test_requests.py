@@ -11,7 +11,6 @@ from keelway.bookings.pricing import calculate_deposit
 from keelway.core.money import Currency
 from tests.bookings.factories import create_booking, create_shipper, send_booking_request
 from tests.cargo.factories import create_draft_cargo_order, create_open_cargo_order
-from tests.organizations.factories import create_admin
 from tests.support.application import call_service
 from tests.support.client import get_error, get_json
 from tests.voyages.factories import (
@@ -23,11 +22,6 @@ from tests.voyages.factories import (
 from tests.wallet.factories import list_notification_kinds
 
 VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "rules.json").read_text())
-
-
-@pytest.fixture
-def carrier():
-    return create_admin()
 
 
 @pytest.fixture

@@ -1,19 +1,11 @@
 from uuid import uuid4
 
-import pytest
-
 from dev.clock import clock
 from tests.bookings.factories import create_booking
 from tests.fleet.factories import build_holds, build_vessel_body, create_vessel
 from tests.operations.factories import record_entries
-from tests.organizations.factories import create_admin
 from tests.support.client import get_error, get_json
 from tests.voyages.factories import create_published_voyage
-
-
-@pytest.fixture
-def owner():
-    return create_admin()
 
 
 def get_capacities(vessel):

@@ -7,11 +7,6 @@ from tests.voyages.factories import create_published_voyage
 
 
 @pytest.fixture
-def owner():
-    return create_admin()
-
-
-@pytest.fixture
 def shipper():
     return create_admin("Granaria Trading", "shipper")
 

@@ -9,11 +9,6 @@ from tests.support.concurrency import run_in_parallel
 WINDOW = {"fromDate": "2090-02-01", "toDate": "2090-02-10", "openPort": "NLRTM"}
 
 
-@pytest.fixture
-def owner():
-    return create_admin()
-
-
 def list_names(client, **query):
     return [vessel["name"] for vessel in get_json(client.get("/vessels", **query))["items"]]
 

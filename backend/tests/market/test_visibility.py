@@ -18,11 +18,6 @@ LAYCAN_END_DAY = 15
 
 
 @pytest.fixture
-def carrier():
-    return create_admin()
-
-
-@pytest.fixture
 def shipper():
     return create_admin("Granaria Trading", "shipper")
 

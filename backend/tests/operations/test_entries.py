@@ -6,16 +6,6 @@ from tests.support.concurrency import run_in_parallel
 from tests.voyages.factories import create_draft_voyage, create_published_voyage
 
 
-@pytest.fixture
-def carrier():
-    return create_admin()
-
-
-@pytest.fixture
-def voyage_id(carrier):
-    return create_published_voyage(carrier)["id"]
-
-
 def get_statuses(results):
     return [result["status"] for result in results]
 

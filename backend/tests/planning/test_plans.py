@@ -1,11 +1,11 @@
 import pytest
 
 from tests.bookings.factories import create_booking, create_shipper, finish_voyage
-from tests.organizations.factories import create_admin, create_member
+from tests.organizations.factories import create_member
 from tests.support.client import get_error, get_json
 from tests.support.concurrency import run_in_parallel
 from tests.tracking.factories import build_report, create_sailed_voyage, get_tracking
-from tests.voyages.factories import create_draft_voyage, create_published_voyage
+from tests.voyages.factories import create_draft_voyage
 
 
 def get_plan(client, voyage_id):
@@ -26,16 +26,6 @@ def build_legs(plan, *turns):
 def build_sea_leg(client, from_port, to_port):
     route = get_json(client.get("/sea-routes", fromPort=from_port, toPort=to_port))
     return {"fromPort": from_port, "toPort": to_port, "waypoints": route["waypoints"]}
-
-
-@pytest.fixture
-def carrier():
-    return create_admin()
-
-
-@pytest.fixture
-def voyage_id(carrier):
-    return create_published_voyage(carrier)["id"]
 
 
 def test_voyage_without_a_plan_offers_the_sea_route(carrier, voyage_id):

@@ -1,6 +1,5 @@
 import pytest
 
-from tests.organizations.factories import create_admin
 from tests.tracking.factories import NOW, create_sailed_voyage
 
 
@@ -8,11 +7,6 @@ from tests.tracking.factories import NOW, create_sailed_voyage
 def _set_clock(clock):
     """Reports are built relative to `NOW`, which is fixed when the tests are collected."""
     clock.set_now(NOW)
-
-
-@pytest.fixture
-def carrier():
-    return create_admin()
 
 
 @pytest.fixture

@@ -2,7 +2,6 @@ from datetime import date
 
 import pytest
 
-from tests.organizations.factories import create_admin
 from tests.support.client import get_error, get_json
 from tests.vessel_imports.factories import HEADER, build_workbook, preview_rows, upload_file
 
@@ -28,11 +27,6 @@ FILES = {
         Fleet=[["Our fleet"], HEADINGS, [9074729, "São Luís", "Bulk", 38200.0, date(1995, 6, 1)]],
     ),
 }
-
-
-@pytest.fixture
-def owner():
-    return create_admin()
 
 
 @pytest.mark.parametrize("file_name", FILES)

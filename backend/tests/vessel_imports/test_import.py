@@ -1,18 +1,12 @@
 import pytest
 
 from tests.fleet.factories import create_vessel, generate_imo
-from tests.organizations.factories import create_admin
 from tests.support.application import record_statements
 from tests.support.client import get_json
 from tests.support.concurrency import run_in_parallel
 from tests.vessel_imports.factories import HEADER, preview_rows, upload_file
 
 CSV = f"{HEADER}\nTern,9074729,Tanker,8000\nPetrel,9811000,Ro-Ro,9000"
-
-
-@pytest.fixture
-def owner():
-    return create_admin()
 
 
 def list_fleet(client):

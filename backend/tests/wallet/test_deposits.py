@@ -34,11 +34,6 @@ def shipper():
 
 
 @pytest.fixture
-def carrier():
-    return create_admin()
-
-
-@pytest.fixture
 def booking(shipper, carrier):
     return build_booking_parties(shipper, carrier, BOOKING_ID)
 
