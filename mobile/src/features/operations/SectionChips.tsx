@@ -21,7 +21,7 @@ export function SectionChips({ voyage, selected }: SectionChipsProps): ReactNode
   const { t } = useTranslation('operations');
   const navigation = useNavigation();
   const sections = listSections(voyage);
-const isBeyondScreen = selected && sections.indexOf(selected) >= VISIBLE_CHIP_COUNT;
+  const isBeyondScreen = selected && sections.indexOf(selected) >= VISIBLE_CHIP_COUNT;
   return (
     <ChipRow role={selected && 'tablist'} startsAtEnd={isBeyondScreen}>
       {sections.map((section) => (

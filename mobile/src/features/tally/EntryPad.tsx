@@ -78,14 +78,14 @@ export function EntryPad({ voyage, tally, defaultSelection }: EntryPadProps): Re
         </Stack>
       </Row>
       <ErrorNotice error={error} />
-      <Row gap="lg" justify="space-between">
+      <Row>
         <Stack gap="none" fill>
           <Text variant="footnote">{t('runningTotal')}</Text>
           <Text variant="bodyStrong" tabular aria-live="polite" testID="running-total">
             {formatAmount(total)}
           </Text>
         </Stack>
-        <Button fill label={t('add')} disabled={!hasAmount} onPress={submit} />
+        <Stack fill><Button label={t('add')} disabled={!hasAmount} onPress={submit} /></Stack>
       </Row>
       {pickerName && (
         <ActionSheet
