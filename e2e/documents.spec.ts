@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { createBooking } from './support/bookings';
+import { pressButton } from './support/controls';
 import { chooseFile, expectPreviewPage, renderPdf, uploadPdf } from './support/documents';
 import { expect, test } from './support/fixtures';
 
 const FILE_NAME = 'Conhecimento São João 提单.pdf';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('uploads, previews and shares a document with the other party', async ({
   openApp,

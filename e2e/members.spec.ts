@@ -5,6 +5,7 @@ import {
   callDevRoute,
   createEmail,
   createOrganization,
+  readNewestMail,
   readSignInCode,
   signIn,
   type Member,
@@ -35,8 +36,8 @@ test('invites, joins by link, changes the role and removes', async ({ openApp })
   await adminPage.getByRole('button', { name: 'Send invitation' }).click();
   await expect(adminPage.getByRole('tab', { name: 'Invited · 1' })).toBeVisible();
 
-  const mailbox = await callDevRoute<{ items: { text: string }[] }>(`/mailbox?email=${email}`);
-  const page = await openApp(null, mailbox.items[0].text.match(/http\S+/)?.[0]);
+  const mail = await readNewestMail(email);
+  const page = await openApp(null, mail.text.match(/http\S+/)?.[0]);
   const appLink = await page.getByRole('link', { name: 'Open in Keelway' }).getAttribute('href');
   await page.goto(String(appLink).replace('keelway://', '/'));
   await page.getByLabel('Work e-mail').fill(email);

@@ -1,39 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { Actor } from './support/actors';
-import { createBooking, createTrade } from './support/bookings';
+import { createTrade } from './support/bookings';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { recordEvent } from './support/sof';
+import { createCompletedBooking, LAYTIME_TERMS, recordPortCalls } from './support/settlement';
 import { fundWallet, payByCard } from './support/wallet';
-
-const HOUR_MS = 3_600_000;
-const LAYTIME_TERMS = {
-  demurragePerDay: '14000.00',
-  load: { allowedHours: 48, unlessSoonerCommenced: true },
-  discharge: { allowedHours: 48 },
-};
-
-/** Loading takes the 48 hours allowed, and discharge takes 6 hours more. */
-async function recordPortCalls(carrier: Actor, voyageId: string) {
-  const start = Date.now() - 500 * HOUR_MS;
-  const events = [
-    ['load', 'nor_tendered', 0],
-    ['load', 'loading_start', 0],
-    ['load', 'loading_end', 48],
-    ['load', 'sailed', 50],
-    ['discharge', 'nor_tendered', 400],
-    ['discharge', 'discharge_start', 401],
-    ['discharge', 'discharge_end', 454],
-  ] as const;
-  for (const [portCall, type, hour] of events) {
-    const at = new Date(start + hour * HOUR_MS).toISOString();
-    await recordEvent(carrier, voyageId, { portCall, type, at });
-  }
-}
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function fillField(page: Page, label: string, text: string) {
   const input = page.getByLabel(label, { exact: true });
@@ -87,13 +58,7 @@ test('takes a booking from request through demurrage to a paid statement', async
 });
 
 test('a disputed statement is amended and reissued', async ({ openApp }) => {
-  const { carrier, shipper, voyage, booking } = await createBooking('deposit_paid', {
-    laytimeTerms: LAYTIME_TERMS,
-  });
-  await recordPortCalls(carrier, voyage.id);
-  await carrier.api.post('/api/v1/voyages/{voyage_id}/complete', {
-    path: { voyage_id: voyage.id },
-  });
+  const { carrier, shipper, booking } = await createCompletedBooking();
   const url = `/bookings/${booking.id}/freight-statement`;
 
   const shipperPage = await openApp(shipper, url);

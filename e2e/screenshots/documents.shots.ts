@@ -1,19 +1,81 @@
+import type { Page } from '@playwright/test';
+
 import { signIn } from '../support/actors';
 import { createBooking } from '../support/bookings';
-import { chooseFile, expectPreviewPage, renderPdf } from '../support/documents';
+import { closeSheet, expectSheet, pressButton } from '../support/controls';
+import { chooseFile, expectPreviewPage, renderPdf, uploadPdf } from '../support/documents';
 import { expect, test } from '../support/fixtures';
+
+const LONG_DOCUMENT_NAME =
+  'Draught survey report after loading at Santos, signed by the master and both surveyors';
+
+async function failFirstPage(page: Page): Promise<void> {
+  await page.route('**/pages/1', (route) => route.fulfill({ status: 415 }));
+}
 
 test('documents', async ({ openApp, capture }) => {
   const page = await openApp(await signIn('farid@selat.example'), '/documents');
   await expect(page.getByText('Bill of lading').first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.locator('img[src$="/thumbnail"]').nth(5)).toBeAttached({ timeout: 60_000 });
   await capture(page, 'documents');
+
+  await pressButton(page, 'Add document');
+  await expectSheet(page, 'What is it for?');
+  await capture(page, 'document-scope');
+  await page.getByRole('dialog').getByRole('button', { name: /^KW-/ }).first().click();
+  await expectSheet(page, 'Add document');
+  await capture(page, 'document-source');
+  await closeSheet(page);
+
   await page.getByText('Bill of lading').first().click();
   await expectPreviewPage(page, 'Page 1 of 2');
   await capture(page, 'document');
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   await expect(page.getByRole('switch').first()).toBeVisible();
   await capture(page, 'document-sharing');
+  await closeSheet(page);
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Name and tags');
+  await expect(page.getByLabel('Tags', { exact: true })).toBeVisible();
+  await capture(page, 'document-edit');
+});
+
+test('document with a long name and a failed page', async ({ openApp, capture, browser }) => {
+  const { carrier, booking } = await createBooking();
+  const { id } = await uploadPdf(carrier, booking.id, await renderPdf(browser));
+  await carrier.api.patch('/api/v1/documents/{document_id}', {
+    path: { document_id: id },
+    body: { name: LONG_DOCUMENT_NAME, tags: ['Survey', 'Load port', 'Signed by the master'] },
+  });
+  const page = await openApp(carrier, '/documents');
+  await failFirstPage(page);
+  await pressButton(page, /Draught survey/);
+  await expectPreviewPage(page, 'Page 2 of 2');
+  await capture(page, 'document-page-failed');
+
+  await pressButton(page, 'Share');
+  await pressButton(page, 'Create link');
+  await page.getByLabel('Who is it for?').fill('Port agent');
+  await capture(page, 'document-link-form');
+  await pressButton(page, 'Create link');
+  const url = await page.getByText(/\/shared\//).innerText();
+  await capture(page, 'document-link-created');
+  await closeSheet(page);
+  await expect(page.getByText(/^Expires/)).toBeVisible();
+  await capture(page, 'document-sharing-link');
+
+  await page.goto(url);
+  await expect(page.getByText(/couldn’t be shown/).first()).toBeVisible();
+  await capture(page, 'document-link-page-failed');
+});
+
+test('refused upload', async ({ openApp, capture }) => {
+  const { carrier, voyage } = await createBooking();
+  const page = await openApp(carrier, `/voyages/${voyage.id}/documents`);
+  await chooseFile(page, 'Cargo manifest.pdf', Buffer.from('Not a PDF'));
+  await expect(page.getByText(/wasn’t uploaded/)).toBeVisible();
+  await capture(page, 'document-upload-refused');
 });
 
 test('first upload', async ({ openApp, capture, browser }) => {

@@ -1,6 +1,8 @@
 import type { Schema } from '../../mobile/src/core/api/types';
 import { signIn, type Actor } from '../support/actors';
+import { closeSheet, expectSheet, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { createCompletedBooking } from '../support/settlement';
 
 async function findBookingUrl({ api }: Actor, status: Schema<'StatementStatus'>): Promise<string> {
   const { items } = await api.get('/api/v1/bookings', { query: { group: 'past', limit: 100 } });
@@ -48,4 +50,23 @@ test('referred freight statement', async ({ openApp, capture }) => {
   await page.getByRole('button', { name: 'Amend' }).click();
   await expect(page.getByText('New total')).toBeVisible();
   await capture(page, 'freight-statement-amend');
+});
+
+test('shortfall and dispute', async ({ openApp, capture }) => {
+  const { carrier, shipper, booking } = await createCompletedBooking();
+  const url = `/bookings/${booking.id}/freight-statement`;
+  const page = await openApp(shipper, url);
+  await pressButton(page, 'Pay $21,500.00');
+  await expectSheet(page, 'Top up to pay');
+  await capture(page, 'freight-statement-shortfall');
+  await closeSheet(page);
+
+  await pressButton(page, 'Dispute');
+  await page.getByLabel('What is wrong?').fill('Rain stopped discharge for three hours.');
+  await capture(page, 'freight-statement-dispute');
+  await pressButton(page, 'Send dispute');
+
+  const carrierPage = await openApp(carrier, url);
+  await expect(carrierPage.getByText('Stays held during the dispute')).toBeVisible();
+  await capture(carrierPage, 'freight-statement-disputed');
 });

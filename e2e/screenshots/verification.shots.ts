@@ -1,10 +1,4 @@
-import { signIn } from '../support/actors';
-import {
-  BACK_OFFICE_URL,
-  openSection,
-  requestReviewerCode,
-  submitReviewerCode,
-} from '../support/backOffice';
+import { addMember, createOrganization, signIn } from '../support/actors';
 import { expect, test } from '../support/fixtures';
 
 const ADMINS_BY_STATUS = {
@@ -13,7 +7,6 @@ const ADMINS_BY_STATUS = {
   rejected: 'karim@delta.example',
   verified: 'sanne@kestrel.example',
 };
-const QUEUES = ['Verification', 'Withdrawals', 'Top-ups', 'Deposits', 'Organizations'];
 
 for (const [status, email] of Object.entries(ADMINS_BY_STATUS)) {
   test(`verification, ${status}`, async ({ openApp, capture }) => {
@@ -23,28 +16,9 @@ for (const [status, email] of Object.entries(ADMINS_BY_STATUS)) {
   });
 }
 
-test('back office', async ({ openApp, capture }) => {
-  test.slow();
-  const page = await openApp(null, BACK_OFFICE_URL);
-  await capture(page, 'back-office-sign-in');
-  await requestReviewerCode(page);
-  await capture(page, 'back-office-code');
-  await submitReviewerCode(page);
-  await openSection(page, 'Verification');
-  await capture(page, 'back-office-phone');
-
-  await page.setViewportSize({ width: 1100, height: 800 });
-  const listItems = page.getByRole('listitem');
-  for (const name of QUEUES) {
-    await openSection(page, name);
-    await capture(page, `back-office-${name.toLowerCase()}`);
-    await listItems.first().click();
-    await capture(page, `back-office-${name.toLowerCase()}-decision`);
-  }
-  for (const name of ['Overview', 'Log']) {
-    await openSection(page, name);
-    await capture(page, `back-office-${name.toLowerCase()}`);
-  }
-  await page.goto(`${BACK_OFFICE_URL}/verification/verified?search=nobody`);
-  await capture(page, 'back-office-empty');
+test('verification, to a viewer', async ({ openApp, capture }) => {
+  const admin = await createOrganization({ type: 'owner', name: 'Egret Lines', isVerified: false });
+  const page = await openApp(await addMember(admin, 'viewer'), '/verification');
+  await expect(page.getByText(/^Only an admin/)).toBeVisible();
+  await capture(page, 'verification-viewer');
 });

@@ -1,5 +1,6 @@
-import { createOrganization, signIn } from '../support/actors';
+import { addMember, createOrganization, signIn } from '../support/actors';
 import { createBooking } from '../support/bookings';
+import { closeSheet, expectSheet, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { fundWallet, payByCard } from '../support/wallet';
 
@@ -10,6 +11,20 @@ test('wallet', async ({ openApp, capture }) => {
 
   await page.getByRole('button', { name: /\d currencies/ }).click();
   await capture(page, 'wallet-currencies');
+  await closeSheet(page);
+
+  await pressButton(page, 'Download statement');
+  await expectSheet(page, 'Download statement');
+  await capture(page, 'wallet-statement');
+});
+
+test('large amounts, to a viewer', async ({ openApp, capture }) => {
+  const admin = await createOrganization({ type: 'shipper' });
+  await fundWallet(admin, '148250000000.00', 'IDR');
+  await admin.api.put('/api/v1/wallets/default', { body: { currency: 'IDR' } });
+  const page = await openApp(await addMember(admin, 'viewer'), '/wallet');
+  await expect(page.getByTestId('wallet-balance')).toBeVisible();
+  await capture(page, 'wallet-viewer');
 });
 
 test('withdrawal', async ({ openApp, capture }) => {

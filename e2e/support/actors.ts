@@ -32,11 +32,16 @@ export function createEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@keelway.example`;
 }
 
-export async function readSignInCode(email: string): Promise<string> {
-  const { items } = await callDevRoute<{ items: { text: string }[] }>(
+export async function readNewestMail(email: string): Promise<{ text: string; html: string }> {
+  const { items } = await callDevRoute<{ items: { text: string; html: string }[] }>(
     `/mailbox?email=${encodeURIComponent(email)}`,
   );
-  const code = items[0]?.text.match(/\b\d{6}\b/)?.[0];
+  if (!items[0]) throw new Error(`The mailbox has no mail to ${email}`);
+  return items[0];
+}
+
+export async function readSignInCode(email: string): Promise<string> {
+  const code = (await readNewestMail(email)).text.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`The newest mail to ${email} has no sign-in code`);
   return code;
 }
@@ -89,8 +94,12 @@ export async function createOrganization({
 }
 
 /** Adds a new user with `role` to the organization of `admin`. */
-export async function addMember(admin: Member, role: Schema<'Role'>): Promise<Member> {
-  const user = await createUser();
+export async function addMember(
+  admin: Member,
+  role: Schema<'Role'>,
+  displayName?: string,
+): Promise<Member> {
+  const user = await createUser(displayName);
   const { inviteCode } = await admin.api.post('/api/v1/invitations', {
     body: { email: user.email, role },
   });
