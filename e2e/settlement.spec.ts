@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { createTrade } from './support/bookings';
-import { pressButton } from './support/controls';
+import { fillField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createCompletedBooking, LAYTIME_TERMS, recordPortCalls } from './support/settlement';
 import { fundWallet, payByCard } from './support/wallet';
-
-async function fillField(page: Page, label: string, text: string) {
-  const input = page.getByLabel(label, { exact: true });
-  await input.click();
-  await input.fill(text);
-}
 
 test('takes a booking from request through demurrage to a paid statement', async ({ openApp }) => {
   test.slow();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { signIn } from '../support/actors';
 import { createBooking } from '../support/bookings';
-import { closeSheet, expectSheet, pressButton } from '../support/controls';
+import { closeSheet, expectSheet, fillField, pressButton } from '../support/controls';
 import { chooseFile, expectPreviewPage, renderPdf, uploadPdf } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 
@@ -16,7 +16,7 @@ async function failFirstPage(page: Page): Promise<void> {
 test('documents', async ({ openApp, capture }) => {
   const page = await openApp(await signIn('farid@selat.example'), '/documents');
   await expect(page.getByText('Bill of lading').first()).toBeVisible();
-  await expect(page.locator('img[src$="/thumbnail"]').nth(5)).toBeAttached({ timeout: 60_000 });
+  await expect(page.locator('[style*="/thumbnail"]').nth(6)).toBeVisible({ timeout: 60_000 });
   await capture(page, 'documents');
 
   await pressButton(page, 'Add document');
@@ -56,12 +56,12 @@ test('document with a long name and a failed page', async ({ openApp, capture, b
 
   await pressButton(page, 'Share');
   await pressButton(page, 'Create link');
-  await page.getByLabel('Who is it for?').fill('Port agent');
+  await fillField(page, 'Who is it for? (optional)', 'Port agent');
   await capture(page, 'document-link-form');
   await pressButton(page, 'Create link');
   const url = await page.getByText(/\/shared\//).innerText();
   await capture(page, 'document-link-created');
-  await closeSheet(page);
+  await pressButton(page, 'Close');
   await expect(page.getByText(/^Expires/)).toBeVisible();
   await capture(page, 'document-sharing-link');
 

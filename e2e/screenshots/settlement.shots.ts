@@ -1,6 +1,6 @@
 import type { Schema } from '../../mobile/src/core/api/types';
 import { signIn, type Actor } from '../support/actors';
-import { closeSheet, expectSheet, pressButton } from '../support/controls';
+import { closeSheet, expectSheet, fillField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createCompletedBooking } from '../support/settlement';
 
@@ -62,7 +62,7 @@ test('shortfall and dispute', async ({ openApp, capture }) => {
   await closeSheet(page);
 
   await pressButton(page, 'Dispute');
-  await page.getByLabel('What is wrong?').fill('Rain stopped discharge for three hours.');
+  await fillField(page, 'What is wrong?', 'Rain stopped discharge for three hours.');
   await capture(page, 'freight-statement-dispute');
   await pressButton(page, 'Send dispute');
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { PREVIEW_URL } from './environment';
 import { getSelectedVariants, runInVariant } from './variants';
 
 export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -27,9 +28,13 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
 export async function captureCurrentState(page: Page, name: string): Promise<void> {
   // A page that has a width of its own, such as the back office, varies only in colour.
   const isPhone = page.viewportSize()?.width === PHONE_WIDTH;
+  // A server page or a mail has neither the app's language setting nor its text size.
+  const isApp = page.url().startsWith(PREVIEW_URL);
   for (const variant of getSelectedVariants()) {
     if (!isPhone && (variant.viewport || variant.fontScale)) continue;
-    await runInVariant(page, variant, async () => {
+    if (!isApp && variant.fontScale) continue;
+    const language = isApp ? variant.language : undefined;
+    await runInVariant(page, { ...variant, language }, async () => {
       await writeScreenshot(page, variant.name, name);
       if (variant.name !== 'light') return;
       expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);

@@ -14,3 +14,10 @@ export async function closeSheet(page: Page): Promise<void> {
   await pressButton(page, 'Close');
   await expect(page.getByRole('dialog')).toHaveCount(sheetCount - 1);
 }
+
+/** The click waits for a sheet to stop moving; `fill` alone would scroll it out of place. */
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  const input = page.getByLabel(label, { exact: true });
+  await input.click();
+  await input.fill(text);
+}

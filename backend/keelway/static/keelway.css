@@ -250,6 +250,7 @@ h1 {
   gap: 12px;
   padding: 14vh 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .empty-state .button {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../core/api/errors';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, ErrorNotice, PageTitle, Screen, ScreenHeader, Text } from '../../ui';
+import { Button, ErrorNotice, PageTitle, Screen, ScreenHeader } from '../../ui';
+import { FieldMessage } from '../../ui/form';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { useSignInWithCode } from './queries';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -55,13 +56,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
         onChange={changeCode}
         isInvalid={Boolean(codeError)}
       />
-      {codeError ? (
-        <Text variant="bodySmall" tone="error" role="alert">
-          {codeError}
-        </Text>
-      ) : (
-        <ErrorNotice error={signIn.error} />
-      )}
+      {codeError ? <FieldMessage error={codeError} /> : <ErrorNotice error={signIn.error} />}
       <ResendCodeButton email={email} onResent={clearCode} />
     </Screen>
   );

@@ -33,12 +33,13 @@ export function MembershipList({
               title={name}
               subtitle={`${t(`types.${type}`)} · ${t(`roles.${role}`)}`}
               leading={<Avatar name={name} size={36} variant={isActive ? 'brand' : 'muted'} />}
-              trailing={
+              value={
                 count > 0 && (
                   <StatusPill tone="brand" label={tHome('organizationUnread', { count })} />
                 )
               }
-              selected={isActive}
+              selected={isActive || undefined}
+              chevron={false}
               onPress={() => onSelect(id)}
             />
           </View>

@@ -5,9 +5,8 @@ import { z } from 'zod';
 
 import { useLinkedInvitation } from '../../navigation/linkedInvitation';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Divider, SegmentedControl, Text } from '../../ui';
+import { IconButton, SegmentedControl, Text } from '../../ui';
 import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/form';
-import { AccountRow } from '../accounts/AccountRow';
 import { useAccount } from '../session';
 import { OrganizationFields, useOrganizationForm } from './OrganizationFields';
 import { useAcceptInvitation, useCreateOrganization } from './queries';
@@ -39,25 +38,25 @@ function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): Re
       onChange={setMode}
     />
   );
-  const accountRow = memberships.length === 0 && (
-    <>
-      <Divider />
-      <AccountRow />
-      <Button
-        variant="muted"
+  // A user with no organization has no drawer, so signing out and deletion are reached from here.
+  const headerProps = {
+    title: t('setup.title'),
+    subtitle: user.email,
+    headerTrailing: memberships.length === 0 && (
+      <IconButton
         icon={Settings}
         label={t('title', { ns: 'settings' })}
         onPress={() => navigation.navigate('Settings')}
       />
-    </>
-  );
+    ),
+  };
 
   if (mode === 'join') {
     return (
       <FormScreen
         key={mode}
         form={joinForm}
-        title={t('setup.title')}
+        {...headerProps}
         submitLabel={t('setup.join')}
         onSubmit={(values) => acceptInvitation.mutateAsync(values)}
       >
@@ -70,7 +69,6 @@ function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): Re
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        {accountRow}
       </FormScreen>
     );
   }
@@ -79,14 +77,13 @@ function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): Re
     <FormScreen
       key={mode}
       form={createForm}
-      title={t('setup.title')}
+      {...headerProps}
       submitLabel={t('setup.create')}
       onSubmit={(values) => createOrganization.mutateAsync(values)}
     >
       {modeControl}
       <Text tone="secondary">{t('setup.createExplanation')}</Text>
       <OrganizationFields control={createForm.control} />
-      {accountRow}
     </FormScreen>
   );
 }

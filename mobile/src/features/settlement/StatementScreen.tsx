@@ -16,6 +16,7 @@ import {
   QueryScreen,
   Screen,
   ScreenHeader,
+  SectionTitle,
 } from '../../ui';
 import { ConnectionRequiredNotice } from '../bookings/ConnectionRequiredNotice';
 import { ReportRow } from '../reports';
@@ -80,13 +81,7 @@ function LoadedStatement({ statement, onRefresh }: LoadedStatementProps): ReactN
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('title')}
-          subtitle={statement.reference}
-          trailing={<StatementStatusPill status={status} />}
-        />
-      }
+      header={<ScreenHeader title={t('title')} subtitle={statement.reference} />}
       footer={
         (primary ?? secondary) && (
           <>
@@ -104,7 +99,12 @@ function LoadedStatement({ statement, onRefresh }: LoadedStatementProps): ReactN
       {laytimeSource === 'incomplete_sof' && status !== 'paid' && (
         <Notice tone="warning" lead={t('incomplete.lead')} message={t('incomplete.message')} />
       )}
-      <Card label={revision > 1 ? t('revision', { revision }) : t('calculation')} gap="md">
+      <Card gap="md">
+        <SectionTitle
+          variant="label"
+          title={revision > 1 ? t('revision', { revision }) : t('calculation')}
+          trailing={<StatementStatusPill status={status} />}
+        />
         <StatementLines statement={statement} showSources />
       </Card>
       <ListGroup>

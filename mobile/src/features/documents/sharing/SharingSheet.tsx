@@ -58,13 +58,14 @@ function SharingLists({ documentId }: { documentId: string }): ReactNode {
   );
 }
 
-export function SharingSheet({ document, ...sheetProps }: SharingSheetProps): ReactNode {
+export function SharingSheet({ document, visible, onClose }: SharingSheetProps): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'sharing' });
   const [isCreatingLink, setIsCreatingLink] = useState(false);
   return (
     <>
       <Sheet
-        {...sheetProps}
+        visible={visible && !isCreatingLink}
+        onClose={onClose}
         title={t('title')}
         subtitle={document.name}
         footer={

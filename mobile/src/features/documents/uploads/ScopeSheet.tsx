@@ -1,10 +1,10 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../../core/api/types';
-import { ListRow, PagedRows, SegmentedControl, Sheet } from '../../../ui';
+import { Chip, ChipRow, ListRow, PagedRows, Sheet } from '../../../ui';
 import { usePagedQuery } from '../../session';
-import { ENTITY_ICONS } from '../entityIcons';
 import type { DocumentScope } from '../queries';
 
 const ENTITY_TYPES = ['booking', 'voyage', 'vessel', 'cargo_order'] as const;
@@ -26,10 +26,19 @@ interface ScopeSheetProps {
   onSelect: (scope: DocumentScope) => void;
 }
 
-function getRecordTitle(record: ListedRecord): string {
-  if ('imo' in record) return record.name;
-  if ('reference' in record) return `${record.reference} · ${record.commodity}`;
-  return 'vessel' in record ? record.vessel.name : record.commodity;
+function describeRecord(
+  record: ListedRecord,
+  t: TFunction<'documents', 'attach'>,
+): { title: string; subtitle: string } {
+  if ('imo' in record) return { title: record.name, subtitle: t('imo', { imo: record.imo }) };
+  const route = t('route', {
+    from: record.loadPortDetails.name,
+    to: record.dischargePortDetails.name,
+  });
+  if ('reference' in record) {
+    return { title: record.reference, subtitle: `${record.commodity}\n${route}` };
+  }
+  return { title: 'vessel' in record ? record.vessel.name : record.commodity, subtitle: route };
 }
 
 function RecordRows({
@@ -44,16 +53,7 @@ function RecordRows({
       renderItem={(record) => (
         <ListRow
           key={record.id}
-          icon={ENTITY_ICONS[entityType]}
-          title={getRecordTitle(record)}
-          subtitle={
-            'imo' in record
-              ? t('imo', { imo: record.imo })
-              : t('route', {
-                  from: record.loadPortDetails.name,
-                  to: record.dischargePortDetails.name,
-                })
-          }
+          {...describeRecord(record, t)}
           onPress={() => onSelect({ entityType, entityId: record.id })}
         />
       )}
@@ -67,11 +67,17 @@ export function ScopeSheet({ onSelect, ...sheetProps }: ScopeSheetProps): ReactN
   const [entityType, setEntityType] = useState<RecordType>('booking');
   return (
     <Sheet {...sheetProps} title={t('title')}>
-      <SegmentedControl
-        options={ENTITY_TYPES.map((value) => ({ value, label: t(value) }))}
-        value={entityType}
-        onChange={setEntityType}
-      />
+      <ChipRow wrap role="tablist">
+        {ENTITY_TYPES.map((value) => (
+          <Chip
+            key={value}
+            role="tab"
+            label={t(value)}
+            selected={value === entityType}
+            onPress={() => setEntityType(value)}
+          />
+        ))}
+      </ChipRow>
       <RecordRows entityType={entityType} onSelect={onSelect} />
     </Sheet>
   );
