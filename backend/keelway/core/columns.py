@@ -3,8 +3,10 @@
 from datetime import UTC, datetime
 from enum import StrEnum
 
-from sqlalchemy import Dialect, Enum, Numeric, String, TypeDecorator
+from sqlalchemy import Date, Dialect, Enum, Numeric, String, TypeDecorator, bindparam
 from sqlalchemy.dialects.mysql import DATETIME
+
+from keelway.core.clock import get_now, get_today
 
 # The default collation ignores case and accents, which is wrong for ids, addresses and keys.
 BINARY_COLLATION = "utf8mb4_bin"
@@ -37,6 +39,10 @@ class UtcDateTime(TypeDecorator[datetime]):
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
         return None if value is None else value.replace(tzinfo=UTC)
 
+
+# For statements that are built once. The clock is read at each execution.
+NOW = bindparam("now", callable_=get_now, type_=UtcDateTime)
+TODAY = bindparam("today", callable_=get_today, type_=Date)
 
 # Stored as VARCHAR, so that a new member needs no migration.
 STRING_ENUM = Enum(

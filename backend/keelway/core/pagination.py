@@ -69,7 +69,7 @@ class PagedStatement:
     @cached_property
     def _next_page_statement(self) -> AnySelect:
         columns = self._sort_columns
-        values = [bindparam(f"after_{index}") for index in range(len(columns))]
+        values: list[object] = [bindparam(f"after_{index}") for index in range(len(columns))]
         return self._statement.where(_build_after_condition(columns, values, self._is_descending))
 
 

@@ -2,13 +2,18 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 
 from keelway.core.database import db
 from keelway.core.i18n import _
 from keelway.core.outbox import enqueue_message, register_outbox_handler
 from keelway.core.status_events import EntityType
-from keelway.market.filters import build_conditions, select_visible_listings
+from keelway.market.filters import (
+    Condition,
+    build_condition,
+    build_parameters,
+    select_visible_listings,
+)
 from keelway.market.models import Listing, ListingKind, SavedSearch
 from keelway.market.schemas import ListingCard, MarketFilters
 from keelway.notifications.sending import NotificationContent, notify_user
@@ -53,13 +58,15 @@ def _list_matching_searches(listing: Listing) -> list[SavedSearch]:
     matches: list[SavedSearch] = []
     for start in range(0, len(candidates), SEARCHES_PER_STATEMENT):
         batch = candidates[start : start + SEARCHES_PER_STATEMENT]
-        tests = [
-            and_(*build_conditions(search.tab, MarketFilters(**search.filters))).label(None)
-            for search in batch
-        ]
+        tests = [_build_search_condition(search).label(None) for search in batch]
         results = db.session.execute(select(*tests).where(Listing.id == listing.id)).one()
         matches += [search for search, is_match in zip(batch, results, strict=True) if is_match]
     return matches
+
+
+def _build_search_condition(search: SavedSearch) -> Condition:
+    parameters = build_parameters(search.tab, MarketFilters(**search.filters))
+    return build_condition(parameters, lambda name: bindparam(name, parameters[name], unique=True))
 
 
 def _list_candidate_searches(listing: Listing) -> Sequence[SavedSearch]:

@@ -5,20 +5,33 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
 from sqlalchemy import bindparam, delete, select, update
 
-from keelway.core.database import db, execute_statement, insert_rows
+from keelway.core.database import execute_statement, fetch_rows, insert_rows
 from keelway.core.money import AMOUNT_LIMIT, Currency
 from keelway.core.shipping import Packaging, VesselType
 from keelway.market.alerts import enqueue_alerts
 from keelway.market.filters import select_visible_listings
-from keelway.market.models import MAX_SEARCH_TEXT_LENGTH, Listing, ListingKind, MarketTab
+from keelway.market.models import (
+    MAX_SEARCH_TEXT_LENGTH,
+    MAX_WORD_LENGTH,
+    Listing,
+    ListingKind,
+    ListingWord,
+    MarketTab,
+)
 from keelway.market.schemas import ListingCard, ListingPort
-from keelway.ports.catalog import get_port
+from keelway.ports.catalog import get_cell, get_port
 from keelway.ports.search import normalize_name
 
 _UPDATE_STATEMENT = update(Listing).where(Listing.id == bindparam("listing_id"))
+_SAME_TEXT_UPDATE_STATEMENT = _UPDATE_STATEMENT.where(Listing.search_text == bindparam("text"))
+_DELETE_WORDS_STATEMENT = delete(ListingWord).filter_by(listing_id=bindparam("listing_id"))
+_VISIBLE_VESSEL_STATEMENT = (
+    select_visible_listings(Listing.id).where(Listing.vessel_id == bindparam("vessel_id")).limit(1)
+)
 _DELETE_STATEMENT = delete(Listing).where(Listing.source_id == bindparam("source_id"))
 _DELETE_OTHERS_STATEMENT = _DELETE_STATEMENT.where(Listing.id.not_in(bindparam("listing_ids")))
 _VOYAGE_CARDS_STATEMENT = (
@@ -105,7 +118,7 @@ def sync_vessel_particulars(vessel: ListedVessel) -> None:
     particulars = {"title": vessel.name, "vessel_type": vessel.type, "dwt": vessel.dwt}
     for row in execute_statement(_VOYAGE_CARDS_STATEMENT, vessel_id=vessel.id).all():
         card = ListingCard.model_validate_json(row.card).model_copy(update=particulars)
-        execute_statement(_UPDATE_STATEMENT, listing_id=card.id, **build_listing_columns(card))
+        _update_listing(card.id, build_listing_columns(card))
 
 
 def remove_listing(source_id: str) -> None:
@@ -114,8 +127,7 @@ def remove_listing(source_id: str) -> None:
 
 def is_vessel_on_market(vessel_id: str) -> bool:
     """Return whether the vessel or one of its voyages is on the Market."""
-    statement = select_visible_listings(Listing.id).where(Listing.vessel_id == vessel_id)
-    return db.session.scalar(statement.limit(1)) is not None
+    return bool(fetch_rows(_VISIBLE_VESSEL_STATEMENT, vessel_id=vessel_id))
 
 
 def _build_vessel_card(vessel: ListedVessel) -> ListingCard:
@@ -143,14 +155,44 @@ def _store_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
     new_rows = {}
     for card in cards:
         columns = build_listing_columns(card)
-        if not execute_statement(_UPDATE_STATEMENT, listing_id=card.id, **columns).rowcount:
+        if not _update_listing(card.id, columns):
             new_rows[card.id] = columns | {"id": card.id, "source_id": source_id}
     if new_rows:
         insert_rows(Listing, list(new_rows.values()))
+        insert_rows(
+            ListingWord,
+            [
+                word
+                for listing_id, row in new_rows.items()
+                for word in build_word_rows(listing_id, row)
+            ],
+        )
         enqueue_alerts(list(new_rows))
 
 
-def build_listing_columns(card: ListingCard) -> dict[str, object]:
+def _update_listing(listing_id: str, columns: dict[str, Any]) -> bool:
+    """Return whether the listing exists. Its words are rewritten only if its text changed."""
+    parameters = columns | {"listing_id": listing_id}
+    if execute_statement(
+        _SAME_TEXT_UPDATE_STATEMENT, **parameters, text=columns["search_text"]
+    ).rowcount:
+        return True
+    if not execute_statement(_UPDATE_STATEMENT, **parameters).rowcount:
+        return False
+    execute_statement(_DELETE_WORDS_STATEMENT, listing_id=listing_id)
+    insert_rows(ListingWord, build_word_rows(listing_id, columns))
+    return True
+
+
+def build_word_rows(listing_id: str, columns: dict[str, Any]) -> list[dict[str, object]]:
+    words = {word[:MAX_WORD_LENGTH] for word in columns["search_text"].split()}
+    return [
+        {"tab": columns["tab"], "word": word, "listing_id": listing_id} for word in sorted(words)
+    ]
+
+
+def build_listing_columns(card: ListingCard) -> dict[str, Any]:
+    port = get_port(card.load_port) if card.load_port else None
     card.load_port_details = _describe_port(card.load_port)
     card.discharge_port_details = _describe_port(card.discharge_port)
     return {
@@ -163,6 +205,9 @@ def build_listing_columns(card: ListingCard) -> dict[str, object]:
         "available_t": card.available_t,
         "load_port": card.load_port,
         "discharge_port": card.discharge_port,
+        "load_cell": port and get_cell(port),
+        "load_lat": port and port.lat,
+        "load_lon": port and port.lon,
         "sort_date": card.laycan_start or date.max,
         "end_date": card.laycan_end or date.max,
         "sort_rate": _calculate_sort_rate(card),

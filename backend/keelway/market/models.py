@@ -3,22 +3,34 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import JSON, BigInteger, ForeignKey, Index, Numeric, String, Text
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    Double,
+    ForeignKey,
+    Index,
+    Numeric,
+    SmallInteger,
+    String,
+    Text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import BINARY_COLLATION, ID, NAME, TONNES
-from keelway.core.database import Entity
+from keelway.core.database import Base, Entity
 from keelway.core.shipping import Packaging, VesselType
 
-MATCHING_INDEX = "ix_listings_matching"
 # Keeps a search index within InnoDB's 3,072 bytes.
 MAX_SEARCH_TEXT_LENGTH = 500
+MAX_WORD_LENGTH = 20
 FILTERED_COLUMNS = (
     "sort_date",
     "end_date",
     "load_port",
     "discharge_port",
+    "load_lat",
+    "load_lon",
     "vessel_type",
     "packaging",
     "dwt",
@@ -38,10 +50,25 @@ class ListingKind(StrEnum):
     CARGO = "cargo"
 
 
-def _build_search_index(name: str, *leading_columns: str) -> Index:
+def _build_sort_index(name: str, *sort_columns: str) -> Index:
     """Append every column that a filter tests, so that a rejected listing costs no row read."""
-    columns = dict.fromkeys(("tab", *leading_columns, "id", *FILTERED_COLUMNS))
+    columns = dict.fromkeys(("tab", *sort_columns, "id", *FILTERED_COLUMNS))
     return Index(f"ix_listings_{name}", *columns)
+
+
+def _build_filter_index(name: str, *, without: str | None = None) -> Index:
+    """Also append the sort keys. MySQL 8.4 cannot cover a query with more than 15 columns."""
+    columns = (
+        "tab",
+        name,
+        "sort_date",
+        "end_date",
+        "id",
+        *FILTERED_COLUMNS,
+        "sort_rate",
+        "sort_recency",
+    )
+    return Index(f"ix_listings_{name}", *dict.fromkeys(each for each in columns if each != without))
 
 
 class Listing(Entity):
@@ -53,23 +80,15 @@ class Listing(Entity):
 
     __tablename__ = "listings"
     __table_args__ = (
-        _build_search_index("laycan", "sort_date"),
-        _build_search_index("rate", "sort_rate"),
-        _build_search_index("newest", "sort_recency"),
-        _build_search_index("load_port", "load_port", "sort_date"),
-        _build_search_index("discharge_port", "discharge_port", "sort_date"),
-        # Holds every column that matching tests, so a rejected listing costs no row read.
-        Index(
-            MATCHING_INDEX,
-            "tab",
-            "load_port",
-            "sort_date",
-            "end_date",
-            "discharge_port",
-            "available_t",
-            "vessel_type",
-            "packaging",
-        ),
+        _build_sort_index("laycan", "sort_date", "end_date"),
+        _build_sort_index("rate", "sort_rate"),
+        _build_sort_index("newest", "sort_recency"),
+        _build_filter_index("load_port"),
+        _build_filter_index("discharge_port"),
+        _build_filter_index("load_cell", without="load_port"),
+        _build_filter_index("end_date"),
+        _build_filter_index("dwt"),
+        _build_filter_index("available_t"),
     )
 
     source_id: Mapped[str] = mapped_column(ID, index=True)
@@ -83,6 +102,10 @@ class Listing(Entity):
     available_t: Mapped[Decimal] = mapped_column(TONNES)
     load_port: Mapped[str | None] = mapped_column(String(5))
     discharge_port: Mapped[str | None] = mapped_column(String(5))
+    # The grid cell and the position of the load port.
+    load_cell: Mapped[int | None] = mapped_column(SmallInteger)
+    load_lat: Mapped[float | None] = mapped_column(Double)
+    load_lon: Mapped[float | None] = mapped_column(Double)
     # Both are date.max for a vessel without windows, which then sorts last and never expires.
     sort_date: Mapped[date]
     end_date: Mapped[date]
@@ -96,6 +119,18 @@ class Listing(Entity):
     search_text: Mapped[str] = mapped_column(String(MAX_SEARCH_TEXT_LENGTH, BINARY_COLLATION))
     # ListingCard as JSON. Decoding one column is several times faster than decoding twenty.
     card: Mapped[str] = mapped_column(Text)
+
+
+class ListingWord(Base):
+    """A word of a listing's `search_text`, by which a search for a rare word avoids a scan."""
+
+    __tablename__ = "listing_words"
+
+    tab: Mapped[MarketTab] = mapped_column(primary_key=True)
+    word: Mapped[str] = mapped_column(String(MAX_WORD_LENGTH, BINARY_COLLATION), primary_key=True)
+    listing_id: Mapped[str] = mapped_column(
+        ForeignKey("listings.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
 
 
 class SavedSearch(Entity):

@@ -10,6 +10,7 @@ from keelway.ports.distance import Position, calculate_great_circle_nm
 
 PORTS_PATH = Path(__file__).parent / "data" / "ports.csv"
 ALIAS_SEPARATOR = "|"
+CELL_SIZE_DEG = 5
 
 
 @dataclass(frozen=True, slots=True)
@@ -70,3 +71,15 @@ def find_ports_within(code: str, radius_nm: float) -> tuple[Port, ...]:
     codes = [other for other, distance in distances.items() if distance <= radius_nm]
     codes.sort(key=lambda other: (distances[other], other != code))
     return tuple(map(get_port, codes))
+
+
+def get_cell(port: Port) -> int:
+    """Return the number of the grid cell that holds `port`. Listings store it."""
+    row, column = (port.lat + 90) // CELL_SIZE_DEG, (port.lon + 180) // CELL_SIZE_DEG
+    return int(row * (360 // CELL_SIZE_DEG) + column)
+
+
+@lru_cache(maxsize=4096)
+def find_cells_within(code: str, radius_nm: float) -> tuple[int, ...]:
+    """Return the grid cells that hold a port within `radius_nm` of the port `code`."""
+    return tuple(sorted(set(map(get_cell, find_ports_within(code, radius_nm)))))

@@ -1,10 +1,18 @@
+from dataclasses import replace
 from datetime import timedelta
 
 from keelway.core.money import Currency
+from keelway.market import search
 from keelway.market.schemas import ListingPage
 from keelway.organizations.models import VerificationStatus
 from keelway.organizations.verification import change_verification_status
-from tests.market.factories import create_listing, get_future_date, search_source_ids
+from tests.market.factories import (
+    Source,
+    create_listing,
+    get_future_date,
+    search_source_ids,
+    write_listing,
+)
 from tests.organizations.factories import create_admin
 from tests.support.application import call_service, record_statements
 from tests.support.client import get_json
@@ -25,7 +33,7 @@ def test_search_takes_two_statements():
         create_listing(owner)
 
     with record_statements() as statements:
-        get_json(owner.get("/market/vessels", nearPort="BRSSZ", text="heron"))
+        get_json(owner.get("/market/vessels", nearPort="BRSSZ", vesselType="bulk"))
 
     assert len(statements) == 2
 
@@ -85,3 +93,23 @@ def test_listing_leaves_when_its_organization_loses_verification():
     call_service(change_verification_status, owner.org_id, VerificationStatus.REJECTED, None)
 
     assert search_source_ids(create_admin()) == []
+
+
+def test_text_finds_a_renamed_listing_only_by_its_new_name():
+    owner = create_admin()
+    source = Source(owner.org_id, "voyage", title="Baltic Heron")
+    call_service(write_listing, source)
+
+    call_service(write_listing, replace(source, title="Cape Pearl"))
+
+    assert search_source_ids(owner, text="pearl") == [source.id]
+    assert search_source_ids(owner, text="heron") == []
+
+
+def test_common_word_finds_the_same_listings_as_a_rare_one(monkeypatch):
+    owner = create_admin()
+    sources = [Source(owner.org_id, "voyage", title=title) for title in ("Heron", "Pearl")]
+    call_service(lambda: [write_listing(source) for source in sources])
+    monkeypatch.setattr(search, "COMMON_WORD_LISTING_COUNT", 1)
+
+    assert search_source_ids(owner, text="heron") == [sources[0].id]

@@ -1,0 +1,107 @@
+"""Index the listings by area, size, end date and word"""
+
+import sqlalchemy as sa
+from alembic import op
+
+from keelway.ports.catalog import get_cell, get_port
+
+revision = "0024"
+down_revision = "0023"
+
+BATCH_SIZE = 5000
+OLD_INDEX_NAMES = ("laycan", "rate", "newest", "load_port", "discharge_port", "matching")
+SORT_COLUMNS = {
+    "laycan": ("sort_date", "end_date"),
+    "rate": ("sort_rate",),
+    "newest": ("sort_recency",),
+}
+FILTER_INDEX_NAMES = ("load_port", "discharge_port", "load_cell", "end_date", "dwt", "available_t")
+FILTERED_COLUMNS = (
+    "sort_date",
+    "end_date",
+    "load_port",
+    "discharge_port",
+    "load_lat",
+    "load_lon",
+    "vessel_type",
+    "packaging",
+    "dwt",
+    "available_t",
+    "search_text",
+)
+
+
+def upgrade() -> None:
+    for name in OLD_INDEX_NAMES:
+        op.drop_index(f"ix_listings_{name}", "listings")
+    op.add_column("listings", sa.Column("load_cell", sa.SmallInteger(), nullable=True))
+    op.add_column("listings", sa.Column("load_lat", sa.Double(), nullable=True))
+    op.add_column("listings", sa.Column("load_lon", sa.Double(), nullable=True))
+    _fill_positions()
+    _create_indexes()
+
+    words = op.create_table(
+        "listing_words",
+        sa.Column(
+            "tab",
+            sa.Enum("vessels", "cargo", name="markettab", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("word", sa.String(length=20, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "listing_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False, index=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name="fk_listing_words_listing_id", ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("tab", "word", "listing_id"),
+    )
+    _fill_words(words)
+
+
+def _create_indexes() -> None:
+    for name, sort_columns in SORT_COLUMNS.items():
+        columns = dict.fromkeys(("tab", *sort_columns, "id", *FILTERED_COLUMNS))
+        op.create_index(f"ix_listings_{name}", "listings", list(columns))
+    for name in FILTER_INDEX_NAMES:
+        columns = dict.fromkeys(
+            (
+                "tab",
+                name,
+                "sort_date",
+                "end_date",
+                "id",
+                *FILTERED_COLUMNS,
+                "sort_rate",
+                "sort_recency",
+            )
+        )
+        if name == "load_cell":
+            del columns["load_port"]
+        op.create_index(f"ix_listings_{name}", "listings", list(columns))
+
+
+def _fill_positions() -> None:
+    connection = op.get_bind()
+    op.create_index("ix_listings_backfill", "listings", ["load_port"])
+    codes = sa.text("SELECT DISTINCT load_port FROM listings WHERE load_port IS NOT NULL")
+    for port in map(get_port, connection.scalars(codes).all()):
+        connection.execute(
+            sa.text(
+                "UPDATE listings SET load_cell = :cell, load_lat = :lat, load_lon = :lon"
+                " WHERE load_port = :code"
+            ),
+            {"cell": get_cell(port), "lat": port.lat, "lon": port.lon, "code": port.code},
+        )
+    op.drop_index("ix_listings_backfill", "listings")
+
+
+def _fill_words(words: sa.Table) -> None:
+    listings = op.get_bind().execute(sa.text("SELECT id, tab, search_text FROM listings"))
+    for batch in listings.partitions(BATCH_SIZE):
+        rows = [
+            {"tab": tab, "word": word, "listing_id": listing_id}
+            for listing_id, tab, search_text in batch
+            for word in {word[:20] for word in search_text.split()}
+        ]
+        op.bulk_insert(words, rows)
