@@ -21,7 +21,9 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
 
 /** Runs in the page. The limits never reach the DOM, so they are read from React's props. */
 function addScaledTextRules(fontScale: number): void {
-  const texts = document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea');
+  const texts = document.querySelectorAll<HTMLElement>(
+    '[dir="auto"], [dir="auto"] span, input, textarea',
+  );
   const rules = [...texts].map((element, index) => {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
     let fiber = fiberEntry?.[1] as ReactFiber | null | undefined;

@@ -33,7 +33,11 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     storage: createMemoryStorage(),
     subscribeToOnlineStatus: () => () => {},
     subscribeToForegroundStatus: () => () => {},
-    device: { name: 'Pixel 9', getLanguageTags: () => ['en-GB'] },
+    device: {
+      name: 'Pixel 9',
+      getLanguageTags: () => ['en-GB'],
+      openSettings: jest.fn(async () => {}),
+    },
     passkeys: { isSupported: true, createCredential: jest.fn(), getCredential: jest.fn() },
     biometrics: { checkEnrollment: async () => true, verifyUser: async () => true },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },

@@ -27,7 +27,11 @@ export const previewAdapters: PlatformAdapters = {
   storage: createBrowserStorage('storage:'),
   subscribeToOnlineStatus,
   subscribeToForegroundStatus,
-  device: { name: 'Browser preview', getLanguageTags: () => [...navigator.languages] },
+  device: {
+    name: 'Browser preview',
+    getLanguageTags: () => [...navigator.languages],
+    openSettings: async () => alert('Change this permission in the browser’s site settings.'),
+  },
   passkeys: browserPasskeys,
   biometrics: {
     checkEnrollment: async () => true,

@@ -21,6 +21,8 @@ export interface Device {
   name: string | null;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** Opens the system's page of this app's permissions. */
+  openSettings(): Promise<void>;
 }
 
 export interface Haptics {

@@ -95,6 +95,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   trailing: { maxWidth: '50%', alignItems: 'flex-end' },
-  stackedValue: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  stackedValue: { flexDirection: 'row', paddingTop: spacing.xs },
   check: { width: CHECK_SIZE },
 });

@@ -25,6 +25,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
             tone={member.role === 'admin' ? 'info' : 'neutral'}
           />
         }
+        chevron={isEditable}
         onPress={isEditable ? () => setIsEditing(true) : undefined}
       />
       {isEditing && (

@@ -2,7 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { NotificationPermission } from '../../platform/localNotifications';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -17,7 +16,7 @@ interface PermissionNoticeProps {
 /** Explains alerts before the system asks for permission. */
 export function PermissionNotice({ showDenial }: PermissionNoticeProps): ReactNode {
   const { t } = useTranslation('notifications');
-  const { localNotifications, reportError } = usePlatform();
+  const { device, localNotifications, reportError } = usePlatform();
   const showErrorToast = useErrorToast();
   const isForeground = useIsForeground();
   const [permission, setPermission] = useState<NotificationPermission>();
@@ -32,7 +31,7 @@ export function PermissionNotice({ showDenial }: PermissionNoticeProps): ReactNo
   }
 
   if (permission === 'denied' && showDenial) {
-    const onPress = (): void => void Linking.openSettings().catch(showErrorToast);
+    const onPress = (): void => void device.openSettings().catch(showErrorToast);
     return (
       <Notice
         tone="warning"

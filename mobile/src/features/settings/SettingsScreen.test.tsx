@@ -47,11 +47,14 @@ test('restores a notification switch whose change was not saved', async () => {
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Bookings' })).toBeChecked());
 });
 
-test('says when the system blocks alerts', async () => {
+test('links to the settings when the system blocks alerts', async () => {
   fakeApi.on('get', PREFERENCES_URL, createPage([]));
   const localNotifications = createFakeLocalNotifications({ getPermission: async () => 'denied' });
+  const { adapters } = await renderScreen(NotificationPreferencesScreen, {
+    adapters: { localNotifications },
+  });
 
-  await renderScreen(NotificationPreferencesScreen, { adapters: { localNotifications } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
 
-  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(adapters.device.openSettings).toHaveBeenCalled();
 });

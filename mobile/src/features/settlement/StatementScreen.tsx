@@ -72,6 +72,7 @@ function LoadedStatement({ statement, onRefresh }: LoadedStatementProps): ReactN
       <Button
         variant={action === primary ? 'primary' : 'muted'}
         fill={action === primary || !primary}
+        fillWhenWrapped
         label={t(`actions.${action}.button`, text)}
         disabled={!isOnline}
         onPress={() => startAction(action)}

@@ -49,7 +49,7 @@ export function BalanceCard({ overview, currency, onSelectCurrency }: BalanceCar
     <>
       <Card variant="hero" gap="lg">
         <Stack gap="xs">
-          <Row justify="space-between">
+          <Row justify="space-between" wrap>
             <Text variant="label">{t('balance.available', { currency })}</Text>
             <Touchable style={styles.inlineButton} onPress={() => setOpenSheet('currencies')}>
               <Text variant="caption" weight="medium">

@@ -4,7 +4,6 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { useFormat } from '../../../i18n/useFormat';
 import { CameraPermissionError, type PickedFile } from '../../../platform/files';
@@ -24,7 +23,7 @@ interface FileSourceSheetProps {
 export function FileSourceSheet({ onPick, ...sheetProps }: FileSourceSheetProps): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'upload' });
   const format = useFormat();
-  const { files } = usePlatform();
+  const { device, files } = usePlatform();
   const showErrorToast = useErrorToast();
 
   /** A camera's own name for a photo is a counter or a UUID. */
@@ -48,7 +47,7 @@ export function FileSourceSheet({ onPick, ...sheetProps }: FileSourceSheetProps)
       icon: Camera,
       action: {
         label: t('openSettings'),
-        onPress: () => void Linking.openSettings().catch(showErrorToast),
+        onPress: () => void device.openSettings().catch(showErrorToast),
       },
     });
   }

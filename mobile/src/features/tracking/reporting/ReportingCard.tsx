@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { usePlatform } from '../../../platform/PlatformContext';
 import { ConfirmSheet, ListGroup, Notice, SwitchRow } from '../../../ui';
 import { useErrorToast, useUser } from '../../session';
 import type { TrackedVoyage } from '../queries';
@@ -11,6 +11,7 @@ import { useReporting } from './useReporting';
 export function ReportingCard({ voyage }: { voyage: TrackedVoyage }): ReactNode {
   const { t } = useTranslation('tracking', { keyPrefix: 'reporting' });
   const { isSharingLocation } = useUser();
+  const { device } = usePlatform();
   const showErrorToast = useErrorToast();
   const { permission, isReporting, otherReporterName: name, start, stop } = useReporting(voyage);
   const [isExplaining, setIsExplaining] = useState(false);
@@ -22,7 +23,7 @@ export function ReportingCard({ voyage }: { voyage: TrackedVoyage }): ReactNode 
 
   if (permission === undefined || permission === 'unsupported') return null;
   if (permission === 'denied') {
-    const onPress = (): void => void Linking.openSettings().catch(showErrorToast);
+    const onPress = (): void => void device.openSettings().catch(showErrorToast);
     return <Notice message={t('denied')} action={{ label: t('openSettings'), onPress }} />;
   }
   const ownStatus = t(isReporting ? 'on' : 'off');

@@ -63,6 +63,7 @@ export function TopUpProgress({
       <ButtonRow>
         <Button
           fill={!canTryAgain}
+          fillWhenWrapped
           variant={canTryAgain ? 'muted' : 'primary'}
           label={bookingId ? t('deposit.backToBooking') : t('actions.done', { ns: 'common' })}
           onPress={() =>

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '../../../i18n/useFormat';
 import { Text } from '../../../ui';
-import { getAmountVariant } from '../BalanceAmount';
 import type { TransactionSummary } from '../queries';
+import { useLargeAmountProps } from '../useLargeAmountProps';
 import { formatTransactionAmount } from './presentation';
+
+// The scale limit keeps a long amount on one line.
+const ROW_PROPS = { variant: 'bodyStrong', tabular: true, maxFontSizeMultiplier: 1.5 } as const;
 
 interface TransactionAmountProps {
   transaction: TransactionSummary;
@@ -13,16 +16,16 @@ interface TransactionAmountProps {
 
 export function TransactionAmount({ transaction, isLarge }: TransactionAmountProps): ReactNode {
   const text = formatTransactionAmount(transaction, useFormat());
+  const largeProps = useLargeAmountProps(text);
   const isFailed = transaction.status === 'failed';
   const isCredited = transaction.status === 'succeeded' && transaction.direction === 'incoming';
   const resolvedTone = isCredited ? 'success' : 'neutral';
   return (
     <Text
-      variant={isLarge ? getAmountVariant(text.length) : 'bodyStrong'}
+      {...(isLarge ? largeProps : ROW_PROPS)}
       tone={isFailed ? 'secondary' : resolvedTone}
       weight={isFailed ? 'regular' : undefined}
       strikethrough={isFailed}
-      tabular={!isLarge}
     >
       {text}
     </Text>
