@@ -1,12 +1,18 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.accounts.models import User
 from keelway.accounts.schemas import ProfilePatch
-from keelway.core.database import db, get_entity, insert_entity
+from keelway.core.database import (
+    db,
+    get_entity,
+    insert_entity,
+)
+
+_EMAIL_STATEMENT = select(User).filter_by(email=bindparam("email"))
 
 
 def find_user_by_email(email: str) -> User | None:
-    return db.session.scalar(select(User).where(User.email == email))
+    return db.session.scalar(_EMAIL_STATEMENT, {"email": email})
 
 
 def get_or_create_user(email: str, language: str) -> User:

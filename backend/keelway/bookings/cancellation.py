@@ -9,7 +9,7 @@ from keelway.bookings.access import (
 from keelway.bookings.actions import BookingAction, get_booking_role
 from keelway.bookings.ending import end_booking_as_party
 from keelway.bookings.messages import notify_cancellation_dismissed, notify_cancellation_proposed
-from keelway.bookings.models import Booking, BookingEndReason, BookingRole
+from keelway.bookings.models import BookingEndReason, BookingRole
 from keelway.cargo.access import get_own_cargo_order, lock_own_cargo_order
 from keelway.cargo.lifecycle import change_cargo_order_status
 from keelway.cargo.models import CargoOrderStatus
@@ -69,14 +69,14 @@ def cancel_voyage(actor: Actor, voyage_id: str) -> None:
 def cancel_cargo_order(actor: Actor, cargo_order_id: str) -> None:
     """Cancel a cargo order of which no part has sailed, and its bookings."""
     get_own_cargo_order(actor, cargo_order_id)
-    is_for_order = Booking.cargo_order_id == cargo_order_id
+    bookings = list_unfinished_bookings("cargo_order_id", cargo_order_id)
     # Voyages precede cargo orders in the lock order.
-    for voyage_id in sorted({item.voyage_id for item in list_unfinished_bookings(is_for_order)}):
+    for voyage_id in sorted({booking.voyage_id for booking in bookings}):
         lock_entity(Voyage, voyage_id)
     order = lock_own_cargo_order(actor, cargo_order_id)
     change_cargo_order_status(order, CargoOrderStatus.CANCELLED, actor.user_id)
     # Listed again, because bookings could change until the order was locked.
-    for booking in list_unfinished_bookings(is_for_order):
+    for booking in list_unfinished_bookings("cargo_order_id", cargo_order_id):
         end_booking_as_party(actor, lock_booking(booking), BookingEndReason.CARGO_ORDER_CANCELLED)
 
 

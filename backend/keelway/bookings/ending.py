@@ -40,7 +40,8 @@ def end_booking(
     if voyage.is_created_for_booking and voyage.status in UPCOMING_STATUSES:
         change_voyage_status(voyage, VoyageStatus.CANCELLED, actor_id)
     notify_ended(booking, reason, actor_id, acting_org_id)
-    run_ending_listeners(booking)
+    if was_live:
+        run_ending_listeners(booking)
 
 
 def end_booking_as_party(

@@ -10,7 +10,7 @@ _listeners: list[EndingListener] = []
 
 
 def register_ending_listener(listener: EndingListener) -> EndingListener:
-    """Call `listener` with each ended booking, while the booking and its voyage are locked."""
+    """Call `listener` when a confirmed booking ends, while it and its voyage are locked."""
     _listeners.append(listener)
     return listener
 

@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from keelway.core.database import db, lock_entity
@@ -9,8 +10,20 @@ from keelway.core.errors import ConflictError, NotFoundError
 from keelway.core.i18n import _
 from keelway.enquiries.models import Enquiry
 from keelway.enquiries.quote_status import QuoteStatus, get_quote_status
+from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
+
+_DETAIL_STATEMENT = (
+    select(Enquiry)
+    .where(Enquiry.id == bindparam("enquiry_id"))
+    .options(
+        joinedload(Enquiry.vessel, innerjoin=True).load_only(Vessel.name, Vessel.dwt),
+        joinedload(Enquiry.voyage),
+        joinedload(Enquiry.cargo_order),
+        joinedload(Enquiry.latest_quote),
+    )
+)
 
 
 class EnquiryAction(StrEnum):
@@ -24,9 +37,7 @@ class EnquiryAction(StrEnum):
 
 def get_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:
     """Return an enquiry that has the actor's organization as a party, or raise a 404."""
-    relationships = (Enquiry.vessel, Enquiry.voyage, Enquiry.cargo_order, Enquiry.latest_quote)
-    options = [joinedload(relationship) for relationship in relationships]
-    return _check_party(actor, db.session.get(Enquiry, enquiry_id, options=options))
+    return _check_party(actor, db.session.scalar(_DETAIL_STATEMENT, {"enquiry_id": enquiry_id}))
 
 
 def lock_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:

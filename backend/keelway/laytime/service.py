@@ -5,12 +5,12 @@ from dataclasses import replace
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.mysql import insert
 
 from keelway.bookings.models import LIVE_STATUSES, Booking
 from keelway.core.clock import get_now
-from keelway.core.database import db, get_entity
+from keelway.core.database import execute_statement, fetch_rows, get_entity
 from keelway.laytime.calculator import LaytimeResult, calculate_laytime
 from keelway.laytime.facts import PortCallFacts, build_port_call_facts
 from keelway.laytime.models import LaytimeState
@@ -20,6 +20,16 @@ from keelway.sof.views import list_current_entries
 from keelway.voyages.models import Voyage
 
 _EMPTY_RESULT = LaytimeResult([], Decimal("0.00"), Decimal("0.00"))
+
+_TONNES_STATEMENT = (
+    select(Booking.id, func.coalesce(LaytimeState.loaded_t, Booking.quantity_t).label("tonnes"))
+    .outerjoin(LaytimeState)
+    .where(Booking.voyage_id == bindparam("voyage_id"), Booking.status.in_(LIVE_STATUSES))
+)
+_INSERT_STATE = insert(LaytimeState)
+_SET_TONNES_STATEMENT = _INSERT_STATE.on_duplicate_key_update(
+    loaded_t=_INSERT_STATE.inserted.loaded_t
+)
 
 
 def calculate_booking_laytime(
@@ -66,15 +76,9 @@ def load_port_call_facts(voyage: Voyage) -> list[PortCallFacts]:
 
 def get_tonnes_by_booking_id(voyage_id: str) -> dict[str, Decimal]:
     """Return the stated loaded tonnes of each live booking, or else its booked tonnes."""
-    statement = (
-        select(Booking.id, func.coalesce(LaytimeState.loaded_t, Booking.quantity_t))
-        .outerjoin(LaytimeState)
-        .where(Booking.voyage_id == voyage_id, Booking.status.in_(LIVE_STATUSES))
-    )
-    return dict(db.session.execute(statement).all())
+    return {row.id: row.tonnes for row in fetch_rows(_TONNES_STATEMENT, voyage_id=voyage_id)}
 
 
 def set_loaded_tonnes(booking_id: str, loaded_t: Decimal) -> None:
     """Record the tonnes of the booking's freight statement. They replace the booked tonnes."""
-    statement = insert(LaytimeState).values(booking_id=booking_id, loaded_t=loaded_t)
-    db.session.execute(statement.on_duplicate_key_update(loaded_t=loaded_t))
+    execute_statement(_SET_TONNES_STATEMENT, booking_id=booking_id, loaded_t=loaded_t)

@@ -1,11 +1,15 @@
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from keelway.accounts.users import find_user_by_email, get_user
 from keelway.core.clock import get_now
-from keelway.core.database import db, insert_entity, lock_entity
+from keelway.core.database import (
+    db,
+    insert_entity,
+    lock_entity,
+)
 from keelway.core.digests import calculate_digest
 from keelway.core.errors import FieldError, NotFoundError
 from keelway.core.i18n import _
@@ -21,6 +25,18 @@ INVITATION_LIFETIME = timedelta(days=7)
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_LENGTH = 10
 
+_DELETE_STATEMENT = (
+    delete(Invitation)
+    .filter_by(org_id=bindparam("org_id"), email=bindparam("email"))
+    .execution_options(synchronize_session=False)
+)
+_LOCK_BY_CODE_STATEMENT = (
+    select(Invitation)
+    .filter_by(code_digest=bindparam("digest"), email=bindparam("email"))
+    .where(Invitation.expires_at > bindparam("now"))
+    .with_for_update()
+)
+
 
 def create_invitation(actor: Actor, body: InvitationRequest) -> CreatedInvitationResponse:
     """Invite an address, replacing its earlier invitation to the same organization."""
@@ -30,7 +46,7 @@ def create_invitation(actor: Actor, body: InvitationRequest) -> CreatedInvitatio
     if membership and membership.status == MembershipStatus.ACTIVE:
         raise FieldError("email", _("This person is already a member."))
 
-    db.session.execute(delete(Invitation).filter_by(org_id=actor.org_id, email=body.email))
+    db.session.execute(_DELETE_STATEMENT, {"org_id": actor.org_id, "email": body.email})
     code = "".join(secrets.choice(CODE_ALPHABET) for _index in range(CODE_LENGTH))
     invitation = insert_entity(
         Invitation(
@@ -73,12 +89,12 @@ def revoke_invitation(actor: Actor, invitation_id: str) -> None:
 def accept_invitation(user_id: str, invite_code: str) -> Membership:
     user = get_user(user_id)
     normalized_code = "".join(filter(str.isalnum, invite_code)).upper()
-    invitation = db.session.scalar(
-        select(Invitation)
-        .filter_by(code_digest=calculate_digest(normalized_code), email=user.email)
-        .where(Invitation.expires_at > get_now())
-        .with_for_update()
-    )
+    parameters = {
+        "digest": calculate_digest(normalized_code),
+        "email": user.email,
+        "now": get_now(),
+    }
+    invitation = db.session.scalar(_LOCK_BY_CODE_STATEMENT, parameters)
     if invitation is None:
         raise FieldError(
             "inviteCode",

@@ -12,7 +12,7 @@ from keelway.operations.schemas import EntryRequest, EntryResult, EntryStatus, I
 from keelway.operations.voyage_progress import record_departure
 from keelway.organizations.access import Actor
 from keelway.sof.messages import notify_corrected
-from keelway.sof.models import SofEntry
+from keelway.sof.models import SofEntry, SofEventType
 from keelway.sof.recording import record_sof_entry
 from keelway.sof.schemas import SofEntryRequest
 from keelway.tally.alerts import send_tally_alerts
@@ -95,10 +95,12 @@ def _record_entry(actor: Actor, voyage: Voyage, item: EntryRequest | InvalidEntr
             return record_tally_entry(actor, voyage, item)
         case PositionEntryRequest():
             return record_position(actor, voyage, item)
-        case SofEntryRequest():
+        case SofEntryRequest(type=SofEventType.SAILED):
             # Starting the voyage can fail after the entry is added, and must then undo it.
             with db.session.begin_nested():
                 entry = record_sof_entry(actor, voyage, item)
                 if entry.is_departure:
                     record_departure(actor, voyage, entry.at)
             return entry
+        case SofEntryRequest():
+            return record_sof_entry(actor, voyage, item)

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from keelway.core.database import db, insert_entity
@@ -7,10 +7,14 @@ from keelway.organizations.models import Membership, MembershipStatus
 from keelway.organizations.permissions import Role
 from keelway.organizations.schemas import MembershipPage
 
+_MEMBERSHIP_STATEMENT = select(Membership).filter_by(
+    org_id=bindparam("org_id"), user_id=bindparam("user_id")
+)
+
 
 def find_membership(org_id: str, user_id: str) -> Membership | None:
     """Return the membership, whether active or removed."""
-    return db.session.scalar(select(Membership).filter_by(org_id=org_id, user_id=user_id))
+    return db.session.scalar(_MEMBERSHIP_STATEMENT, {"org_id": org_id, "user_id": user_id})
 
 
 def add_member(org_id: str, user_id: str, role: Role) -> Membership:

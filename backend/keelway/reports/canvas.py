@@ -6,11 +6,13 @@ between pages. `FPDF.text` also interprets no markup and no page count alias.
 
 import re
 import unicodedata
+from functools import cache
 from itertools import groupby
 from pathlib import Path
 from typing import Literal, cast
 
 from fpdf import FPDF
+from fpdf.drawing_primitives import color_from_hex_string
 from fpdf.fonts import TTFFont
 
 from keelway.reports.theme import TextStyle
@@ -26,6 +28,8 @@ _CJK_RANGES = "\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef"
 _CJK_PATTERN = re.compile(f"[{_CJK_RANGES}]")
 # A line can break after a space, or around a CJK character unless punctuation follows it.
 _WORD_PATTERN = re.compile(f"[^ {_CJK_RANGES}]+ *|.[，。、；：！？）]? *")
+
+_parse_color = cache(color_from_hex_string)
 
 
 class Canvas(FPDF):
@@ -61,13 +65,13 @@ class Canvas(FPDF):
                 x += self.measure_text(runs[index - 1][1], style)
             self._load_font(font_name)
             self.set_font(font_name, "S" if style.is_struck else "", style.size)
-            self.set_text_color(style.color)
+            self.set_text_color(_parse_color(style.color))
             self.text(x, top + style.line_height * 0.76, run)
 
     def fill_rectangle(
         self, color: str, x: float, y: float, width: float, height: float, radius: float = 0
     ) -> None:
-        self.set_fill_color(color)
+        self.set_fill_color(_parse_color(color))
         self.rect(x, y, width, height, "F", round_corners=radius > 0, corner_radius=radius)
 
     def _load_font(self, name: str) -> TTFFont:

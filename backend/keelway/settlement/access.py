@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import bindparam, select
 
-from keelway.bookings.access import get_booking_keys
+from keelway.bookings.access import check_party
 from keelway.bookings.actions import get_booking_role
 from keelway.bookings.models import Booking, BookingRole
 from keelway.core.database import db, lock_entity
@@ -51,7 +51,7 @@ def lock_statement_for_action(
     actor: Actor, booking_id: str, action: StatementAction, revision: int
 ) -> LockedStatement:
     """Raise a 409 unless `revision` is current and the status allows `action`."""
-    role = get_booking_role(get_booking_keys(actor, booking_id), actor)
+    role = get_booking_role(check_party(actor, lock_entity(Booking, booking_id)), actor)
     check_role(role, action)
     locked = lock_statement(booking_id, actor.user_id, role)
     if locked.statement.revision != revision:

@@ -1,13 +1,11 @@
 """Reads freight statements."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, Row, or_, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased
 
 from keelway.bookings.actions import get_booking_role
 from keelway.bookings.models import Booking
-from keelway.core.database import db
+from keelway.core.database import AnyRow, db, fetch_rows
 from keelway.core.errors import NotFoundError
 from keelway.core.pagination import PageQuery, fetch_page
 from keelway.organizations.access import Actor
@@ -39,10 +37,18 @@ _SUMMARY_QUERY = (
     .join(_Carrier, _Carrier.id == Booking.carrier_org_id)
 )
 
+_DETAIL_STATEMENT = _SUMMARY_QUERY.where(Booking.id == bindparam("booking_id"))
+_EVENTS_STATEMENT = (
+    select(*(getattr(StatementEvent, name) for name in StatementEventResponse.model_fields))
+    .where(StatementEvent.statement_id == bindparam("statement_id"))
+    .order_by(StatementEvent.id)
+)
+
 
 def get_statement_response(actor: Actor, booking_id: str) -> StatementResponse:
-    is_party = or_(Booking.shipper_org_id == actor.org_id, Booking.carrier_org_id == actor.org_id)
-    row = _fetch_row(booking_id, is_party)
+    row = _fetch_row(booking_id)
+    if actor.org_id not in (row.shipper_org_id, row.FreightStatement.carrier_org_id):
+        raise NotFoundError
     role = get_booking_role(row, actor)
     return StatementResponse(
         **dict(_build_summary(row)),
@@ -58,12 +64,8 @@ def get_statement_summary(booking_id: str) -> StatementSummary:
 
 
 def list_statement_events(statement_id: str) -> list[StatementEventResponse]:
-    rows = db.session.execute(
-        select(StatementEvent.__table__)
-        .where(StatementEvent.statement_id == statement_id)
-        .order_by(StatementEvent.id)
-    )
-    return [StatementEventResponse.model_validate(row) for row in rows]
+    rows = fetch_rows(_EVENTS_STATEMENT, statement_id=statement_id)
+    return [StatementEventResponse.model_validate(row._asdict()) for row in rows]
 
 
 def list_referred_disputes(query: PageQuery) -> StatementPage:
@@ -73,13 +75,13 @@ def list_referred_disputes(query: PageQuery) -> StatementPage:
     return StatementPage(items=[_build_summary(row) for row in rows], next_cursor=next_cursor)
 
 
-def _fetch_row(booking_id: str, *conditions: ColumnElement[bool]) -> Row[*tuple[Any, ...]]:
-    row = db.session.execute(_SUMMARY_QUERY.where(Booking.id == booking_id, *conditions)).first()
+def _fetch_row(booking_id: str) -> AnyRow:
+    row = db.session.execute(_DETAIL_STATEMENT, {"booking_id": booking_id}).first()
     if row is None:
         raise NotFoundError
     return row
 
 
-def _build_summary(row: Row[*tuple[Any, ...]]) -> StatementSummary:
+def _build_summary(row: AnyRow) -> StatementSummary:
     amounts = StatementAmounts.model_validate(row.FreightStatement)
     return StatementSummary.model_validate(dict(amounts) | row._asdict())

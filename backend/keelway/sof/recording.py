@@ -1,7 +1,7 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.accounts.users import get_user
-from keelway.core.database import db
+from keelway.core.database import db, fetch_rows
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.i18n import _
 from keelway.organizations.access import Actor
@@ -13,6 +13,10 @@ from keelway.voyages.entries import add_revision, find_newest_revision, get_repl
 from keelway.voyages.models import Voyage
 
 LATE_ENTRY_REMARK = _("Received after sign-off.")
+
+_SIGN_OFF_STATEMENT = select(SofSignOff.port_call).filter_by(
+    voyage_id=bindparam("voyage_id"), port_call=bindparam("port_call")
+)
 
 
 def record_sof_entry(actor: Actor, voyage: Voyage, item: SofEntryRequest) -> SofEntry:
@@ -32,7 +36,7 @@ def record_sof_entry(actor: Actor, voyage: Voyage, item: SofEntryRequest) -> Sof
         start_entry_id=_get_stoppage_start_id(voyage, item),
         author_id=actor.user_id,
         is_void=item.is_void,
-        is_correction=find_sign_off(voyage.id, item.port_call) is not None,
+        is_correction=is_signed_off(voyage.id, item.port_call),
     )
     if entry.is_departure:
         replaced = _get_replaced_departure(entry, replaced)
@@ -46,8 +50,8 @@ def record_sof_entry(actor: Actor, voyage: Voyage, item: SofEntryRequest) -> Sof
     return entry
 
 
-def find_sign_off(voyage_id: str, port_call: PortCall) -> SofSignOff | None:
-    return db.session.scalar(select(SofSignOff).filter_by(voyage_id=voyage_id, port_call=port_call))
+def is_signed_off(voyage_id: str, port_call: PortCall) -> bool:
+    return bool(fetch_rows(_SIGN_OFF_STATEMENT, voyage_id=voyage_id, port_call=port_call))
 
 
 def _find_same_event(entry: SofEntry) -> SofEntry | None:

@@ -4,7 +4,7 @@ from keelway.core.i18n import _
 from keelway.organizations.access import Actor
 from keelway.sof.messages import notify_signed_off
 from keelway.sof.models import SofSignOff
-from keelway.sof.recording import find_sign_off
+from keelway.sof.recording import is_signed_off
 from keelway.sof.schemas import SofSignOffRequest
 from keelway.sof.views import list_current_entries
 from keelway.voyages.access import lock_own_voyage
@@ -17,7 +17,7 @@ def sign_off_port_call(actor: Actor, voyage_id: str, body: SofSignOffRequest) ->
     voyage = lock_own_voyage(actor, voyage_id)
     if voyage.status == VoyageStatus.CANCELLED:
         raise ConflictError("voyage_not_open", _("This voyage was cancelled."))
-    if find_sign_off(voyage_id, body.port_call):
+    if is_signed_off(voyage_id, body.port_call):
         raise ConflictError("already_signed_off", _("This statement is already signed off."))
     entries = [
         entry for entry in list_current_entries(voyage_id) if entry.port_call == body.port_call

@@ -1,10 +1,10 @@
 from collections.abc import Sequence
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 
 from keelway.accounts.models import User
 from keelway.bookings.models import Booking, BookingStatus
-from keelway.core.database import db
+from keelway.core.database import db, fetch_rows
 from keelway.core.pagination import fetch_page
 from keelway.organizations.access import Actor
 from keelway.sof.models import PortCall, SofEntry, SofSignOff
@@ -15,6 +15,22 @@ IS_CURRENT = and_(~SofEntry.is_replaced, ~SofEntry.is_void)
 # From sign-off on, replaced entries stay visible beside their corrections.
 IS_VISIBLE = or_(IS_CURRENT, SofEntry.signed_off, SofEntry.is_correction)
 EVENT_ORDER = (SofEntry.at, SofEntry.received_at, SofEntry.id)
+
+_IS_OF_VOYAGE = SofEntry.voyage_id == bindparam("voyage_id")
+_CURRENT_STATEMENT = select(SofEntry).where(_IS_OF_VOYAGE, IS_CURRENT).order_by(*EVENT_ORDER)
+_VISIBLE_STATEMENT = (
+    select(SofEntry.__table__).where(_IS_OF_VOYAGE, IS_VISIBLE).order_by(*EVENT_ORDER)
+)
+_SIGN_OFFS_STATEMENT = (
+    select(SofSignOff.__table__, User.display_name.label("signer_name"))
+    .join(User, User.id == SofSignOff.signer_id)
+    .where(SofSignOff.voyage_id == bindparam("voyage_id"))
+)
+_UNPAID_STATEMENT = (
+    select(Booking.reference)
+    .filter_by(voyage_id=bindparam("voyage_id"), status=BookingStatus.CONFIRMED)
+    .order_by(Booking.id)
+)
 
 
 def list_sof_entries(actor: Actor, voyage_id: str, query: SofEntryQuery) -> SofEntryPage:
@@ -29,22 +45,13 @@ def list_sof_entries(actor: Actor, voyage_id: str, query: SofEntryQuery) -> SofE
 
 def list_current_entries(voyage_id: str) -> Sequence[SofEntry]:
     """List the entries that are neither replaced nor withdrawn, in the order of events."""
-    statement = select(SofEntry).where(SofEntry.voyage_id == voyage_id, IS_CURRENT)
-    return db.session.scalars(statement.order_by(*EVENT_ORDER)).all()
+    return db.session.scalars(_CURRENT_STATEMENT, {"voyage_id": voyage_id}).all()
 
 
 def get_sof_response(actor: Actor, voyage_id: str) -> SofResponse:
     voyage = get_followed_voyage(actor, voyage_id)
-    entries = db.session.execute(
-        select(SofEntry.__table__)
-        .where(SofEntry.voyage_id == voyage_id, IS_VISIBLE)
-        .order_by(*EVENT_ORDER)
-    ).all()
-    sign_offs = db.session.execute(
-        select(SofSignOff.__table__, User.display_name.label("signer_name"))
-        .join(User, User.id == SofSignOff.signer_id)
-        .where(SofSignOff.voyage_id == voyage_id)
-    )
+    entries = fetch_rows(_VISIBLE_STATEMENT, voyage_id=voyage_id)
+    sign_offs = fetch_rows(_SIGN_OFFS_STATEMENT, voyage_id=voyage_id)
     sign_offs_by_port_call = {row.port_call: row for row in sign_offs}
 
     def build_port_call(port_call: PortCall) -> SofPortCallResponse:
@@ -62,5 +69,4 @@ def get_sof_response(actor: Actor, voyage_id: str) -> SofResponse:
 
 
 def _list_unpaid_references(voyage_id: str) -> list[str]:
-    statement = select(Booking).filter_by(voyage_id=voyage_id, status=BookingStatus.CONFIRMED)
-    return [booking.reference for booking in db.session.scalars(statement.order_by(Booking.id))]
+    return [row.reference for row in fetch_rows(_UNPAID_STATEMENT, voyage_id=voyage_id)]

@@ -3,11 +3,17 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 
 from keelway.bookings.ending_listeners import register_ending_listener
 from keelway.bookings.models import Booking
-from keelway.core.database import db, lock_entity
+from keelway.core.database import (
+    db,
+    execute_statement,
+    fetch_rows,
+    insert_rows,
+    lock_entity,
+)
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.i18n import _
 from keelway.fleet.change_checks import register_vessel_check
@@ -16,14 +22,26 @@ from keelway.organizations.access import Actor
 from keelway.stowage.models import StowageLine
 from keelway.stowage.schemas import StowageLineRequest
 from keelway.stowage.views import list_stowable_bookings
-from keelway.voyages.access import get_own_voyage, lock_own_voyage
+from keelway.voyages.access import get_own_vessel_id, lock_own_voyage
 from keelway.voyages.announcements import announce_voyage_change
 from keelway.voyages.models import ACTIVE_STATUSES, Voyage
+
+_DELETE_STATEMENT = delete(StowageLine).filter_by(voyage_id=bindparam("voyage_id"))
+_STOWED_T = func.sum(StowageLine.tonnes).label("stowed_t")
+_OVERFILLED_HOLDS_STATEMENT = (
+    select(Hold.number, Hold.capacity_t, _STOWED_T)
+    .join(StowageLine, StowageLine.hold_id == Hold.id)
+    .join(Voyage, Voyage.id == StowageLine.voyage_id)
+    .where(Hold.vessel_id == bindparam("vessel_id"), Voyage.status.in_(ACTIVE_STATUSES))
+    .group_by(Voyage.id, Hold.number, Hold.capacity_t)
+    .having(Hold.capacity_t < _STOWED_T)
+    .order_by(_STOWED_T.desc())
+)
 
 
 def replace_stowage(actor: Actor, voyage_id: str, lines: Sequence[StowageLineRequest]) -> None:
     # The vessel's lock prevents a concurrent change of hold capacities.
-    lock_entity(Vessel, get_own_voyage(actor, voyage_id).vessel_id)
+    lock_entity(Vessel, get_own_vessel_id(actor, voyage_id))
     voyage = lock_own_voyage(actor, voyage_id)
     if voyage.status not in ACTIVE_STATUSES:
         raise ConflictError("voyage_not_open", _("This voyage’s stowage can’t be changed."))
@@ -37,8 +55,8 @@ def replace_stowage(actor: Actor, voyage_id: str, lines: Sequence[StowageLineReq
                 capacity=hold.capacity_t,
             )
             raise FieldError("lines", message)
-    db.session.execute(delete(StowageLine).filter_by(voyage_id=voyage_id))
-    db.session.add_all(StowageLine(voyage_id=voyage_id, **dict(line)) for line in lines)
+    execute_statement(_DELETE_STATEMENT, voyage_id=voyage_id)
+    insert_rows(StowageLine, [dict(line, voyage_id=voyage_id) for line in lines])
     announce_voyage_change(voyage)
 
 
@@ -67,20 +85,10 @@ def delete_booking_lines(booking: Booking) -> None:
 @register_vessel_check
 def check_holds_fit_stowage(vessel: Vessel) -> None:
     """Refuse a hold capacity below what an active voyage stows in that hold."""
-    stowed_t = func.sum(StowageLine.tonnes).label("stowed_t")
-    overfilled = db.session.execute(
-        select(Hold.number, Hold.capacity_t, stowed_t)
-        .join(StowageLine, StowageLine.hold_id == Hold.id)
-        .join(Voyage, Voyage.id == StowageLine.voyage_id)
-        .where(Hold.vessel_id == vessel.id, Voyage.status.in_(ACTIVE_STATUSES))
-        .group_by(Voyage.id, Hold.number, Hold.capacity_t)
-        .having(stowed_t > Hold.capacity_t)
-        .order_by(stowed_t.desc())
-    ).first()
-    if overfilled:
+    if rows := fetch_rows(_OVERFILLED_HOLDS_STATEMENT, vessel_id=vessel.id):
         message = _(
             "A voyage stows {stowed} t in hold {number}. Change its stowage first.",
-            stowed=overfilled.stowed_t,
-            number=overfilled.number,
+            stowed=rows[0].stowed_t,
+            number=rows[0].number,
         )
         raise FieldError("holds", message)

@@ -1,10 +1,10 @@
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.bookings.manifest import ManifestBooking, list_manifest_bookings
 from keelway.bookings.models import LIVE_STATUSES
-from keelway.core.database import db
+from keelway.core.database import fetch_rows
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
 from keelway.stowage.models import StowageLine
@@ -18,6 +18,11 @@ from keelway.stowage.suggestion import suggest_allocations
 from keelway.voyages.access import get_followed_voyage, get_own_voyage
 from keelway.voyages.models import ACTIVE_STATUSES, Voyage
 
+_LINES_STATEMENT = select(StowageLine.hold_id, StowageLine.booking_id, StowageLine.tonnes).where(
+    StowageLine.voyage_id == bindparam("voyage_id"),
+    StowageLine.booking_id.in_(bindparam("booking_ids")),
+)
+
 
 def list_stowable_bookings(voyage: Voyage, org_id: str) -> list[ManifestBooking]:
     manifest = list_manifest_bookings(voyage, org_id)
@@ -27,12 +32,8 @@ def list_stowable_bookings(voyage: Voyage, org_id: str) -> list[ManifestBooking]
 def get_stowage_response(actor: Actor, voyage_id: str) -> StowageResponse:
     voyage = get_followed_voyage(actor, voyage_id)
     manifest = list_stowable_bookings(voyage, actor.org_id)
-    lines = db.session.execute(
-        select(StowageLine.hold_id, StowageLine.booking_id, StowageLine.tonnes).where(
-            StowageLine.voyage_id == voyage_id,
-            StowageLine.booking_id.in_([booking.id for booking in manifest]),
-        )
-    ).all()
+    booking_ids = [booking.id for booking in manifest]
+    lines = fetch_rows(_LINES_STATEMENT, voyage_id=voyage_id, booking_ids=booking_ids)
 
     bookings = []
     for booking in manifest:

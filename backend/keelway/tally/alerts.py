@@ -2,9 +2,12 @@
 
 from decimal import Decimal
 
+from sqlalchemy import bindparam, exists, select
+
+from keelway.bookings.actions import BookingState
 from keelway.bookings.ending_listeners import register_ending_listener
 from keelway.bookings.models import Booking, BookingStatus
-from keelway.core.database import db, get_entity
+from keelway.core.database import db, fetch_rows
 from keelway.core.i18n import Message, _
 from keelway.core.status_events import EntityType
 from keelway.notifications.sending import NotificationContent, notify_members
@@ -15,20 +18,35 @@ from keelway.tally.schemas import TallyTotals
 from keelway.tally.totals import list_subtotals, sum_by_booking
 from keelway.voyages.models import Voyage
 
+_BOOKINGS_STATEMENT = select(
+    Booking.id,
+    Booking.reference,
+    Booking.status,
+    Booking.shipper_org_id,
+    Booking.carrier_org_id,
+    exists()
+    .where(TallyAlert.booking_id == Booking.id, TallyAlert.kind == TallyAlertKind.DISCREPANCY)
+    .label("has_alert"),
+).where(Booking.id.in_(bindparam("booking_ids")))
+
 
 def send_tally_alerts(voyage: Voyage) -> None:
     """Call after a change to the locked voyage's tally, its SOF or its status."""
-    is_final = has_discharge_ended(voyage)
-    for booking_id, totals in sum_by_booking(list_subtotals(voyage.id)).items():
-        booking = get_entity(Booking, booking_id)
+    totals_by_booking_id = sum_by_booking(list_subtotals(voyage.id))
+    if not totals_by_booking_id:
+        return
+    for booking in fetch_rows(_BOOKINGS_STATEMENT, booking_ids=list(totals_by_booking_id)):
+        totals = totals_by_booking_id[booking.id]
         if booking.status == BookingStatus.CANCELLED:
             _alert_cancelled_booking(booking)
-        if is_final and exceeds_tolerance(totals):
+        if exceeds_tolerance(totals) and has_discharge_ended(voyage):
             body = _describe_discrepancy(booking, totals)
             _notify_once(booking, TallyAlertKind.DISCREPANCY, _("Tally discrepancy"), body)
-        elif alert := db.session.get(TallyAlert, (booking.id, TallyAlertKind.DISCREPANCY)):
+        elif booking.has_alert:
             # The discrepancy is resolved, so a later one is notified again.
-            db.session.delete(alert)
+            db.session.delete(
+                db.session.get_one(TallyAlert, (booking.id, TallyAlertKind.DISCREPANCY))
+            )
 
 
 @register_ending_listener
@@ -37,7 +55,7 @@ def alert_if_tallied(booking: Booking) -> None:
         _alert_cancelled_booking(booking)
 
 
-def _alert_cancelled_booking(booking: Booking) -> None:
+def _alert_cancelled_booking(booking: BookingState) -> None:
     body = _(
         "{reference} is cancelled, but cargo was tallied for it. Agree what happens to the cargo.",
         reference=booking.reference,
@@ -46,7 +64,7 @@ def _alert_cancelled_booking(booking: Booking) -> None:
     _notify_once(booking, TallyAlertKind.CANCELLED_BOOKING, title, body)
 
 
-def _describe_discrepancy(booking: Booking, totals: TallyTotals) -> Message:
+def _describe_discrepancy(booking: BookingState, totals: TallyTotals) -> Message:
     if is_counted_in_pieces(totals):
         return _(
             "Pieces of {reference}: {loaded} loaded, {discharged} discharged.",
@@ -62,7 +80,9 @@ def _describe_discrepancy(booking: Booking, totals: TallyTotals) -> Message:
     )
 
 
-def _notify_once(booking: Booking, kind: TallyAlertKind, title: Message, body: Message) -> None:
+def _notify_once(
+    booking: BookingState, kind: TallyAlertKind, title: Message, body: Message
+) -> None:
     if db.session.get(TallyAlert, (booking.id, kind)):
         return
     db.session.add(TallyAlert(booking_id=booking.id, kind=kind))

@@ -1,8 +1,8 @@
 from decimal import Decimal
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, select
 
-from keelway.core.database import db
+from keelway.core.database import fetch_rows
 from keelway.sof.models import SofEntry, SofEventType
 from keelway.sof.views import IS_CURRENT
 from keelway.tally.schemas import TallyTotals
@@ -10,14 +10,17 @@ from keelway.voyages.models import Voyage, VoyageStatus
 
 TOLERANCE_PCT = Decimal("0.5")
 
+_DISCHARGE_END_STATEMENT = select(SofEntry.id).where(
+    SofEntry.voyage_id == bindparam("voyage_id"),
+    SofEntry.type == SofEventType.DISCHARGE_END,
+    IS_CURRENT,
+)
+
 
 def has_discharge_ended(voyage: Voyage) -> bool:
     if voyage.status == VoyageStatus.COMPLETED:
         return True
-    is_recorded = exists().where(
-        SofEntry.voyage_id == voyage.id, SofEntry.type == SofEventType.DISCHARGE_END, IS_CURRENT
-    )
-    return bool(db.session.scalar(select(is_recorded)))
+    return bool(fetch_rows(_DISCHARGE_END_STATEMENT, voyage_id=voyage.id))
 
 
 def is_counted_in_pieces(totals: TallyTotals) -> bool:

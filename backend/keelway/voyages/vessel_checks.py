@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from keelway.core.database import db
 from keelway.core.errors import ConflictError, FieldError
@@ -7,15 +7,15 @@ from keelway.fleet.change_checks import register_vessel_check
 from keelway.fleet.models import Vessel
 from keelway.voyages.models import ACTIVE_STATUSES, Voyage
 
+_CAPACITY_STATEMENT = select(func.max(Voyage.capacity_t)).where(
+    Voyage.vessel_id == bindparam("vessel_id"), Voyage.status.in_(ACTIVE_STATUSES)
+)
+
 
 @register_vessel_check
 def check_vessel_suits_voyages(vessel: Vessel) -> None:
     """Refuse a change that an active voyage contradicts. A draft is checked when published."""
-    capacity_t = db.session.scalar(
-        select(func.max(Voyage.capacity_t)).where(
-            Voyage.vessel_id == vessel.id, Voyage.status.in_(ACTIVE_STATUSES)
-        )
-    )
+    capacity_t = db.session.scalar(_CAPACITY_STATEMENT, {"vessel_id": vessel.id})
     if capacity_t is None:
         return
     if vessel.is_archived:
