@@ -25,11 +25,10 @@ function PeriodRow({ period, timeZone }: { period: Period; timeZone: string }): 
   const countedTone = isOnDemurrage ? 'error' : undefined;
   return (
     <Stack accessible gap="none" style={styles.row}>
-      <Row justify="space-between" wrap style={styles.title}>
+      <Row justify="space-between" align="baseline">
         <Text variant="bodyStrong">{t(`reasons.${period.reason}`)}</Text>
         <Text
-          variant="bodySmall"
-          weight="semibold"
+          variant="bodySmall" weight="semibold" align="right" style={styles.duration}
           tabular
           tone={kind === 'none' ? 'secondary' : countedTone}
           strikethrough={kind === 'none'}
@@ -80,4 +79,4 @@ export function PeriodList({ call }: { call: Schema<'LaytimePortCallResponse'> }
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, title: { rowGap: 0 } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, duration: { flexShrink: 0, maxWidth: '50%' } });

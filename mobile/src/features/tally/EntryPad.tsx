@@ -85,7 +85,9 @@ export function EntryPad({ voyage, tally, defaultSelection }: EntryPadProps): Re
             {formatAmount(total)}
           </Text>
         </Stack>
-        <Stack fill><Button label={t('add')} disabled={!hasAmount} onPress={submit} /></Stack>
+        <Stack fill>
+          <Button label={t('add')} disabled={!hasAmount} onPress={submit} />
+        </Stack>
       </Row>
       {pickerName && (
         <ActionSheet

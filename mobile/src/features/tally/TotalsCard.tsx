@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MISSING_VALUE } from '../../core/format/formatter';
 import { Card, Divider, Row, SegmentedControl, Stack, Text } from '../../ui';
@@ -32,7 +32,7 @@ export function TotalsCard({ tally }: { tally: Tally }): ReactNode {
         onChange={setGrouping}
       />
       <Row>
-        {!isStacked && <Stack fill />}
+        {!isStacked && <Stack style={styles.titleColumn} />}
         {DIRECTIONS.map((direction) => (
           <Stack key={direction} fill>
             <Text variant="label" align="right">
@@ -75,9 +75,9 @@ function TotalsRow({
   isTotal,
 }: TotalsRowProps): ReactNode {
   const { formatAmount } = useTallyLabels(tally);
-  const variant = isTotal ? 'bodyStrong' : 'bodySmall';
+  
   const title = (
-    <Text variant={variant} weight="semibold">
+    <Text variant="bodySmall" weight="semibold">
       {label}
     </Text>
   );
@@ -89,12 +89,12 @@ function TotalsRow({
       {isTitleAbove && title}
       {description && <Text variant="footnote">{description}</Text>}
       <Row align="flex-start">
-        {!isStacked && <Stack fill>{!isTitleAbove && title}</Stack>}
+        {!isStacked && <Stack style={styles.titleColumn}>{!isTitleAbove && title}</Stack>}
         {DIRECTIONS.map((direction) => {
           const { tonnes, pieces } = totals[direction];
           return (
             <Stack key={direction} gap="none" fill>
-              <Text variant={variant} align="right" tabular>
+              <Text variant="bodySmall" weight={isTotal ? 'bold' : undefined} align="right" tabular>
                 {tonnes || pieces ? formatAmount(tonnes ? { tonnes } : { pieces }) : MISSING_VALUE}
               </Text>
               {tonnes > 0 && pieces > 0 && (
@@ -109,3 +109,5 @@ function TotalsRow({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ titleColumn: { flex: 0.8 } });
