@@ -28,7 +28,10 @@ function PeriodRow({ period, timeZone }: { period: Period; timeZone: string }): 
       <Row justify="space-between" align="baseline">
         <Text variant="bodyStrong">{t(`reasons.${period.reason}`)}</Text>
         <Text
-          variant="bodySmall" weight="semibold" align="right" style={styles.duration}
+          variant="bodySmall"
+          weight="semibold"
+          align="right"
+          style={styles.duration}
           tabular
           tone={kind === 'none' ? 'secondary' : countedTone}
           strikethrough={kind === 'none'}
@@ -79,4 +82,7 @@ export function PeriodList({ call }: { call: Schema<'LaytimePortCallResponse'> }
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, duration: { flexShrink: 0, maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  duration: { flexShrink: 0, maxWidth: '50%' },
+});

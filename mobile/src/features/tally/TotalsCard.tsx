@@ -75,7 +75,7 @@ function TotalsRow({
   isTotal,
 }: TotalsRowProps): ReactNode {
   const { formatAmount } = useTallyLabels(tally);
-  
+
   const title = (
     <Text variant="bodySmall" weight="semibold">
       {label}
