@@ -84,5 +84,5 @@ export function PeriodList({ call }: { call: Schema<'LaytimePortCallResponse'> }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  duration: { flexShrink: 0, maxWidth: '50%' },
+  duration: { flexShrink: 0, maxWidth: '60%' },
 });
