@@ -20,8 +20,8 @@ function formatDateIn(days: number): string {
 export async function createTrade(
   overrides: Partial<Schema<'VoyageRequest'>> = {},
 ): Promise<Trade> {
-  const carrier = await createOrganization({ type: 'owner' });
-  const shipper = await createOrganization({ type: 'shipper' });
+  const carrier = await createOrganization({ type: 'owner', name: 'Petrel Bulk' });
+  const shipper = await createOrganization({ type: 'shipper', name: 'Campo Grain' });
   const vessel = await createVessel(carrier, { listed: true });
   const itinerary = {
     loadPort: 'BRSSZ',

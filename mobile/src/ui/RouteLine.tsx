@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Dot } from './Dot';
 import { Row } from './Row';
+import { StackedRoute } from './StackedRoute';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -10,8 +11,10 @@ import { useTheme } from './theme';
 const NAME_CHARACTER_WIDTH = 9;
 const MIDDLE_CHARACTER_WIDTH = 7;
 const MARGINS_AND_MARKERS_WIDTH = 130;
+/** Names estimated at up to this share of the free width still fit, or wrap once. */
+const MAX_NAMES_WIDTH_RATIO = 1.1;
 
-interface RouteLineProps {
+export interface RouteLineProps {
   origin: string;
   destination: string;
   /** Text on the line, such as the distance. It moves between the captions if the names are long. */
@@ -20,19 +23,15 @@ interface RouteLineProps {
   destinationCaption?: string;
 }
 
-export function RouteLine({
-  origin,
-  destination,
-  middle = '',
-  originCaption,
-  destinationCaption,
-}: RouteLineProps): ReactNode {
+export function RouteLine(props: RouteLineProps): ReactNode {
+  const { origin, destination, middle = '', originCaption, destinationCaption } = props;
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const textWidth =
-    (origin.length + destination.length) * NAME_CHARACTER_WIDTH +
-    middle.length * MIDDLE_CHARACTER_WIDTH;
-  const doesMiddleFit = textWidth * fontScale + MARGINS_AND_MARKERS_WIDTH <= width;
+  const freeWidth = (width - MARGINS_AND_MARKERS_WIDTH) / fontScale;
+  const namesWidth = (origin.length + destination.length) * NAME_CHARACTER_WIDTH;
+  if (namesWidth > freeWidth * MAX_NAMES_WIDTH_RATIO) return <StackedRoute {...props} />;
+
+  const doesMiddleFit = namesWidth + middle.length * MIDDLE_CHARACTER_WIDTH <= freeWidth;
   const line = <View style={[styles.line, { backgroundColor: colors.inputBorder }]} />;
   const middleText = middle ? (
     <Text variant="footnote" align="center">

@@ -76,7 +76,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   strikethrough: { textDecorationLine: 'line-through' },
 });

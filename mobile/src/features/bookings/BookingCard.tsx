@@ -60,7 +60,7 @@ export function BookingCard({ booking }: { booking: BookingSummary }): ReactNode
       />
       <Divider />
       <Row justify="space-between" wrap>
-        <Row wrap>
+        <Row wrap style={{ flexShrink: 1 }}>
           <Text variant="caption">{booking.reference}</Text>
           <Text variant="caption" tone="neutral" weight="semibold">
             {format.tonnes(booking.quantityT)}

@@ -21,6 +21,7 @@ export function CargoQuantityCard({ order }: { order: CargoOrder }): ReactNode {
         endCaption={t('remaining', { tonnes: format.tonnes(remainingT) })}
       />
       <Divider />
+      <KeyValueRow label={t('form.commodity')} value={order.commodity} />
       <KeyValueRow label={t('form.packaging')} value={t(`market:packagings.${order.packaging}`)} />
       {(order.isOwn || order.isOnMarket) && (
         <KeyValueRow

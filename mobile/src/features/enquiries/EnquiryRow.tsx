@@ -43,7 +43,7 @@ export function EnquiryRow({ enquiry }: { enquiry: EnquirySummary }): ReactNode 
       </Row>
       <Divider />
       <Row justify="space-between" wrap>
-        <Row>
+        <Row wrap style={{ flexShrink: 1 }}>
           {enquiry.isAwaitingAnswer ? (
             <StatusPill tone="info" label={t('awaitingAnswer')} />
           ) : (

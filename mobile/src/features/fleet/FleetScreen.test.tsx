@@ -52,7 +52,7 @@ test('an unverified organization is led to verification', async () => {
 
 test('a search without results keeps the search bar', async () => {
   await renderFleet();
-  fireEvent.changeText(await screen.findByLabelText('Search by name or IMO number'), 'tern');
+  fireEvent.changeText(await screen.findByLabelText('Name or IMO number'), 'tern');
   await screen.findByText('No vessel matches');
   expect(screen.getByDisplayValue('tern')).toBeOnTheScreen();
 });

@@ -37,7 +37,7 @@ export function ItineraryListCard({
       <Divider />
       <Row justify="space-between" wrap>
         <IconText icon={Calendar} text={laycan} />
-        <Row>
+        <Row style={{ flexShrink: 1 }}>
           {bookedFraction !== undefined && (
             <CapacityBar
               label={summary}

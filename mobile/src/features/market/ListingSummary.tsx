@@ -124,7 +124,7 @@ function ListingCapacity({ listing }: ListingProps): ReactNode {
         : tonnes,
   };
   return (
-    <Row>
+    <Row style={{ flexShrink: 1 }}>
       {kind === 'voyage' && (
         <CapacityBar
           label={t('listing.booked')}

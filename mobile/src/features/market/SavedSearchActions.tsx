@@ -25,11 +25,13 @@ export function SavedSearchActions({ search, onClose }: SavedSearchActionsProps)
         <ListGroup plain>
           <ListRow
             icon={Pencil}
+            chevron={false}
             title={t('savedSearches.rename')}
             onPress={() => setStep('rename')}
           />
           <ListRow
             icon={Trash}
+            chevron={false}
             destructive
             title={t('common:actions.delete')}
             onPress={() => setStep('delete')}

@@ -86,6 +86,7 @@ export function FormScreen<TValues extends FieldValues, TOutput, TResult>({
           <ButtonRow>
             {secondarySubmit && (
               <Button
+                fillWhenWrapped
                 variant="muted"
                 label={secondarySubmit.label}
                 loading={isSubmitting && isSecondaryPressed}

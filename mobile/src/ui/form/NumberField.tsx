@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -43,6 +43,16 @@ export function NumberField<TValues extends FieldValues>({
   function setNumber(number: string): void {
     onChange(formatNumberInput(number, language, minDecimals));
   }
+
+  // The separators of the previous language would read as another number: "7,500" is 7.5 in Spanish.
+  const textLanguage = useRef(language);
+  const convertText = useEffectEvent(() => {
+    if (textLanguage.current === language) return;
+    const previousResult = parseNumber(value, textLanguage.current, typedUnits);
+    textLanguage.current = language;
+    if (previousResult.status === 'valid') setNumber(previousResult.value);
+  });
+  useEffect(() => convertText(), [language]);
 
   function handleBlur(): void {
     // A change would clear a server error before the user has corrected the value.

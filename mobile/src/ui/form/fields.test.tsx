@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pickDate } from '../../../test/pickDate';
 import { fillField, pressText, renderForm } from '../../../test/renderForm';
+import { i18n } from '../../i18n';
 import {
   ChoiceChipsField,
   CountryField,
@@ -29,6 +30,13 @@ describe('TonnesField', () => {
     await renderField(TonnesField, (fields) => fields.tonnes());
     await fillField('Value', '25k');
     expect(screen.getByLabelText('Value')).toHaveDisplayValue('25,000');
+  });
+
+  test('keeps its number when the language changes', async () => {
+    await renderField(TonnesField, (fields) => fields.tonnes(), {}, '7,500.5');
+    await act(() => i18n.changeLanguage('pt'));
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue('7.500,5');
+    await act(() => i18n.changeLanguage('en'));
   });
 
   test.each([

@@ -42,7 +42,7 @@ export function useRequestForm({
   form: UseFormReturn<RequestFormTexts, unknown, RequestValues>;
   order: CargoOrder;
 } {
-  const { t, i18n } = useTranslation('bookings', { keyPrefix: 'request' });
+  const { t } = useTranslation('bookings', { keyPrefix: 'request' });
   const format = useFormat();
   const fields = useFieldSchemas();
   const freeT = getFreeTonnes(target);
@@ -72,9 +72,9 @@ export function useRequestForm({
   const form = useZodForm(schema, buildTexts(initialOrder));
   const order = findOrder(useWatch({ control: form.control, name: 'cargoOrderId' }));
 
-  // Each order has its own default quantity and rate, and each language its own separators.
+  // Each order has its own default quantity and rate.
   const resetToOrder = useEffectEvent(() => form.reset(buildTexts(order)));
-  useEffect(() => resetToOrder(), [order.id, i18n.language]);
+  useEffect(() => resetToOrder(), [order.id]);
 
   return { form, order };
 }

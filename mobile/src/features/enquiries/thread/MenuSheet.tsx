@@ -1,4 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Building from 'lucide-react-native/icons/building';
+import Package from 'lucide-react-native/icons/package';
+import Route from 'lucide-react-native/icons/route';
+import Ship from 'lucide-react-native/icons/ship';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,13 +21,20 @@ export function MenuSheet({
   const { navigate } = useNavigation();
   const { vesselId, voyageId, cargoOrderId, counterparty, allowedActions } = enquiry;
   const links = [
-    { label: t('menu.vessel'), onPress: () => navigate('Vessel', { vesselId }) },
-    voyageId ? { label: t('menu.voyage'), onPress: () => navigate('Voyage', { voyageId }) } : null,
+    { label: t('menu.vessel'), icon: Ship, onPress: () => navigate('Vessel', { vesselId }) },
+    voyageId
+      ? { label: t('menu.voyage'), icon: Route, onPress: () => navigate('Voyage', { voyageId }) }
+      : null,
     cargoOrderId
-      ? { label: t('menu.cargo'), onPress: () => navigate('CargoOrder', { cargoOrderId }) }
+      ? {
+          label: t('menu.cargo'),
+          icon: Package,
+          onPress: () => navigate('CargoOrder', { cargoOrderId }),
+        }
       : null,
     {
       label: t('menu.profile'),
+      icon: Building,
       onPress: () => navigate('OrganizationProfile', { organizationId: counterparty.id }),
     },
   ].filter((link) => link !== null);
@@ -29,6 +42,7 @@ export function MenuSheet({
     .filter((action) => allowedActions.includes(action))
     .map((action) => ({
       label: t(`${action}.confirm`),
+      icon: action === 'decline' ? Ban : X,
       destructive: true,
       onPress: () => onEnd(action),
     }));

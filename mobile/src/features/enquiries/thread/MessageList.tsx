@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { convertToCalendarDate } from '../../../core/timeZone';
 import { useFormat } from '../../../i18n/useFormat';
@@ -11,8 +11,8 @@ import { useMarkRead, useMessages, type Enquiry, type EnquiryMessage } from '../
 import { QuoteCard } from '../quote/QuoteCard';
 import { MessageBubble } from './MessageBubble';
 
-/** The content width of the narrowest phone. */
-const MIN_QUOTE_WIDTH = 288;
+/** Below this window width, in points at normal text size, a quote takes the whole line. */
+const MIN_INDENTED_QUOTE_WIDTH = 360;
 
 interface MessageListProps {
   enquiry: Enquiry;
@@ -43,6 +43,7 @@ function MessageContent({
 }: MessageListProps & { message: EnquiryMessage }): ReactNode {
   const { t } = useTranslation('enquiries');
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const isOwn = useOrganization().id === message.orgId;
   if (message.kind === 'text') return <MessageBubble message={message} isOwn={isOwn} />;
   if (!message.quote) {
@@ -55,8 +56,9 @@ function MessageContent({
   }
   // `allowedActions` describes `latestQuote`, so that copy decides what the card shows.
   const latestQuote = enquiry.latestQuote?.id === message.quote.id ? enquiry.latestQuote : null;
+  const isIndented = width / fontScale >= MIN_INDENTED_QUOTE_WIDTH;
   return (
-    <View style={[styles.quote, isOwn && styles.ownQuote]}>
+    <View style={isIndented && [styles.quote, isOwn && styles.ownQuote]}>
       <QuoteCard quote={latestQuote ?? message.quote} enquiry={enquiry} isOwn={isOwn}>
         {latestQuote?.status === 'valid' && quoteActions}
       </QuoteCard>
@@ -131,6 +133,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  quote: { width: '88%', minWidth: MIN_QUOTE_WIDTH },
+  quote: { width: '88%' },
   ownQuote: { alignSelf: 'flex-end' },
 });

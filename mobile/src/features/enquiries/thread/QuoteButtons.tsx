@@ -18,19 +18,20 @@ export function QuoteButtons({ enquiry, onDecline, ...buttonProps }: QuoteButton
   const { t } = useTranslation('enquiries');
   const navigation = useNavigation();
   const { id: enquiryId, allowedActions } = enquiry;
-  if (!allowedActions.includes('quote') && !allowedActions.includes('decline')) return null;
+  const declineButton = allowedActions.includes('decline') && (
+    <Button fill variant="muted" label={t('thread.decline')} onPress={onDecline} />
+  );
+  const quoteButton = allowedActions.includes('quote') && (
+    <Button fill {...buttonProps} onPress={() => navigation.navigate('QuoteForm', { enquiryId })} />
+  );
+  if (!declineButton && !quoteButton) return null;
+
+  // A primary button comes last, as in every footer.
+  const isPrimary = buttonProps.variant === 'primary';
   return (
     <ButtonRow>
-      {allowedActions.includes('decline') && (
-        <Button fill variant="muted" label={t('thread.decline')} onPress={onDecline} />
-      )}
-      {allowedActions.includes('quote') && (
-        <Button
-          fill
-          {...buttonProps}
-          onPress={() => navigation.navigate('QuoteForm', { enquiryId })}
-        />
-      )}
+      {isPrimary ? declineButton : quoteButton}
+      {isPrimary ? quoteButton : declineButton}
     </ButtonRow>
   );
 }
