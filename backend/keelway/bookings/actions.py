@@ -1,19 +1,21 @@
 """Which party may take which action on a booking, and when."""
 
 from enum import StrEnum
-from typing import Any
-
-from sqlalchemy import Row
+from typing import TYPE_CHECKING, TypeAlias
 
 from keelway.bookings.models import Booking, BookingRole, BookingStatus
 from keelway.core.clock import get_now
+from keelway.core.database import AnyRow
 from keelway.core.errors import ConflictError, ForbiddenError
 from keelway.core.i18n import _
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
 
-# An entity, or a row that has the columns of `bookings`.
-BookingState = Booking | Row[*tuple[Any, ...]]
+if TYPE_CHECKING:
+    from keelway.bookings.schemas import BookingSummary
+
+# An entity, a response, or a row that has the columns of `bookings`.
+BookingState: TypeAlias = "Booking | BookingSummary | AnyRow"
 
 
 class BookingAction(StrEnum):

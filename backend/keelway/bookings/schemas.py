@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 
 from pydantic import Field
 
@@ -17,7 +18,7 @@ from keelway.core.schemas import (
     Tonnes,
 )
 from keelway.organizations.schemas import OrganizationSummary
-from keelway.ports.schemas import PortSummary
+from keelway.ports.schemas import PortDetails
 from keelway.voyages.laytime_terms import LaytimeTerms
 
 
@@ -49,8 +50,10 @@ class BookingSummary(ResponseModel):
     id: str
     reference: str
     status: BookingStatus
-    role: BookingRole = Field(description="The side of the caller's organization")
-    allowed_actions: list[BookingAction]
+    role: BookingRole = Field(
+        BookingRole.SHIPPER, description="The side of the caller's organization"
+    )
+    allowed_actions: list[BookingAction] = Field(default_factory=list)
 
     shipper_org_id: str
     shipper: OrganizationSummary
@@ -62,16 +65,18 @@ class BookingSummary(ResponseModel):
     vessel_id: str
     vessel_name: str
     load_port: str
-    load_port_details: PortSummary
+    load_port_details: PortDetails
     discharge_port: str
-    discharge_port_details: PortSummary
+    discharge_port_details: PortDetails
     laycan_start: date
     laycan_end: date
 
     quantity_t: DecimalNumber
     rate: DecimalString
     currency: Currency
-    freight_amount: DecimalString = Field(description="Booked tonnes times the rate")
+    freight_amount: DecimalString = Field(
+        default_factory=Decimal, description="Booked tonnes times the rate"
+    )
     deposit_pct: DecimalNumber
     deposit_amount: DecimalString
 
@@ -93,7 +98,7 @@ class BookingResponse(BookingSummary):
     laytime_terms: LaytimeTerms | None
     other_terms: str | None = Field(description="The `terms` text of the accepted quote")
     remark: str | None = Field(description="The `reason` that a party gave")
-    timeline: list[BookingEventResponse]
+    timeline: list[BookingEventResponse] = Field(default_factory=list)
 
 
 class BookingPage(Page[BookingSummary]):

@@ -1,63 +1,63 @@
-"""Reads bookings for one of their parties, as columns rather than entities for speed."""
+"""Reads bookings for one of their parties."""
 
 from functools import cache
-from typing import Any
+from typing import TypeVar
 
-from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import aliased
 
 from keelway.bookings.actions import get_booking_role, list_allowed_actions
 from keelway.bookings.models import Booking, BookingGroup, BookingParty
 from keelway.bookings.pricing import calculate_freight
-from keelway.bookings.schemas import BookingPage, BookingQuery, BookingResponse, BookingSummary
+from keelway.bookings.schemas import (
+    BookingEventResponse,
+    BookingPage,
+    BookingQuery,
+    BookingResponse,
+    BookingSummary,
+)
 from keelway.cargo.models import CargoOrder
-from keelway.core.database import db
+from keelway.core.database import fetch_row
 from keelway.core.errors import NotFoundError
-from keelway.core.pagination import PagedStatement
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import AnySelect, Details, PagedStatement
 from keelway.core.status_events import list_status_events
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
-from keelway.organizations.models import Organization, VerificationStatus
-from keelway.ports.schemas import get_port_summary
+from keelway.organizations.models import Organization
+from keelway.organizations.schemas import OrganizationSummary
+from keelway.ports.itinerary import get_port_columns
 from keelway.voyages.models import Voyage
 
-_shipper = aliased(Organization, name="shipper_organization")
-_carrier = aliased(Organization, name="carrier_organization")
+ResponseT = TypeVar("ResponseT", bound=BookingSummary)
+
+_shipper = aliased(Organization, name="shipper")
+_carrier = aliased(Organization, name="carrier")
 
 
-def _bundle_organization(name: str, organization: type[Organization]) -> Bundle[Any]:
-    is_verified = organization.verification_status == VerificationStatus.VERIFIED
-    return Bundle(
-        name,
-        organization.id,
-        organization.name,
-        organization.type,
-        organization.country,
-        is_verified.label("is_verified"),
+def _select_responses(model: type[BookingSummary]) -> AnySelect:
+    response = build_model_column(
+        model,
+        Booking,
+        **get_port_columns(Booking),
+        shipper=build_model_column(OrganizationSummary, _shipper),
+        carrier=build_model_column(OrganizationSummary, _carrier),
+        commodity=CargoOrder.commodity,
+        vessel_name=Vessel.name,
+        distance_nm=Voyage.distance_nm,
+    )
+    return (
+        select(response.label("response"))
+        .join_from(Booking, _shipper, _shipper.id == Booking.shipper_org_id)
+        .join(_carrier, _carrier.id == Booking.carrier_org_id)
+        .join(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
+        .join(Vessel, Vessel.id == Booking.vessel_id)
     )
 
 
-_SUMMARY_STATEMENT = (
-    select(
-        *(getattr(Booking, name) for name in BookingSummary.model_fields if hasattr(Booking, name)),
-        _bundle_organization("shipper", _shipper),
-        _bundle_organization("carrier", _carrier),
-        CargoOrder.commodity,
-        Vessel.name.label("vessel_name"),
-    )
-    .select_from(Booking)
-    .join(_shipper, _shipper.id == Booking.shipper_org_id)
-    .join(_carrier, _carrier.id == Booking.carrier_org_id)
-    .join(CargoOrder, CargoOrder.id == Booking.cargo_order_id)
-    .join(Vessel, Vessel.id == Booking.vessel_id)
-)
-_PAGE_STATEMENT = _SUMMARY_STATEMENT.where(
-    Booking.id.in_(bindparam("booking_ids", expanding=True))
-).order_by(Booking.id.desc())
+_LIST_DETAILS = Details(_select_responses(BookingSummary), Booking.id)
 _DETAIL_STATEMENT = (
-    _SUMMARY_STATEMENT.add_columns(
-        Voyage.distance_nm, Booking.laytime_terms, Booking.other_terms, Booking.remark
-    )
+    _select_responses(BookingResponse)
     .join(Voyage, Voyage.id == Booking.voyage_id)
     .where(Booking.id == bindparam("booking_id"))
 )
@@ -65,29 +65,32 @@ _DETAIL_STATEMENT = (
 
 def list_bookings(actor: Actor, query: BookingQuery) -> BookingPage:
     """List the bookings in which the organization is shipper or carrier, newest first."""
-    # The page is chosen before the joins, which would make MySQL sort all matching bookings.
-    statement = _build_id_statement(query.group, bool(query.voyage_id), bool(query.cargo_order_id))
-    id_rows, next_cursor = statement.fetch_page(
+    statement = _build_list_statement(
+        query.group, bool(query.voyage_id), bool(query.cargo_order_id)
+    )
+    rows, next_cursor = statement.fetch_page(
         query, org_id=actor.org_id, voyage_id=query.voyage_id, cargo_order_id=query.cargo_order_id
     )
-    rows = db.session.execute(_PAGE_STATEMENT, {"booking_ids": [row[0] for row in id_rows]})
-    items = [BookingSummary.model_validate(_build_fields(actor, row)) for row in rows]
+    items = [_complete_response(actor, row.response) for row in rows]
     return BookingPage(items=items, next_cursor=next_cursor)
 
 
 def get_booking_response(actor: Actor, booking_id: str) -> BookingResponse:
-    row = db.session.execute(_DETAIL_STATEMENT, {"booking_id": booking_id}).first()
-    if row is None or actor.org_id not in (row.shipper_org_id, row.carrier_org_id):
+    response: BookingResponse = fetch_row(_DETAIL_STATEMENT, booking_id=booking_id).response
+    if actor.org_id not in (response.shipper_org_id, response.carrier_org_id):
         raise NotFoundError
-    timeline = [{"status": event.to_status, "at": event.at} for event in list_status_events(row.id)]
-    return BookingResponse.model_validate({**_build_fields(actor, row), "timeline": timeline})
+    response.timeline = [
+        BookingEventResponse(status=event.to_status, at=event.at)
+        for event in list_status_events(booking_id)
+    ]
+    return _complete_response(actor, response)
 
 
 @cache
-def _build_id_statement(
+def _build_list_statement(
     group: BookingGroup | None, has_voyage_filter: bool, has_order_filter: bool
 ) -> PagedStatement:
-    statement = select(BookingParty.booking_id).where(BookingParty.org_id == bindparam("org_id"))
+    statement = select().select_from(BookingParty).where(BookingParty.org_id == bindparam("org_id"))
     if group:
         statement = statement.where(BookingParty.status_group == group)
     if has_voyage_filter or has_order_filter:
@@ -96,15 +99,11 @@ def _build_id_statement(
         statement = statement.where(Booking.voyage_id == bindparam("voyage_id"))
     if has_order_filter:
         statement = statement.where(Booking.cargo_order_id == bindparam("cargo_order_id"))
-    return PagedStatement(statement, BookingParty.booking_id)
+    return PagedStatement(statement, BookingParty.booking_id, details=_LIST_DETAILS)
 
 
-def _build_fields(actor: Actor, row: Row[*tuple[Any, ...]]) -> dict[str, object]:
-    return {
-        **row._asdict(),
-        "role": get_booking_role(row, actor),
-        "allowed_actions": list_allowed_actions(actor, row),
-        "freight_amount": calculate_freight(row.quantity_t, row.rate),
-        "load_port_details": get_port_summary(row.load_port),
-        "discharge_port_details": get_port_summary(row.discharge_port),
-    }
+def _complete_response(actor: Actor, response: ResponseT) -> ResponseT:
+    response.role = get_booking_role(response, actor)
+    response.allowed_actions = list_allowed_actions(actor, response)
+    response.freight_amount = calculate_freight(response.quantity_t, response.rate)
+    return response

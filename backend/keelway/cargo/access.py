@@ -3,9 +3,9 @@
 from decimal import Decimal
 
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import joinedload
 
 from keelway.cargo.models import CargoOrder, CargoOrderParty
+from keelway.cargo.schemas import CargoOrderListItem
 from keelway.core.database import db, execute_statement, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
 from keelway.organizations.access import Actor
@@ -35,19 +35,21 @@ def lock_own_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
 
 
 def get_visible_cargo_order(actor: Actor, cargo_order_id: str) -> CargoOrder:
-    """Return an order that is the actor's, on the Market or shared with it, or raise a 404."""
-    order = db.session.get(
-        CargoOrder, cargo_order_id, options=[joinedload(CargoOrder.organization, innerjoin=True)]
-    )
-    if order is None or not (
-        order.org_id == actor.org_id
-        or order.is_on_market
-        or db.session.get(CargoOrderParty, (cargo_order_id, actor.org_id)) is not None
-    ):
-        raise NotFoundError
+    order = get_entity(CargoOrder, cargo_order_id)
+    check_cargo_order_visible(actor, order)
     return order
 
 
-def get_visible_target_rate(actor: Actor, order: CargoOrder) -> Decimal | None:
+def check_cargo_order_visible(actor: Actor, order: CargoOrder | CargoOrderListItem) -> None:
+    """Raise a 404 unless `order` is the actor's, on the Market or shared with it."""
+    if not (
+        order.org_id == actor.org_id
+        or order.is_on_market
+        or db.session.get(CargoOrderParty, (order.id, actor.org_id)) is not None
+    ):
+        raise NotFoundError
+
+
+def get_visible_target_rate(actor: Actor, order: CargoOrder | CargoOrderListItem) -> Decimal | None:
     """Return the target rate, which other organizations see only while it is on the Market."""
     return order.target_rate if order.org_id == actor.org_id or order.is_on_market else None

@@ -3,6 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keelway.core.clock import get_now
@@ -59,28 +60,31 @@ class CargoOrder(Itinerary, Entity):
 
     organization: Mapped[Organization] = relationship()
 
-    @property
+    @hybrid_property
     def remaining_t(self) -> Decimal:
         return self.quantity_t - self.booked_t - self.reposted_t
 
-    @property
+    @hybrid_property
     def is_route_fixed(self) -> bool:
         """Whether a booking prevents a change of the commodity, the packaging and the ports."""
         return self.booked_t > 0
 
-    @property
+    @hybrid_property
     def is_repostable(self) -> bool:
-        has_sailed = self.status in (CargoOrderStatus.IN_TRANSIT, CargoOrderStatus.DELIVERED)
-        return has_sailed and self.remaining_t > 0
+        is_in_transit = self.status == CargoOrderStatus.IN_TRANSIT
+        has_sailed = is_in_transit | (self.status == CargoOrderStatus.DELIVERED)
+        return has_sailed & (self.remaining_t > 0)
 
-    @property
+    @hybrid_property
     def has_listing(self) -> bool:
-        is_open = self.status == CargoOrderStatus.OPEN and self.remaining_t > 0
-        return is_open and self.visibility == CargoVisibility.MARKET
+        is_open = (self.status == CargoOrderStatus.OPEN) & (self.remaining_t > 0)
+        return is_open & (self.visibility == CargoVisibility.MARKET)
 
     @property
     def is_on_market(self) -> bool:
-        return self.has_listing and is_listing_visible(self.organization, self.laycan_end)
+        return self.has_listing and is_listing_visible(
+            self.organization.is_verified, self.laycan_end
+        )
 
 
 class CargoOrderParty(Base):

@@ -78,7 +78,7 @@ class CargoOrderListItem(CargoOrderSummary):
     target_rate: DecimalString | None
     currency: Currency
     visibility: CargoVisibility
-    is_on_market: bool
+    is_on_market: bool = False
     is_route_fixed: bool
     is_own: bool = False
     allowed_actions: list[CargoOrderAction] = Field(default_factory=list)

@@ -1,10 +1,23 @@
 """Column types shared by all models."""
 
+from collections.abc import Iterable
 from datetime import UTC, datetime
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import Date, Dialect, Enum, Numeric, String, TypeDecorator, bindparam
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Dialect,
+    Enum,
+    Numeric,
+    String,
+    TypeDecorator,
+    bindparam,
+    literal,
+)
 from sqlalchemy.dialects.mysql import DATETIME
+from sqlalchemy.orm import QueryableAttribute
 
 from keelway.core.clock import get_now, get_today
 
@@ -51,3 +64,8 @@ STRING_ENUM = Enum(
     length=32,
     values_callable=lambda members: [member.value for member in members],
 )
+
+
+def is_one_of(column: QueryableAttribute[Any], members: Iterable[StrEnum]) -> ColumnElement[bool]:
+    """Like `column.in_(members)`, without the expansion of parameters at each execution."""
+    return column.in_([literal(member.value) for member in sorted(members)])

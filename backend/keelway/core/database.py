@@ -98,6 +98,14 @@ def fetch_rows(statement: Executable, **parameters: object) -> Sequence[AnyRow]:
     return session.connection().execute(statement, parameters).all()
 
 
+def fetch_row(statement: Executable, **parameters: object) -> AnyRow:
+    """Return the first of `fetch_rows`, or raise a 404."""
+    rows = fetch_rows(statement, **parameters)
+    if not rows:
+        raise NotFoundError
+    return rows[0]
+
+
 def execute_statement(statement: Executable, /, **parameters: object) -> CursorResult[Any]:
     """Like `fetch_rows`, but flush nothing, so that an entity's changes make one UPDATE later.
 

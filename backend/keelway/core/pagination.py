@@ -3,14 +3,14 @@
 import base64
 from collections.abc import Callable, Sequence
 from functools import cache, cached_property
-from typing import Any, Generic, TypeVar, cast
+from typing import Any, Generic, NamedTuple, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import ColumnElement, Integer, Select, and_, bindparam, or_
 from sqlalchemy.orm import QueryableAttribute
 
-from keelway.core.database import AnyRow, db
+from keelway.core.database import AnyRow, db, fetch_rows
 from keelway.core.errors import FieldError
 from keelway.core.i18n import _
 from keelway.core.schemas import RequestModel, ResponseModel
@@ -34,33 +34,48 @@ class Page(ResponseModel, Generic[ItemT]):
     next_cursor: str | None = None
 
 
+class Details(NamedTuple):
+    statement: AnySelect
+    id_column: SortColumn
+
+
 class PagedStatement:
     """A statement and its order. Keeping an instance saves building the SQL for each request.
 
     `sort_columns` must be non-null and unique together. Each row ends with their values.
+
+    With `details`, the last of `sort_columns` is an id, and `statement` only chooses the page. The
+    columns come from `details`, so MySQL joins and encodes no row that the sort discards.
     """
 
     def __init__(
-        self, statement: AnySelect, *sort_columns: SortColumn, is_descending: bool = True
+        self,
+        statement: AnySelect,
+        *sort_columns: SortColumn,
+        is_descending: bool = True,
+        details: Details | None = None,
     ) -> None:
+        self._statement = statement
         self._sort_columns = sort_columns
         self._is_descending = is_descending
-        self._statement = (
-            statement.add_columns(
-                *(column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns))
-            )
-            .order_by(*(column.desc() if is_descending else column for column in sort_columns))
-            .limit(_ROW_LIMIT)
+        self._details = details
+        self._first_page_statement = self._build_page(statement)
+        self._has_entities = any(
+            isinstance(description["type"], type)
+            for description in self._first_page_statement.column_descriptions
         )
 
     def fetch_page(self, query: PageQuery, **parameters: object) -> tuple[Rows, str | None]:
         """Return one page of rows and the next cursor. `parameters` fill each `bindparam`."""
-        statement, columns = self._statement, self._sort_columns
+        statement, columns = self._first_page_statement, self._sort_columns
         parameters["row_limit"] = query.limit + 1
         if query.cursor:
             statement = self._next_page_statement
             parameters |= _decode_cursor(query.cursor, columns)
-        rows = db.session.execute(statement, parameters).all()
+        if self._has_entities:
+            rows: Rows = db.session.execute(statement, parameters).all()
+        else:
+            rows = fetch_rows(statement, **parameters)
         if len(rows) <= query.limit:
             return rows, None
         last_values = list(rows[query.limit - 1][-len(columns) :])
@@ -70,7 +85,21 @@ class PagedStatement:
     def _next_page_statement(self) -> AnySelect:
         columns = self._sort_columns
         values: list[object] = [bindparam(f"after_{index}") for index in range(len(columns))]
-        return self._statement.where(_build_after_condition(columns, values, self._is_descending))
+        is_after = _build_after_condition(columns, values, self._is_descending)
+        return self._build_page(self._statement.where(is_after))
+
+    def _build_page(self, statement: AnySelect) -> AnySelect:
+        page = self._add_order(statement, self._sort_columns).limit(_ROW_LIMIT)
+        if self._details is None:
+            return page
+        sort_keys = list(page.subquery().c)[-len(self._sort_columns) :]
+        details, id_column = self._details
+        return self._add_order(details.where(id_column == sort_keys[-1]), sort_keys)
+
+    def _add_order(self, statement: AnySelect, columns: Sequence[SortColumn]) -> AnySelect:
+        return statement.add_columns(
+            *(column.label(f"sort_key_{index}") for index, column in enumerate(columns))
+        ).order_by(*(column.desc() if self._is_descending else column for column in columns))
 
 
 def fetch_page(

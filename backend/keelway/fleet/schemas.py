@@ -20,7 +20,7 @@ from keelway.core.schemas import (
 from keelway.core.shipping import VesselType
 from keelway.fleet.imo import normalize_imo
 from keelway.organizations.schemas import OrganizationSummary
-from keelway.ports.schemas import PortCode, PortSummary
+from keelway.ports.schemas import PortCode, PortDetails
 
 MAX_HOLD_COUNT = 50
 MAX_AVAILABILITY_COUNT = 24
@@ -107,7 +107,7 @@ class AvailabilityResponse(ResponseModel):
     from_date: date
     to_date: date
     open_port: str
-    open_port_details: PortSummary
+    open_port_details: PortDetails
 
 
 class VesselSummary(ResponseModel):
@@ -132,7 +132,7 @@ class VesselResponse(VesselSummary):
     is_archived: bool
     holds: list[HoldResponse]
     availability: list[AvailabilityResponse]
-    allowed_actions: list[VesselAction]
+    allowed_actions: list[VesselAction] = Field(default_factory=list)
 
 
 class VesselPage(Page[VesselResponse]):

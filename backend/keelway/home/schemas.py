@@ -5,7 +5,7 @@ from pydantic import Field
 
 from keelway.core.money import Currency
 from keelway.core.schemas import DecimalNumber, DecimalString, ResponseModel
-from keelway.ports.schemas import PortSummary
+from keelway.ports.schemas import PortDetails
 from keelway.tracking.schemas import TrackingResponse
 from keelway.voyages.models import VoyageStatus
 
@@ -37,8 +37,8 @@ class HomeVoyage(ResponseModel):
     status: VoyageStatus
     is_own: bool
     vessel_name: str
-    load_port_details: PortSummary
-    discharge_port_details: PortSummary
+    load_port_details: PortDetails
+    discharge_port_details: PortDetails
     laycan_start: date
     laycan_end: date
     position_reported_at: datetime | None

@@ -51,9 +51,9 @@ _CONDITIONS: dict[str, Callable[[Binder], Condition]] = {
 }
 
 
-def is_listing_visible(organization: Organization, end_date: date) -> bool:
+def is_listing_visible(is_verified: bool, end_date: date) -> bool:
     """The condition of `select_visible_listings`, for a record that is already loaded."""
-    return organization.is_verified and end_date >= get_today()
+    return is_verified and end_date >= get_today()
 
 
 def select_visible_listings(

@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey, String, UniqueConstraint
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keelway.core.clock import get_now
@@ -45,7 +46,7 @@ class Organization(Entity):
     default_currency: Mapped[Currency] = mapped_column(default=Currency.USD)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
-    @property
+    @hybrid_property
     def is_verified(self) -> bool:
         return self.verification_status == VerificationStatus.VERIFIED
 

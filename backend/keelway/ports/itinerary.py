@@ -1,6 +1,7 @@
 """The ports, terminals and laycan that voyages and cargo orders have in common."""
 
 from datetime import date
+from typing import Any
 
 from pydantic import Field
 from sqlalchemy import Double, String
@@ -10,8 +11,9 @@ from keelway.core.clock import get_today
 from keelway.core.columns import NAME
 from keelway.core.errors import FieldError
 from keelway.core.i18n import _
+from keelway.core.model_columns import AnyColumn
 from keelway.core.schemas import CalendarDate, Name, RequestModel, ResponseModel
-from keelway.ports.schemas import PortCode, PortSummary, get_port_summary
+from keelway.ports.schemas import PortCode, PortDetails, PortSummary, get_port_summary
 
 
 class Itinerary:
@@ -66,8 +68,13 @@ class ItineraryResponse(ResponseModel):
     laycan_start: date
     laycan_end: date
     distance_nm: float
-    load_port_details: PortSummary
-    discharge_port_details: PortSummary
+    load_port_details: PortDetails
+    discharge_port_details: PortDetails
+
+
+def get_port_columns(entity: Any) -> dict[str, AnyColumn]:
+    """Return the `build_model_column` arguments for the details of both ports of `entity`."""
+    return {"load_port_details": entity.load_port, "discharge_port_details": entity.discharge_port}
 
 
 def copy_itinerary(source: Itinerary) -> dict[str, object]:

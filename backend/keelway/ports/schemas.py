@@ -1,7 +1,7 @@
 from functools import cache
 from typing import Annotated
 
-from pydantic import AfterValidator, ConfigDict, Field
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field
 
 from keelway.core.errors import InvalidValueError
 from keelway.core.i18n import _
@@ -47,3 +47,11 @@ class PortQuery(PageQuery):
 @cache
 def get_port_summary(code: str) -> PortSummary:
     return PortSummary.model_validate(get_port(code))
+
+
+def _expand_port_code(value: object) -> object:
+    return get_port_summary(value) if isinstance(value, str) else value
+
+
+# For responses. Also accepts the port's code.
+PortDetails = Annotated[PortSummary, BeforeValidator(_expand_port_code)]

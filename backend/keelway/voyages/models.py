@@ -4,6 +4,7 @@ from decimal import Decimal
 from enum import StrEnum
 
 from sqlalchemy import CheckConstraint, Double, ForeignKey, Index, Numeric
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keelway.core.clock import get_now
@@ -85,22 +86,24 @@ class Voyage(Itinerary, Entity):
     vessel: Mapped[Vessel] = relationship()
     organization: Mapped[Organization] = relationship()
 
-    @property
+    @hybrid_property
     def free_t(self) -> Decimal:
         return self.capacity_t - self.booked_t
 
-    @property
+    @hybrid_property
     def is_route_fixed(self) -> bool:
         """Whether a booking prevents a change of the vessel and the ports."""
-        return self.booked_t > 0 or self.is_created_for_booking
+        return (self.booked_t > 0) | self.is_created_for_booking
 
-    @property
+    @hybrid_property
     def has_listing(self) -> bool:
-        return self.status == VoyageStatus.PUBLISHED and self.free_t > 0
+        return (self.status == VoyageStatus.PUBLISHED) & (self.free_t > 0)
 
     @property
     def is_on_market(self) -> bool:
-        return self.has_listing and is_listing_visible(self.organization, self.laycan_end)
+        return self.has_listing and is_listing_visible(
+            self.organization.is_verified, self.laycan_end
+        )
 
     @property
     def latest_position(self) -> LatestPosition | None:

@@ -104,7 +104,7 @@ class VoyageListItem(VoyageSummary):
     currency: Currency
     deposit_pct: DecimalNumber
     laytime_terms: LaytimeTerms | None
-    is_on_market: bool
+    is_on_market: bool = False
     is_route_fixed: bool
     is_own: bool = False
     is_following: bool = False
