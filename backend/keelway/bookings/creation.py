@@ -124,7 +124,9 @@ def _check_voyage_bookable(actor: Actor, voyage: Voyage) -> None:
     _check_not_own_listing(actor, voyage.org_id)
     # Unlike `is_on_market`, this admits a full voyage, so that the error names the quantity.
     is_published = voyage.status == VoyageStatus.PUBLISHED
-    if not (is_published and is_listing_visible(voyage.organization, voyage.laycan_end)):
+    if not (
+        is_published and is_listing_visible(voyage.organization.is_verified, voyage.laycan_end)
+    ):
         get_visible_voyage(actor, voyage.id)
         raise ConflictError("voyage_unavailable", _("This voyage no longer takes bookings."))
 

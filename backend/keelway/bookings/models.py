@@ -61,7 +61,20 @@ class BookingEndReason(StrEnum):
 
 class Booking(Entity):
     __tablename__ = "bookings"
-    __table_args__ = (Index(None, "status", "deposit_due_at"),)
+    __table_args__ = (
+        Index(None, "status", "deposit_due_at"),
+        # Home reads what awaits each party from these.
+        Index("ix_bookings_carrier", "carrier_org_id", "status", "cancellation_proposed_by"),
+        Index(
+            "ix_bookings_shipper",
+            "shipper_org_id",
+            "status",
+            "cancellation_proposed_by",
+            "deposit_due_at",
+            "id",
+            "voyage_id",
+        ),
+    )
 
     reference: Mapped[str] = mapped_column(String(20), unique=True)
     voyage_id: Mapped[str] = mapped_column(ForeignKey("voyages.id"), index=True)

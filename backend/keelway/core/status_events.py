@@ -11,9 +11,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from keelway.core.clock import get_now
 from keelway.core.columns import ID
-from keelway.core.database import Entity, db, insert_rows
+from keelway.core.database import Entity, fetch_rows, insert_rows
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import _
+from keelway.core.model_columns import build_model_column
 from keelway.core.schemas import ResponseModel
 from keelway.core.sockets import (
     declare_socket_payload,
@@ -105,7 +106,7 @@ class TransitionTable(Generic[StatusT]):
 
 
 _HISTORY_STATEMENT = (
-    select(StatusEvent.from_status, StatusEvent.to_status, StatusEvent.at)
+    select(build_model_column(StatusEventResponse, StatusEvent))
     .where(StatusEvent.entity_id == bindparam("entity_id"))
     .order_by(StatusEvent.id)
 )
@@ -113,5 +114,4 @@ _HISTORY_STATEMENT = (
 
 def list_status_events(entity_id: str) -> Sequence[StatusEventResponse]:
     """Return the history of an entity, oldest first."""
-    rows = db.session.execute(_HISTORY_STATEMENT, {"entity_id": entity_id})
-    return [StatusEventResponse.model_validate(row) for row in rows]
+    return [row[0] for row in fetch_rows(_HISTORY_STATEMENT, entity_id=entity_id)]

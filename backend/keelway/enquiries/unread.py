@@ -3,7 +3,7 @@
 from sqlalchemy import and_, bindparam, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 
-from keelway.core.database import db, execute_statement
+from keelway.core.database import execute_statement, fetch_rows
 from keelway.enquiries.access import lock_visible_enquiry
 from keelway.enquiries.models import EnquiryParty, EnquiryUnreadCount
 from keelway.enquiries.schemas import EnquiryUnreadResponse
@@ -29,6 +29,16 @@ _CLEAR_STATEMENT = delete(EnquiryUnreadCount).filter_by(
     user_id=bindparam("user_id"), org_id=bindparam("org_id"), enquiry_id=bindparam("enquiry_id")
 )
 
+_TOTALS_STATEMENT = (
+    select(EnquiryParty.box, func.sum(EnquiryUnreadCount.unread_count).label("unread_count"))
+    .join_from(EnquiryUnreadCount, EnquiryParty, UNREAD_JOIN_CONDITION)
+    .where(
+        EnquiryUnreadCount.user_id == bindparam("user_id"),
+        EnquiryUnreadCount.org_id == bindparam("org_id"),
+    )
+    .group_by(EnquiryParty.box)
+)
+
 
 def increment_unread_counts(enquiry_id: str, org_id: str) -> None:
     """Add one unread message for each member of `org_id`."""
@@ -46,13 +56,5 @@ def clear_unread_count(actor: Actor, enquiry_id: str) -> None:
 
 
 def count_unread_messages(actor: Actor) -> EnquiryUnreadResponse:
-    rows = db.session.execute(
-        select(EnquiryParty.box, func.sum(EnquiryUnreadCount.unread_count))
-        .select_from(EnquiryUnreadCount)
-        .join(EnquiryParty, UNREAD_JOIN_CONDITION)
-        .where(
-            EnquiryUnreadCount.user_id == actor.user_id, EnquiryUnreadCount.org_id == actor.org_id
-        )
-        .group_by(EnquiryParty.box)
-    )
-    return EnquiryUnreadResponse.model_validate(dict(rows.all()))
+    rows = fetch_rows(_TOTALS_STATEMENT, user_id=actor.user_id, org_id=actor.org_id)
+    return EnquiryUnreadResponse.model_validate({row.box: row.unread_count for row in rows})

@@ -2,16 +2,16 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import and_, bindparam, case, literal, null, select, union_all
+from sqlalchemy import ColumnElement, and_, bindparam, case, literal, null, or_, select, union_all
 
-from keelway.bookings.models import Booking, BookingGroup, BookingParty, BookingRole, BookingStatus
-from keelway.core.clock import get_now
-from keelway.core.columns import UtcDateTime
-from keelway.core.database import db
+from keelway.bookings.models import Booking, BookingRole, BookingStatus
+from keelway.core.columns import NOW
+from keelway.core.database import fetch_rows
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import AnySelect
 from keelway.enquiries.models import Enquiry, EnquiryParty, Quote
 from keelway.fleet.models import Vessel
 from keelway.home.schemas import HomeAction, HomeActionKind, HomeVoyage
-from keelway.home.sql import is_one_of
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
 from keelway.organizations.permissions import Permission
@@ -33,20 +33,11 @@ REQUIRED_PERMISSIONS = {
 }
 
 _ORG_ID = bindparam("org_id", type_=Organization.id.type)
-_NOW = bindparam("now", type_=UtcDateTime)
 _IS_SHIPPER = Booking.shipper_org_id == _ORG_ID
+_IS_CARRIER = Booking.carrier_org_id == _ORG_ID
 _COUNTERPARTY_ID = case((_IS_SHIPPER, Booking.carrier_org_id), else_=Booking.shipper_org_id)
-_OWN_ROLE = case((_IS_SHIPPER, BookingRole.SHIPPER.value), else_=BookingRole.CARRIER.value)
-_IS_DEPOSIT_DUE = and_(Booking.status == BookingStatus.CONFIRMED, Booking.deposit_due_at > _NOW)
+_PROPOSER = Booking.cancellation_proposed_by
 
-_BOOKING_KIND = case(
-    (
-        and_(Booking.status == BookingStatus.REQUESTED, ~_IS_SHIPPER),
-        HomeActionKind.CONFIRM_BOOKING.value,
-    ),
-    (and_(_IS_DEPOSIT_DUE, _IS_SHIPPER), HomeActionKind.PAY_DEPOSIT.value),
-    (Booking.cancellation_proposed_by != _OWN_ROLE, HomeActionKind.ANSWER_CANCELLATION.value),
-)
 _STATEMENT_KIND = case(
     (FreightStatement.status == StatementStatus.ISSUED, HomeActionKind.REVIEW_STATEMENT.value),
     (
@@ -56,22 +47,47 @@ _STATEMENT_KIND = case(
     else_=HomeActionKind.ANSWER_DISPUTE.value,
 )
 
-_ACTIONS = union_all(
-    select(
-        _BOOKING_KIND.label("kind"),
+
+def _select_bookings(kind: HomeActionKind, *conditions: ColumnElement[bool]) -> AnySelect:
+    due_at = Booking.deposit_due_at if kind == HomeActionKind.PAY_DEPOSIT else null()
+    return select(
+        literal(kind.value).label("kind"),
         Booking.id.label("record_id"),
         Booking.vessel_id,
         _COUNTERPARTY_ID.label("counterparty_id"),
         Booking.quantity_t,
         Booking.deposit_amount.label("amount"),
         Booking.currency,
-        case((_IS_DEPOSIT_DUE, Booking.deposit_due_at)).label("due_at"),
+        due_at.label("due_at"),
+    ).where(*conditions)
+
+
+# Only an active booking has a proposer. Testing it lets the index deliver the rows in order.
+_ACTIONS = union_all(
+    _select_bookings(
+        HomeActionKind.PAY_DEPOSIT,
+        _IS_SHIPPER,
+        Booking.status == BookingStatus.CONFIRMED,
+        _PROPOSER.is_(None),
+        Booking.deposit_due_at > NOW,
     )
-    .join(BookingParty)
-    .where(
-        BookingParty.org_id == _ORG_ID,
-        is_one_of(BookingParty.status_group, {BookingGroup.OPEN, BookingGroup.ACTIVE}),
-        _BOOKING_KIND.is_not(None),
+    .order_by(Booking.deposit_due_at, Booking.id)
+    .limit(MAX_ACTION_COUNT),
+    _select_bookings(
+        HomeActionKind.CONFIRM_BOOKING,
+        _IS_CARRIER,
+        Booking.status == BookingStatus.REQUESTED,
+        _PROPOSER.is_(None),
+    )
+    .order_by(Booking.id)
+    .limit(MAX_ACTION_COUNT),
+    _select_bookings(
+        HomeActionKind.ANSWER_CANCELLATION,
+        Booking.status == BookingStatus.ACTIVE,
+        or_(
+            and_(_IS_SHIPPER, _PROPOSER == BookingRole.CARRIER),
+            and_(_IS_CARRIER, _PROPOSER == BookingRole.SHIPPER),
+        ),
     ),
     select(
         literal(HomeActionKind.ANSWER_QUOTE.value),
@@ -85,7 +101,7 @@ _ACTIONS = union_all(
     )
     .join_from(EnquiryParty, Enquiry)
     .join(Quote, Quote.id == Enquiry.latest_quote_id)
-    .where(EnquiryParty.org_id == _ORG_ID, EnquiryParty.answer_due_at > _NOW),
+    .where(EnquiryParty.org_id == _ORG_ID, EnquiryParty.answer_due_at > NOW),
     select(
         _STATEMENT_KIND,
         Booking.id,
@@ -102,9 +118,9 @@ _ACTIONS = union_all(
 
 _ACTIONS_STATEMENT = (
     select(
-        *_ACTIONS.c["kind", "record_id", "quantity_t", "amount", "currency", "due_at"],
-        Vessel.name.label("vessel_name"),
-        Organization.name.label("counterparty_name"),
+        build_model_column(
+            HomeAction, _ACTIONS.c, vessel_name=Vessel.name, counterparty_name=Organization.name
+        )
     )
     # Outer joins make the optimizer start with the union.
     .outerjoin_from(_ACTIONS, Vessel, Vessel.id == _ACTIONS.c.vessel_id)
@@ -118,9 +134,7 @@ def list_actions(actor: Actor, voyages: Sequence[HomeVoyage]) -> list[HomeAction
     """List what the role of `actor` may act on. `voyages` are checked for a missing position."""
     actions = []
     if actor.has_permission(Permission.TRADE) or actor.has_permission(Permission.PAY):
-        parameters = {"org_id": actor.org_id, "now": get_now()}
-        rows = db.session.connection().execute(_ACTIONS_STATEMENT, parameters)
-        actions = [HomeAction(**row._asdict()) for row in rows]
+        actions = [row[0] for row in fetch_rows(_ACTIONS_STATEMENT, org_id=actor.org_id)]
     actions += [
         HomeAction(
             kind=HomeActionKind.REPORT_POSITION, record_id=voyage.id, vessel_name=voyage.vessel_name

@@ -1,63 +1,65 @@
 """The voyages that an organization runs or has cargo on, without reading its past ones."""
 
-from sqlalchemy import bindparam, func, or_, select, union
+from sqlalchemy import bindparam, exists, func, or_, select, union
 
-from keelway.bookings.models import LIVE_STATUSES, Booking, BookingGroup, BookingParty
-from keelway.core.clock import get_today
-from keelway.core.database import db
+from keelway.bookings.models import LIVE_STATUSES, Booking, BookingStatus
+from keelway.core.columns import TODAY, is_one_of
+from keelway.core.database import fetch_rows
+from keelway.core.model_columns import build_model_column
 from keelway.fleet.models import Vessel
 from keelway.home.schemas import HomeVoyage
-from keelway.home.sql import is_one_of
-from keelway.ports.schemas import get_port_summary
-from keelway.voyages.models import ACTIVE_STATUSES, Voyage, VoyageStatus
+from keelway.ports.itinerary import get_port_columns
+from keelway.voyages.models import UPCOMING_STATUSES, Voyage, VoyageStatus
 
 MAX_VOYAGE_COUNT = 10
 
 _ORG_ID = bindparam("org_id", type_=Voyage.org_id.type)
+_IS_OWN = Voyage.org_id == _ORG_ID
 _IS_IN_PROGRESS = Voyage.status == VoyageStatus.IN_PROGRESS
-_VOYAGE_IDS = union(
-    select(Voyage.id).where(Voyage.org_id == _ORG_ID, is_one_of(Voyage.status, ACTIVE_STATUSES)),
-    select(Booking.voyage_id)
-    .join(BookingParty)
-    .where(
-        BookingParty.org_id == _ORG_ID,
-        is_one_of(BookingParty.status_group, {BookingGroup.OPEN, BookingGroup.ACTIVE}),
-        is_one_of(Booking.status, LIVE_STATUSES),
+_VOYAGES = select(
+    Voyage.id, _IS_IN_PROGRESS.label("is_in_progress"), Voyage.eta_at, Voyage.laycan_start
+)
+_IS_CURRENT = or_(_IS_IN_PROGRESS, Voyage.booked_t > 0, Voyage.laycan_end >= TODAY)
+_CANDIDATES = union(
+    _VOYAGES.where(_IS_OWN, _IS_IN_PROGRESS),
+    _VOYAGES.where(
+        _IS_OWN,
+        is_one_of(Voyage.status, UPCOMING_STATUSES),
+        _IS_CURRENT,
+        ~exists().where(_IS_OWN, _IS_IN_PROGRESS).correlate(None),
+    ),
+    _VOYAGES.join_from(Booking, Voyage).where(
+        Booking.shipper_org_id == _ORG_ID,
+        is_one_of(Booking.status, LIVE_STATUSES - {BookingStatus.COMPLETED}),
+        _IS_CURRENT,
     ),
 ).subquery()
+_FIRST_VOYAGES = (
+    select(
+        _CANDIDATES,
+        func.count(func.nullif(_CANDIDATES.c.is_in_progress, 0)).over().label("active_count"),
+    )
+    .order_by(_CANDIDATES.c.is_in_progress.desc(), *_CANDIDATES.c["eta_at", "laycan_start", "id"])
+    .limit(MAX_VOYAGE_COUNT)
+    .subquery()
+)
 _VOYAGES_STATEMENT = (
     select(
-        Voyage.id,
-        Voyage.status,
-        (Voyage.org_id == _ORG_ID).label("is_own"),
-        Vessel.name.label("vessel_name"),
-        Voyage.load_port,
-        Voyage.discharge_port,
-        Voyage.laycan_start,
-        Voyage.laycan_end,
-        Voyage.position_reported_at,
-        Voyage.eta_at,
-        func.count(func.nullif(_IS_IN_PROGRESS, 0)).over().label("active_count"),
+        build_model_column(
+            HomeVoyage, Voyage, **get_port_columns(Voyage), is_own=_IS_OWN, vessel_name=Vessel.name
+        ),
+        _FIRST_VOYAGES.c.active_count,
     )
-    .join_from(_VOYAGE_IDS, Voyage, Voyage.id == _VOYAGE_IDS.c.id)
-    .join(Vessel, Vessel.id == Voyage.vessel_id)
-    .where(or_(_IS_IN_PROGRESS, Voyage.booked_t > 0, Voyage.laycan_end >= bindparam("today")))
-    .order_by(_IS_IN_PROGRESS.desc(), Voyage.eta_at, Voyage.laycan_start, Voyage.id)
-    .limit(MAX_VOYAGE_COUNT)
+    .join_from(_FIRST_VOYAGES, Voyage, Voyage.id == _FIRST_VOYAGES.c.id)
+    .join(Voyage.vessel)
+    .order_by(
+        _FIRST_VOYAGES.c.is_in_progress.desc(), *_FIRST_VOYAGES.c["eta_at", "laycan_start", "id"]
+    )
 )
 
 
 def list_current_voyages(org_id: str) -> tuple[list[HomeVoyage], int]:
     """Return the voyages in progress or else the next one, and the count of those in progress."""
-    parameters = {"org_id": org_id, "today": get_today()}
-    rows = db.session.connection().execute(_VOYAGES_STATEMENT, parameters).all()
+    rows = fetch_rows(_VOYAGES_STATEMENT, org_id=org_id)
     active_count = rows[0].active_count if rows else 0
-    voyages = [
-        HomeVoyage(
-            **row._asdict(),
-            load_port_details=get_port_summary(row.load_port),
-            discharge_port_details=get_port_summary(row.discharge_port),
-        )
-        for row in rows[: max(active_count, 1)]
-    ]
-    return voyages, active_count
+    return [row[0] for row in rows[: max(active_count, 1)]], active_count

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, delete, select
 
 from keelway.accounts.users import find_user_by_email, get_user
 from keelway.core.clock import get_now
+from keelway.core.columns import NOW
 from keelway.core.database import (
     db,
     insert_entity,
@@ -13,9 +14,15 @@ from keelway.core.database import (
 from keelway.core.digests import calculate_digest
 from keelway.core.errors import FieldError, NotFoundError
 from keelway.core.i18n import _
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.members import messages
-from keelway.members.schemas import CreatedInvitationResponse, InvitationPage, InvitationRequest
+from keelway.members.schemas import (
+    CreatedInvitationResponse,
+    InvitationPage,
+    InvitationRequest,
+    InvitationResponse,
+)
 from keelway.organizations.access import Actor
 from keelway.organizations.memberships import add_member, find_membership
 from keelway.organizations.models import Invitation, Membership, MembershipStatus, Organization
@@ -35,6 +42,13 @@ _LOCK_BY_CODE_STATEMENT = (
     .filter_by(code_digest=bindparam("digest"), email=bindparam("email"))
     .where(Invitation.expires_at > bindparam("now"))
     .with_for_update()
+)
+
+_LIST_STATEMENT = PagedStatement(
+    select(build_model_column(InvitationResponse, Invitation)).where(
+        Invitation.org_id == bindparam("org_id"), Invitation.expires_at > NOW
+    ),
+    Invitation.id,
 )
 
 
@@ -69,11 +83,8 @@ def create_invitation(actor: Actor, body: InvitationRequest) -> CreatedInvitatio
 
 
 def list_invitations(actor: Actor, query: PageQuery) -> InvitationPage:
-    statement = select(Invitation.__table__).where(
-        Invitation.org_id == actor.org_id, Invitation.expires_at > get_now()
-    )
-    rows, next_cursor = fetch_page(statement, query, Invitation.id)
-    return InvitationPage(items=rows, next_cursor=next_cursor)
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(query, org_id=actor.org_id)
+    return InvitationPage(items=[row[0] for row in rows], next_cursor=next_cursor)
 
 
 def resend_invitation(actor: Actor, invitation_id: str) -> CreatedInvitationResponse:

@@ -2,14 +2,15 @@ from sqlalchemy import bindparam, func, select, update
 
 from keelway.core.database import db, get_entity
 from keelway.core.errors import NotFoundError
+from keelway.core.model_columns import build_model_column
 from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.notifications.models import Notification
-from keelway.notifications.schemas import NotificationPage
+from keelway.notifications.schemas import NotificationPage, NotificationResponse
 from keelway.organizations.access import Actor
 
 _LIST_STATEMENT = PagedStatement(
-    select(Notification.__table__).filter_by(
-        user_id=bindparam("user_id"), org_id=bindparam("org_id")
+    select(build_model_column(NotificationResponse, Notification)).where(
+        Notification.user_id == bindparam("user_id"), Notification.org_id == bindparam("org_id")
     ),
     Notification.id,
 )
@@ -24,7 +25,7 @@ def list_notifications(actor: Actor, query: PageQuery) -> NotificationPage:
     rows, next_cursor = _LIST_STATEMENT.fetch_page(
         query, user_id=actor.user_id, org_id=actor.org_id
     )
-    return NotificationPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
+    return NotificationPage(items=[row[0] for row in rows], next_cursor=next_cursor)
 
 
 def count_unread_by_organization(user_id: str) -> dict[str, int]:

@@ -13,7 +13,7 @@ from keelway.voyages.models import Voyage
 def get_plan_response(actor: Actor, voyage_id: str) -> PlanResponse:
     voyage = get_followed_voyage(actor, voyage_id)
     plan = find_plan(voyage) or _build_default_plan(voyage)
-    legs = get_legs(voyage, plan)
+    legs = get_legs(voyage, plan.legs)
     distance_nm = calculate_path_nm(join_legs(legs))
     is_carrier = voyage.org_id == actor.org_id
     can_edit = (

@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import groupby
 
 from sqlalchemy import bindparam, select
 
-from keelway.core.database import db
+from keelway.core.database import db, fetch_rows
 from keelway.planning.models import IfsPlan, StoredLeg
 from keelway.ports.distance import Position
 from keelway.sea_routes.service import get_sea_route
@@ -15,12 +16,15 @@ from keelway.voyages.models import Voyage
 DEFAULT_SPEED_KN = 12.0
 
 _PLAN_STATEMENT = select(IfsPlan).filter_by(voyage_id=bindparam("voyage_id"))
+_ROUTE_STATEMENT = select(IfsPlan.legs, IfsPlan.speed_kn).filter_by(
+    voyage_id=bindparam("voyage_id")
+)
 
 
 @dataclass(frozen=True)
 class PlannedRoute:
     # From the load port to the discharge port, joined by great circles.
-    waypoints: Sequence[Position]
+    waypoints: tuple[Position, ...]
     speed_kn: float
 
 
@@ -28,12 +32,11 @@ def find_plan(voyage: Voyage) -> IfsPlan | None:
     return db.session.scalar(_PLAN_STATEMENT, {"voyage_id": voyage.id})
 
 
-def get_legs(voyage: Voyage, plan: IfsPlan | None) -> list[StoredLeg]:
+def get_legs(voyage: Voyage, saved_legs: list[StoredLeg] | None) -> list[StoredLeg]:
     """Return the saved legs, or else one leg that follows the sea."""
-    if plan and plan.legs:
-        return plan.legs
-    sea_route = get_sea_route(voyage.load_port, voyage.discharge_port)
-    waypoints = [list(waypoint) for waypoint in sea_route.waypoints]
+    if saved_legs:
+        return saved_legs
+    waypoints = [list(each) for each in _get_sea_waypoints(voyage.load_port, voyage.discharge_port)]
     return [
         StoredLeg(from_port=voyage.load_port, to_port=voyage.discharge_port, waypoints=waypoints)
     ]
@@ -46,9 +49,15 @@ def join_legs(legs: Sequence[StoredLeg]) -> list[Position]:
 
 
 def get_planned_route(voyage: Voyage) -> PlannedRoute:
-    plan = find_plan(voyage)
-    waypoints = join_legs(get_legs(voyage, plan))
+    rows = fetch_rows(_ROUTE_STATEMENT, voyage_id=voyage.id)
+    legs, speed_kn = rows[0] if rows else (None, DEFAULT_SPEED_KN)
+    waypoints = join_legs(get_legs(voyage, legs))
     if len(waypoints) == 1:
         # Both ports have the same coordinates, and a route needs two ends.
         waypoints *= 2
-    return PlannedRoute(waypoints, plan.speed_kn if plan else DEFAULT_SPEED_KN)
+    return PlannedRoute(tuple(waypoints), speed_kn)
+
+
+@lru_cache(maxsize=2048)
+def _get_sea_waypoints(from_port: str, to_port: str) -> Sequence[Position]:
+    return get_sea_route(from_port, to_port).waypoints

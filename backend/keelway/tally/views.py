@@ -1,9 +1,10 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, or_, select
 
 from keelway.bookings.manifest import list_manifest_bookings
 from keelway.bookings.models import Booking, BookingStatus
-from keelway.core.database import db
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.database import fetch_rows
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import Details, PagedStatement, PageQuery
 from keelway.fleet.models import Hold
 from keelway.organizations.access import Actor
 from keelway.tally.discrepancy import TOLERANCE_PCT, exceeds_tolerance, has_discharge_ended
@@ -11,33 +12,60 @@ from keelway.tally.models import TallyEntry
 from keelway.tally.schemas import (
     TallyBookingResponse,
     TallyEntryPage,
+    TallyEntryResponse,
     TallyHoldResponse,
     TallyResponse,
     TallyTotals,
 )
 from keelway.tally.totals import IS_CURRENT, list_subtotals, sum_by_booking, sum_subtotals
-from keelway.voyages.access import get_followed_voyage
+from keelway.voyages.access import get_followed_carrier_id, get_followed_voyage
 
 RECENT_ENTRY_COUNT = 50
+
+_ENTRY = build_model_column(
+    TallyEntryResponse,
+    TallyEntry,
+    hold_number=Hold.number,
+    is_booking_cancelled=Booking.status == BookingStatus.CANCELLED,
+)
+_ENTRIES_STATEMENT = PagedStatement(
+    select()
+    .join_from(TallyEntry, Booking, Booking.id == TallyEntry.booking_id)
+    .where(
+        TallyEntry.voyage_id == bindparam("voyage_id"),
+        IS_CURRENT,
+        or_(
+            Booking.shipper_org_id == bindparam("org_id"),
+            Booking.carrier_org_id == bindparam("org_id"),
+        ),
+    ),
+    TallyEntry.at,
+    TallyEntry.id,
+    details=Details(
+        select(_ENTRY)
+        .join_from(TallyEntry, Hold, Hold.id == TallyEntry.hold_id)
+        .join(Booking, Booking.id == TallyEntry.booking_id),
+        TallyEntry.id,
+    ),
+)
+_HOLDS_STATEMENT = (
+    select(Hold.id, Hold.number).filter_by(vessel_id=bindparam("vessel_id")).order_by(Hold.number)
+)
+_RECENT_ENTRIES_STATEMENT = (
+    select(TallyEntry.id)
+    .filter_by(voyage_id=bindparam("voyage_id"), clerk_id=bindparam("clerk_id"))
+    .order_by(TallyEntry.received_at.desc())
+    .limit(RECENT_ENTRY_COUNT)
+)
 
 
 def list_tally_entries(actor: Actor, voyage_id: str, query: PageQuery) -> TallyEntryPage:
     """List the current entries of the bookings that `actor` is a party to, newest first."""
-    voyage = get_followed_voyage(actor, voyage_id)
-    statement = (
-        select(
-            TallyEntry.__table__,
-            Hold.number.label("hold_number"),
-            (Booking.status == BookingStatus.CANCELLED).label("is_booking_cancelled"),
-        )
-        .join(Hold, Hold.id == TallyEntry.hold_id)
-        .join(Booking, Booking.id == TallyEntry.booking_id)
-        .where(TallyEntry.voyage_id == voyage_id, IS_CURRENT)
+    get_followed_carrier_id(actor, voyage_id)
+    rows, next_cursor = _ENTRIES_STATEMENT.fetch_page(
+        query, voyage_id=voyage_id, org_id=actor.org_id
     )
-    if actor.org_id != voyage.org_id:
-        statement = statement.where(Booking.shipper_org_id == actor.org_id)
-    rows, next_cursor = fetch_page(statement, query, TallyEntry.at, TallyEntry.id)
-    return TallyEntryPage(items=rows, next_cursor=next_cursor)
+    return TallyEntryPage(items=[row[0] for row in rows], next_cursor=next_cursor)
 
 
 def get_tally_response(actor: Actor, voyage_id: str) -> TallyResponse:
@@ -61,7 +89,7 @@ def get_tally_response(actor: Actor, voyage_id: str) -> TallyResponse:
             number=hold.number,
             totals=sum_subtotals([item for item in subtotals if item.hold_id == hold.id]),
         )
-        for hold in voyage.vessel.holds
+        for hold in fetch_rows(_HOLDS_STATEMENT, vessel_id=voyage.vessel_id)
     ]
     voyage_totals = sum_subtotals(subtotals)
     is_carrier = actor.org_id == voyage.org_id
@@ -78,10 +106,5 @@ def get_tally_response(actor: Actor, voyage_id: str) -> TallyResponse:
 
 
 def _list_recent_entry_ids(voyage_id: str, clerk_id: str) -> list[str]:
-    statement = (
-        select(TallyEntry.id)
-        .filter_by(voyage_id=voyage_id, clerk_id=clerk_id)
-        .order_by(TallyEntry.received_at.desc())
-        .limit(RECENT_ENTRY_COUNT)
-    )
-    return list(db.session.scalars(statement))
+    rows = fetch_rows(_RECENT_ENTRIES_STATEMENT, voyage_id=voyage_id, clerk_id=clerk_id)
+    return [row.id for row in rows]

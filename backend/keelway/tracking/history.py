@@ -1,21 +1,24 @@
 from sqlalchemy import bindparam, select
 
+from keelway.core.model_columns import build_model_column
 from keelway.core.pagination import PagedStatement, PageQuery
-from keelway.tracking.models import PositionReport
+from keelway.organizations.access import Actor
+from keelway.tracking.models import TIME_INDEX_HINT, PositionReport
 from keelway.tracking.schemas import PositionReportPage, PositionReportResponse
-from keelway.voyages.models import Voyage
+from keelway.voyages.access import get_followed_carrier_id
 
 _LIST_STATEMENT = PagedStatement(
-    select(*(getattr(PositionReport, name) for name in PositionReportResponse.model_fields)).where(
-        PositionReport.voyage_id == bindparam("voyage_id")
-    ),
+    select(build_model_column(PositionReportResponse, PositionReport))
+    .with_hint(PositionReport, TIME_INDEX_HINT)
+    .where(PositionReport.voyage_id == bindparam("voyage_id")),
     PositionReport.reported_at,
     PositionReport.id,
 )
 
 
-def list_positions(voyage: Voyage, query: PageQuery) -> PositionReportPage:
+def list_positions(actor: Actor, voyage_id: str, query: PageQuery) -> PositionReportPage:
     """List every report, flagged ones too, newest first."""
-    rows, next_cursor = _LIST_STATEMENT.fetch_page(query, voyage_id=voyage.id)
-    items = [PositionReportResponse.model_validate(row._asdict()) for row in rows]
+    get_followed_carrier_id(actor, voyage_id)
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(query, voyage_id=voyage_id)
+    items = [row[0] for row in rows]
     return PositionReportPage(items=items, next_cursor=next_cursor)

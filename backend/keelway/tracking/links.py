@@ -3,14 +3,16 @@
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.core.clock import get_now
+from keelway.core.columns import NOW
 from keelway.core.database import db, get_entity, insert_entity
 from keelway.core.digests import calculate_digest
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import _
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.core.settings import get_settings
 from keelway.organizations.access import Actor
 from keelway.tracking.models import TrackingLink
@@ -20,10 +22,17 @@ from keelway.tracking.schemas import (
     TrackingLinkRequest,
     TrackingLinkResponse,
 )
-from keelway.voyages.access import get_own_voyage
+from keelway.voyages.access import get_own_vessel_id, get_own_voyage
 from keelway.voyages.models import ACTIVE_STATUSES, Voyage, VoyageStatus
 
 TOKEN_BYTE_COUNT = 24
+
+_LIST_STATEMENT = PagedStatement(
+    select(build_model_column(TrackingLinkResponse, TrackingLink)).where(
+        TrackingLink.voyage_id == bindparam("voyage_id"), TrackingLink.expires_at > NOW
+    ),
+    TrackingLink.id,
+)
 
 
 def create_link(
@@ -50,12 +59,9 @@ def create_link(
 
 
 def list_links(actor: Actor, voyage_id: str, query: PageQuery) -> TrackingLinkPage:
-    statement = select(TrackingLink).where(
-        TrackingLink.voyage_id == get_own_voyage(actor, voyage_id).id,
-        TrackingLink.expires_at > get_now(),
-    )
-    rows, next_cursor = fetch_page(statement, query, TrackingLink.id)
-    items = [TrackingLinkResponse.model_validate(row[0]) for row in rows]
+    get_own_vessel_id(actor, voyage_id)
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(query, voyage_id=voyage_id)
+    items = [row[0] for row in rows]
     return TrackingLinkPage(items=items, next_cursor=next_cursor)
 
 

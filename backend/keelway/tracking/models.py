@@ -9,6 +9,9 @@ from keelway.ports.distance import Position
 from keelway.voyages.entries import VoyageEntry
 from keelway.voyages.models import PositionSource
 
+# Without this hint, MySQL sorts all of a voyage's reports to find the newest.
+TIME_INDEX_HINT = "FORCE INDEX (ix_position_reports_voyage_id_reported_at)"
+
 
 class PositionReport(VoyageEntry):
     __tablename__ = "position_reports"

@@ -1,9 +1,10 @@
 """One device at a time reports for a voyage. A phone asks here whether it is still that device."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import and_, bindparam, delete, select
 
 from keelway.accounts.models import User
-from keelway.core.database import db, get_entity
+from keelway.core.columns import is_one_of
+from keelway.core.database import db, fetch_row, get_entity
 from keelway.core.errors import ConflictError
 from keelway.core.i18n import _
 from keelway.organizations.access import Actor
@@ -11,27 +12,31 @@ from keelway.organizations.models import Membership, MembershipStatus
 from keelway.organizations.permissions import Permission, get_roles_with_permission
 from keelway.tracking.models import ReportingDevice
 from keelway.tracking.schemas import ReportingDeviceResponse
-from keelway.voyages.access import get_own_voyage, lock_own_voyage
-from keelway.voyages.models import VoyageStatus
+from keelway.voyages.access import lock_own_voyage
+from keelway.voyages.models import Voyage, VoyageStatus
+
+_DEVICE_STATEMENT = (
+    select(Voyage.status, ReportingDevice.device_id, User.id, User.display_name)
+    .outerjoin_from(Voyage, ReportingDevice)
+    .outerjoin(
+        Membership,
+        and_(
+            Membership.user_id == ReportingDevice.user_id,
+            Membership.org_id == Voyage.org_id,
+            Membership.status == MembershipStatus.ACTIVE,
+            is_one_of(Membership.role, get_roles_with_permission(Permission.OPERATE)),
+        ),
+    )
+    .outerjoin(User, and_(User.id == Membership.user_id, User.is_sharing_location))
+    .where(Voyage.id == bindparam("voyage_id"), Voyage.org_id == bindparam("org_id"))
+)
 
 
 def get_reporting_device(
     actor: Actor, voyage_id: str, device_id: str | None
 ) -> ReportingDeviceResponse:
-    voyage = get_own_voyage(actor, voyage_id)
-    row = db.session.execute(
-        select(ReportingDevice.device_id, User.id, User.display_name)
-        .join(User)
-        .join(Membership, Membership.user_id == User.id)
-        .where(
-            ReportingDevice.voyage_id == voyage.id,
-            User.is_sharing_location,
-            Membership.org_id == voyage.org_id,
-            Membership.status == MembershipStatus.ACTIVE,
-            Membership.role.in_(get_roles_with_permission(Permission.OPERATE)),
-        )
-    ).first()
-    if row is None or voyage.status != VoyageStatus.IN_PROGRESS:
+    row = fetch_row(_DEVICE_STATEMENT, voyage_id=voyage_id, org_id=actor.org_id)
+    if row.id is None or row.status != VoyageStatus.IN_PROGRESS:
         return ReportingDeviceResponse(is_this_device=False, reporter_name=None)
     return ReportingDeviceResponse(
         is_this_device=(row.id, row.device_id) == (actor.user_id, device_id),

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 import numpy as np
 
@@ -27,11 +28,18 @@ class MeasuredRoute:
         self.length_nm = float(self._sailed_nm[-1])
 
     def locate_position(self, position: Position) -> RouteLocation:
-        distances_nm = calculate_distances_nm(self._points, convert_to_vectors([position]))
-        nearest_index = int(distances_nm.argmin())
-        rejoin_nm = self._sailed_nm[nearest_index] + REJOIN_FACTOR * distances_nm[nearest_index]
+        [point] = convert_to_vectors([position])
+        nearest_index = int((self._points @ point).argmax())
+        offset_nm = calculate_distances_nm(self._points[nearest_index], point)
+        rejoin_nm = self._sailed_nm[nearest_index] + REJOIN_FACTOR * offset_nm
         rejoin_index = min(int(np.searchsorted(self._sailed_nm, rejoin_nm)), len(self._points) - 1)
-        remaining_nm = distances_nm[rejoin_index] + self.length_nm - self._sailed_nm[rejoin_index]
+        approach_nm = calculate_distances_nm(self._points[rejoin_index], point)
+        remaining_nm = approach_nm + self.length_nm - self._sailed_nm[rejoin_index]
         return RouteLocation(
             float(remaining_nm), int(np.searchsorted(self._waypoint_indexes, rejoin_index))
         )
+
+
+@lru_cache(maxsize=1024)
+def measure_route(waypoints: tuple[Position, ...]) -> MeasuredRoute:
+    return MeasuredRoute(waypoints)

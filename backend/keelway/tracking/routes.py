@@ -31,7 +31,7 @@ def get_tracking(actor: Actor, voyage_id: str) -> TrackingResponse:
 @blueprint.input(PageQuery, "query", arg_name="query")
 @blueprint.output(PositionReportPage)
 def list_positions(actor: Actor, voyage_id: str, query: PageQuery) -> PositionReportPage:
-    return history.list_positions(get_followed_voyage(actor, voyage_id), query)
+    return history.list_positions(actor, voyage_id, query)
 
 
 @blueprint.get("/voyages/<voyage_id>/reporting-device")

@@ -3,9 +3,11 @@
 from collections.abc import Sequence
 from math import ceil
 
-from sqlalchemy import bindparam, exists, select
+import numpy as np
+from pydantic_core import from_json
+from sqlalchemy import bindparam, func, select, true
 
-from keelway.core.database import execute_statement, fetch_rows
+from keelway.core.database import fetch_rows
 from keelway.ports.distance import Position
 from keelway.tracking.models import PositionReport
 from keelway.tracking.passage import IS_USABLE, Passage
@@ -14,17 +16,15 @@ from keelway.voyages.models import Voyage
 
 MAX_ROUTE_POINT_COUNT = 400
 
-_TRACK_STATEMENT = (
-    select(PositionReport.lat, PositionReport.lon)
-    .where(IS_USABLE, PositionReport.reported_at >= bindparam("since"))
-    .filter_by(is_track_point=True)
-    .order_by(PositionReport.reported_at)
-)
-_HAS_LATER_REPORT_STATEMENT = select(
-    exists().where(
-        PositionReport.voyage_id == bindparam("voyage_id"),
-        PositionReport.reported_at > bindparam("reported_at"),
+# One JSON array, because the driver is slow to decode hundreds of rows.
+_TRACK_STATEMENT = select(
+    func.json_arrayagg(
+        func.json_array(PositionReport.reported_at, PositionReport.lat, PositionReport.lon)
     )
+).where(
+    IS_USABLE,
+    PositionReport.is_track_point == true(),
+    PositionReport.reported_at >= bindparam("since"),
 )
 
 
@@ -37,28 +37,22 @@ def build_tracking(voyage: Voyage, *, is_public: bool = False) -> TrackingRespon
         route=route,
         remaining_route=route,
         track=[],
-        has_unconfirmed_jump=bool(latest and not is_public and _has_later_report(latest)),
+        has_unconfirmed_jump=passage.has_unconfirmed_jump,
     )
     if latest is None or voyage.sailed_at is None:
         return tracking
 
-    rows = fetch_rows(_TRACK_STATEMENT, **passage.parameters, since=voyage.sailed_at)
-    track = [(lat, lon) for lat, lon in rows] or [latest.position]
+    position = (latest.lat, latest.lon)
+    [(points_json,)] = fetch_rows(_TRACK_STATEMENT, **passage.parameters, since=voyage.sailed_at)
+    track = [(lat, lon) for _at, lat, lon in sorted(from_json(points_json or "[]"))] or [position]
     lead_in = waypoints[: passage.route.locate_position(track[0]).next_waypoint_index]
-    location = passage.route.locate_position(latest.position)
+    location = passage.route.locate_position(position)
     tracking.track = _thin_line(lead_in) + _thin_line(track)
     tracking.remaining_route = _thin_line(waypoints[location.next_waypoint_index :])
     return tracking
 
 
-def _has_later_report(report: PositionReport) -> bool:
-    result = execute_statement(
-        _HAS_LATER_REPORT_STATEMENT, voyage_id=report.voyage_id, reported_at=report.reported_at
-    )
-    return bool(result.scalar())
-
-
 def _thin_line(line: Sequence[Position]) -> list[Position]:
     """Bound the size of `line` in a response. Both of its ends are kept."""
     stride = max(1, ceil(len(line) / MAX_ROUTE_POINT_COUNT))
-    return [(round(lat, 4), round(lon, 4)) for lat, lon in [*line[:-1:stride], *line[-1:]]]
+    return [(lat, lon) for lat, lon in np.round([*line[:-1:stride], *line[-1:]], 4).tolist()]

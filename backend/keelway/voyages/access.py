@@ -2,8 +2,9 @@
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import defer
 
-from keelway.core.database import db, execute_statement, get_entity, lock_entity
+from keelway.core.database import db, execute_statement, fetch_row, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
 from keelway.core.sockets import enqueue_socket_disconnect, get_follower_room
 from keelway.organizations.access import Actor
@@ -20,14 +21,17 @@ _FOLLOWERS_STATEMENT = select(VoyageParty.org_id).filter_by(
 _VESSEL_ID_STATEMENT = select(Voyage.vessel_id).filter_by(
     id=bindparam("voyage_id"), org_id=bindparam("org_id")
 )
-_FOLLOWED_VOYAGE_STATEMENT = (
-    select(Voyage)
+_FOLLOWED_CARRIER_STATEMENT = (
+    select(Voyage.org_id)
     .join(VoyageParty)
     .where(
         Voyage.id == bindparam("voyage_id"),
         VoyageParty.org_id == bindparam("org_id"),
         VoyageParty.is_following,
     )
+)
+_FOLLOWED_VOYAGE_STATEMENT = _FOLLOWED_CARRIER_STATEMENT.with_only_columns(Voyage).options(
+    defer(Voyage.laytime_terms)
 )
 
 
@@ -80,6 +84,14 @@ def get_followed_voyage(actor: Actor, voyage_id: str) -> Voyage:
     if voyage is None:
         raise NotFoundError
     return voyage
+
+
+def get_followed_carrier_id(actor: Actor, voyage_id: str) -> str:
+    """Like `get_followed_voyage`, but return only the voyage's `org_id`."""
+    carrier_id: str = fetch_row(
+        _FOLLOWED_CARRIER_STATEMENT, voyage_id=voyage_id, org_id=actor.org_id
+    )[0]
+    return carrier_id
 
 
 def get_visible_voyage(actor: Actor, voyage_id: str) -> Voyage:

@@ -105,24 +105,6 @@ class Voyage(Itinerary, Entity):
             self.organization.is_verified, self.laycan_end
         )
 
-    @property
-    def latest_position(self) -> LatestPosition | None:
-        if (
-            self.position_lat is None
-            or self.position_lon is None
-            or self.position_reported_at is None
-            or self.position_source is None
-        ):
-            return None
-        return LatestPosition(
-            self.position_lat,
-            self.position_lon,
-            self.position_speed_kn,
-            self.position_course_deg,
-            self.position_reported_at,
-            self.position_source,
-        )
-
 
 class VoyageParty(Base):
     """An organization that may see a voyage: its carrier, or a party to an enquiry or booking."""

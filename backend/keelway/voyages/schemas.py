@@ -103,7 +103,6 @@ class VoyageListItem(VoyageSummary):
     rate_per_t: DecimalString
     currency: Currency
     deposit_pct: DecimalNumber
-    laytime_terms: LaytimeTerms | None
     is_on_market: bool = False
     is_route_fixed: bool
     is_own: bool = False
@@ -118,6 +117,7 @@ class VoyageListItem(VoyageSummary):
 
 
 class VoyageResponse(VoyageListItem):
+    laytime_terms: LaytimeTerms | None
     # Empty unless `isFollowing` is true.
     status_events: list[StatusEventResponse] = Field(default_factory=list)
 

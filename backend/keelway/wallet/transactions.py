@@ -1,10 +1,14 @@
 """Reads an organization's transactions."""
 
-from sqlalchemy import select
+from functools import cache
 
+from sqlalchemy import bindparam, select
+
+from keelway.core.columns import is_one_of
 from keelway.core.database import db, get_entity
 from keelway.core.errors import NotFoundError
-from keelway.core.pagination import fetch_page
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import PagedStatement
 from keelway.core.settings import get_settings
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
@@ -30,19 +34,12 @@ CATEGORY_TYPES = {
     TransactionCategory.WITHDRAWALS: [TransactionType.WITHDRAWAL],
 }
 
-_SUMMARY_STATEMENT = select(
-    *(getattr(Transaction, name) for name in TransactionSummaryResponse.model_fields)
-)
-
 
 def list_transactions(org_id: str, query: TransactionQuery) -> TransactionPage:
     filters = query.model_dump(include={"currency", "status", "booking_id"}, exclude_none=True)
-    statement = _SUMMARY_STATEMENT.filter_by(org_id=org_id, **filters)
-    if query.category:
-        statement = statement.where(Transaction.type.in_(CATEGORY_TYPES[query.category]))
-    rows, next_cursor = fetch_page(statement, query, Transaction.id)
-    items = [TransactionSummaryResponse.model_validate(row._asdict()) for row in rows]
-    return TransactionPage(items=items, next_cursor=next_cursor)
+    statement = _build_list_statement(query.category, *filters)
+    rows, next_cursor = statement.fetch_page(query, org_id=org_id, **filters)
+    return TransactionPage(items=[row[0] for row in rows], next_cursor=next_cursor)
 
 
 def get_transaction(actor: Actor, transaction_id: str) -> TransactionResponse:
@@ -72,6 +69,18 @@ def build_transaction_response(actor: Actor, transaction: Transaction) -> Transa
             get_settings().bank_transfer_instructions if has_instructions else None
         ),
     )
+
+
+@cache
+def _build_list_statement(
+    category: TransactionCategory | None, *filter_names: str
+) -> PagedStatement:
+    statement = select(build_model_column(TransactionSummaryResponse, Transaction)).where(
+        *(getattr(Transaction, name) == bindparam(name) for name in ("org_id", *filter_names))
+    )
+    if category:
+        statement = statement.where(is_one_of(Transaction.type, CATEGORY_TYPES[category]))
+    return PagedStatement(statement, Transaction.id)
 
 
 def _is_pending_top_up(transaction: Transaction, method: PaymentMethod) -> bool:

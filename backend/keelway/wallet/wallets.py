@@ -1,14 +1,16 @@
 """An organization's wallets: one per currency, opened on first use."""
 
 from decimal import Decimal
+from functools import cache
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.mysql import insert
 
 from keelway.core.database import db, get_entity, lock_entity
 from keelway.core.ids import generate_id
+from keelway.core.model_columns import build_model_column
 from keelway.core.money import Currency
-from keelway.core.pagination import fetch_page
+from keelway.core.pagination import PagedStatement
 from keelway.organizations.models import Organization
 from keelway.wallet.models import ZERO, Deposit, Wallet
 from keelway.wallet.schemas import (
@@ -89,21 +91,23 @@ def set_default_currency(org_id: str, currency: Currency) -> None:
 
 
 def list_held_deposits(org_id: str, query: HeldDepositQuery) -> HeldDepositPage:
+    statement = _build_deposit_statement(bool(query.currency))
+    rows, next_cursor = statement.fetch_page(query, org_id=org_id, currency=query.currency)
+    items = [row[0] for row in rows]
+    return HeldDepositPage(items=items, next_cursor=next_cursor)
+
+
+@cache
+def _build_deposit_statement(has_currency_filter: bool) -> PagedStatement:
+    item = build_model_column(
+        HeldDepositResponse, Deposit, currency=Wallet.currency, carrier_name=Organization.name
+    )
     statement = (
-        select(
-            Deposit.booking_id,
-            Deposit.booking_reference,
-            Deposit.held_amount,
-            Deposit.held_at,
-            Wallet.currency,
-            Organization.name.label("carrier_name"),
-        )
+        select(item)
         .join_from(Deposit, Wallet)
         .join(Organization, Organization.id == Deposit.carrier_org_id)
-        .where(Wallet.org_id == org_id, Deposit.is_held)
+        .where(Wallet.org_id == bindparam("org_id"), Deposit.is_held)
     )
-    if query.currency:
-        statement = statement.where(Wallet.currency == query.currency)
-    rows, next_cursor = fetch_page(statement, query, Deposit.id)
-    items = [HeldDepositResponse.model_validate(row) for row in rows]
-    return HeldDepositPage(items=items, next_cursor=next_cursor)
+    if has_currency_filter:
+        statement = statement.where(Wallet.currency == bindparam("currency"))
+    return PagedStatement(statement, Deposit.id)
