@@ -56,8 +56,9 @@ test('document with a long name and a failed page', async ({ openApp, capture, b
 
   await pressButton(page, 'Share');
   await pressButton(page, 'Create link');
-  await fillField(page, 'Who is it for? (optional)', 'Port agent');
+  await expectSheet(page, 'Create link');
   await capture(page, 'document-link-form');
+  await fillField(page, 'Who is it for? (optional)', 'Port agent');
   await pressButton(page, 'Create link');
   const url = await page.getByText(/\/shared\//).innerText();
   await capture(page, 'document-link-created');

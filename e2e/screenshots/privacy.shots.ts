@@ -1,4 +1,5 @@
 import { signIn } from '../support/actors';
+import { expectSheet } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('account deletion', async ({ openApp, capture }) => {
@@ -7,7 +8,7 @@ test('account deletion', async ({ openApp, capture }) => {
   await capture(page, 'delete-account');
 
   await page.getByRole('button', { name: /New admin/ }).click();
-  await page.getByRole('button', { name: /Vera Lima/ }).hover();
+  await expectSheet(page, 'New admin');
   await capture(page, 'delete-account-successor');
 
   await page
@@ -15,6 +16,6 @@ test('account deletion', async ({ openApp, capture }) => {
     .getByRole('button', { name: /Let Keelway/ })
     .click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('button', { name: 'Keep my account' }).hover();
+  await expectSheet(page, 'Delete your account?');
   await capture(page, 'delete-account-confirmation');
 });

@@ -62,6 +62,7 @@ test('shortfall and dispute', async ({ openApp, capture }) => {
   await closeSheet(page);
 
   await pressButton(page, 'Dispute');
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport({ ratio: 1 });
   await fillField(page, 'What is wrong?', 'Rain stopped discharge for three hours.');
   await capture(page, 'freight-statement-dispute');
   await pressButton(page, 'Send dispute');
@@ -69,4 +70,29 @@ test('shortfall and dispute', async ({ openApp, capture }) => {
   const carrierPage = await openApp(carrier, url);
   await expect(carrierPage.getByText('Stays held during the dispute')).toBeVisible();
   await capture(carrierPage, 'freight-statement-disputed');
+
+  await pressButton(carrierPage, 'Refer to Keelway');
+  await expectSheet(carrierPage, 'Refer this dispute?');
+  await capture(carrierPage, 'freight-statement-refer');
+});
+
+test('negative total', async ({ openApp, capture }) => {
+  const { carrier, shipper, booking } = await createCompletedBooking();
+  await carrier.api.post('/api/v1/bookings/{booking_id}/freight-statement/reissue', {
+    path: { booking_id: booking.id },
+    body: {
+      revision: 1,
+      loadedT: 50,
+      demurrageAmount: '0.00',
+      despatchAmount: '1700.00',
+      remark: 'Only 50 t were ready to load.',
+    },
+  });
+  const page = await openApp(shipper, `/bookings/${booking.id}/freight-statement`);
+  await expect(page.getByText('Carrier pays')).toBeVisible();
+  await capture(page, 'freight-statement-negative');
+
+  await pressButton(page, 'Accept');
+  await expectSheet(page, 'Accept this statement?');
+  await capture(page, 'freight-statement-accept');
 });

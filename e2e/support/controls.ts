@@ -15,7 +15,7 @@ export async function closeSheet(page: Page): Promise<void> {
   await expect(page.getByRole('dialog')).toHaveCount(sheetCount - 1);
 }
 
-/** The click waits for a sheet to stop moving; `fill` alone would scroll it out of place. */
+/** Clicks first, because `fill` does not wait for a sheet to stop moving. */
 export async function fillField(page: Page, label: string, text: string): Promise<void> {
   const input = page.getByLabel(label, { exact: true });
   await input.click();

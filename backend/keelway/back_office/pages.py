@@ -33,6 +33,7 @@ blueprint.add_app_template_filter(rendering.format_country)
 blueprint.add_app_template_filter(rendering.format_enum)
 blueprint.add_app_template_filter(rendering.format_instant)
 blueprint.add_app_template_filter(rendering.format_money)
+blueprint.add_app_template_filter(rendering.format_port)
 
 
 @blueprint.record_once

@@ -11,6 +11,7 @@ from flask_wtf import FlaskForm
 from keelway.core.html_pages import render_page
 from keelway.core.i18n import SOURCE_LANGUAGE
 from keelway.core.pagination import AnySelect, PageQuery, Rows, SortColumn, fetch_page
+from keelway.ports.catalog import get_port
 
 
 def get_page_query() -> PageQuery:
@@ -36,6 +37,10 @@ def format_instant(instant: datetime) -> str:
 
 def format_country(code: str) -> str:
     return str(Locale(SOURCE_LANGUAGE).territories[code])
+
+
+def format_port(code: str) -> str:
+    return get_port(code).name
 
 
 def format_enum(value: str) -> str:

@@ -28,7 +28,7 @@
         </div>
         <p class="muted">
           {{ "Shipper" if booking.shipper_org_id == organization.id else "Carrier" }} ·
-          {{ booking.load_port }} to {{ booking.discharge_port }} ·
+          {{ booking.load_port | format_port }} to {{ booking.discharge_port | format_port }} ·
           {{ "{:,f}".format(booking.quantity_t.normalize()) }} t at {{ booking.rate | format_money(booking.currency) }}/t
         </p>
       </div>

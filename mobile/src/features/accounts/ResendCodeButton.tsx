@@ -40,7 +40,7 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): Re
 
   if (isWaiting) {
     return (
-      <Text variant="bodySmall" tone="secondary" align="center" tabular>
+      <Text variant="bodySmall" tone="secondary" tabular>
         {t('code.resendIn', { seconds: remainingSeconds })}
       </Text>
     );

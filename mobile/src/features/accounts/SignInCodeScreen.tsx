@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../core/api/errors';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, ErrorNotice, PageTitle, Screen, ScreenHeader } from '../../ui';
+import { Button, ErrorNotice, PageTitle, Row, Screen, ScreenHeader } from '../../ui';
 import { FieldMessage } from '../../ui/form';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { useSignInWithCode } from './queries';
@@ -57,7 +57,9 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
         isInvalid={Boolean(codeError)}
       />
       {codeError ? <FieldMessage error={codeError} /> : <ErrorNotice error={signIn.error} />}
-      <ResendCodeButton email={email} onResent={clearCode} />
+      <Row>
+        <ResendCodeButton email={email} onResent={clearCode} />
+      </Row>
     </Screen>
   );
 }
