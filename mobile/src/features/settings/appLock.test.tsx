@@ -53,6 +53,17 @@ test('signing out removes the lock', async () => {
   expect(await storage.getItem(APP_LOCK_KEY)).toBeNull();
 });
 
+test('asks to unlock only once an app started in the background is opened', async () => {
+  const verifyUser = jest.fn().mockResolvedValue(false);
+  focusManager.setFocused(false);
+  await renderLockedApp(verifyUser);
+  expect(verifyUser).not.toHaveBeenCalled();
+
+  await act(async () => focusManager.setFocused(true));
+
+  expect(verifyUser).toHaveBeenCalledTimes(1);
+});
+
 test('stays unlocked within the grace period', async () => {
   await returnAfter(0);
 

@@ -18,6 +18,11 @@ function setStatus(status: LockStatus): void {
   useLockStore.setState({ status });
 }
 
+/** A location update can start the app in the background, where the prompt would fail. */
+function lockAtStart(): void {
+  setStatus(focusManager.isFocused() ? 'locked' : 'covered');
+}
+
 export function unlockApp(): void {
   if (useLockStore.getState().status === 'locked') setStatus('unlocked');
 }
@@ -44,9 +49,9 @@ export function useAppLockLifecycle(isSessionRestored: boolean): LockStatus {
       return;
     }
     storage.getItem(APP_LOCK_KEY).then(
-      (value) => setStatus(value === null ? 'off' : 'locked'),
+      (value) => (value === null ? setStatus('off') : lockAtStart()),
       (error: unknown) => {
-        setStatus('locked');
+        lockAtStart();
         reportError(error);
       },
     );
