@@ -10,6 +10,9 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { MIN_TOUCH_TARGET, spacing } from './theme';
 
+/** The header does not scroll, so it grows less than the content. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -42,12 +45,17 @@ export function ScreenHeader({ title, subtitle, trailing, onBack }: ScreenHeader
       {goBack && <IconButton icon={ChevronLeft} label={t('actions.back')} onPress={goBack} />}
       <Stack gap="none" fill>
         {title ? (
-          <Text variant="section" role="heading" numberOfLines={2}>
+          <Text
+            variant="section"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
