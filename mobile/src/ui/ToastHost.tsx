@@ -7,9 +7,10 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { InverseSurface } from './InverseSurface';
 import { Text } from './Text';
-import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, radius, spacing } from './theme';
+import { CONTROL_HEIGHT, radius, spacing } from './theme';
 import { hideToast, useToastStore } from './toastStore';
 
+const MAX_WIDTH = 480;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10000;
 /** Clears the tab bar or a one-line screen footer. */
@@ -61,12 +62,13 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    alignItems: 'center',
+    // On a tablet, this keeps the toast off the docked drawer, which has the same colour.
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   toast: {
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_WIDTH,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
