@@ -15,6 +15,7 @@ from sqlalchemy import (
     Executable,
     MetaData,
     Row,
+    Select,
     bindparam,
     insert,
     select,
@@ -128,7 +129,13 @@ def insert_entity(entity: EntityT) -> EntityT:
 
 
 def get_entity(model: type[EntityT], entity_id: str) -> EntityT:
-    entity = db.session.get(model, entity_id)
+    session = db.session()
+    entity: EntityT | None
+    if session.identity_key(model, entity_id) in session.identity_map:
+        entity = session.get(model, entity_id)
+    else:
+        # `Session.get` would build this statement again.
+        entity = session.scalar(_build_get_statement(model), {"entity_id": entity_id})
     if entity is None:
         raise NotFoundError
     return entity
@@ -168,6 +175,10 @@ def _build_insert_statement(model: type[Base]) -> Executable:
 
 
 @cache
+def _build_get_statement(model: type[Entity]) -> Select[Any]:
+    return select(model).where(model.id == bindparam("entity_id"))
+
+
+@cache
 def _build_lock_statement(model: type[Entity]) -> Executable:
-    statement = select(model).where(model.id == bindparam("entity_id"))
-    return statement.with_for_update().execution_options(populate_existing=True)
+    return _build_get_statement(model).with_for_update().execution_options(populate_existing=True)

@@ -1,10 +1,12 @@
 """Who may see, change and attach documents."""
 
-from sqlalchemy import ColumnElement, and_, select
+from functools import cache
+
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
 
 from keelway.bookings.access import get_visible_booking
 from keelway.cargo.models import CargoOrder
-from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.database import AnyRow, db, get_entity, lock_entity
 from keelway.core.errors import ConflictError, ForbiddenError, NotFoundError
 from keelway.core.i18n import _
 from keelway.documents.models import Document, DocumentEntityType, DocumentReader
@@ -16,26 +18,25 @@ from keelway.organizations.permissions import Permission
 from keelway.voyages.access import get_followed_voyage
 
 
-def build_visibility_condition(actor: Actor) -> ColumnElement[bool]:
-    """Return the condition that joins `Document` to the `DocumentReader` row of `actor`."""
+def build_visibility_condition(is_admin: bool) -> ColumnElement[bool]:
+    """Return the condition that joins `Document` to the `DocumentReader` of parameter `org_id`."""
     condition = and_(
-        DocumentReader.document_id == Document.id, DocumentReader.org_id == actor.org_id
+        DocumentReader.document_id == Document.id, DocumentReader.org_id == bindparam("org_id")
     )
-    if actor.has_permission(Permission.ADMINISTER):
+    if is_admin:
         return condition
     return and_(condition, Document.entity_type != DocumentEntityType.ORGANIZATION)
 
 
 def get_visible_document(actor: Actor, document_id: str) -> Document:
-    document = db.session.scalar(
-        select(Document).where(Document.id == document_id, build_visibility_condition(actor))
-    )
+    statement = _build_visible_statement(actor.has_permission(Permission.ADMINISTER))
+    document = db.session.scalar(statement, {"document_id": document_id, "org_id": actor.org_id})
     if document is None:
         raise NotFoundError
     return document
 
 
-def list_allowed_actions(actor: Actor, document: Document) -> list[DocumentAction]:
+def list_allowed_actions(actor: Actor, document: Document | AnyRow) -> list[DocumentAction]:
     if document.org_id != actor.org_id or not actor.has_permission(Permission.OPERATE):
         return []
     if document.entity_type == DocumentEntityType.ORGANIZATION:
@@ -99,3 +100,10 @@ def _lock_and_check_not_under_review(org_id: str) -> None:
 def _check_owner(actor: Actor, owner_org_id: str) -> None:
     if owner_org_id != actor.org_id:
         raise NotFoundError
+
+
+@cache
+def _build_visible_statement(is_admin: bool) -> Select[Document]:
+    return select(Document).where(
+        Document.id == bindparam("document_id"), build_visibility_condition(is_admin)
+    )

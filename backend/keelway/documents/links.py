@@ -3,12 +3,14 @@
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import and_, bindparam, select
 
 from keelway.core.clock import get_now
+from keelway.core.columns import NOW
 from keelway.core.database import db, get_entity, insert_entity
 from keelway.core.digests import calculate_digest
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.core.settings import get_settings
 from keelway.documents.access import get_document_for_action, lock_document_for_action
 from keelway.documents.models import ShareLink
@@ -22,6 +24,14 @@ from keelway.organizations.access import Actor
 
 LINK_PREFIX = "/shared"
 TOKEN_BYTE_COUNT = 24
+
+_IS_ACTIVE = and_(ShareLink.expires_at > NOW, ~ShareLink.revoked)
+_LIST_STATEMENT = PagedStatement(
+    select(build_model_column(ShareLinkResponse, ShareLink)).where(
+        ShareLink.document_id == bindparam("document_id"), _IS_ACTIVE
+    ),
+    ShareLink.id,
+)
 
 
 def create_share_link(
@@ -44,11 +54,8 @@ def create_share_link(
 
 def list_share_links(actor: Actor, document_id: str, query: PageQuery) -> ShareLinkPage:
     document = get_document_for_action(actor, document_id, "share")
-    statement = select(ShareLink).where(
-        ShareLink.document_id == document.id, _build_active_condition()
-    )
-    rows, next_cursor = fetch_page(statement, query, ShareLink.id)
-    items = [ShareLinkResponse.model_validate(row[0]) for row in rows]
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(query, document_id=document.id)
+    items = [row[0] for row in rows]
     return ShareLinkPage(items=items, next_cursor=next_cursor)
 
 
@@ -60,11 +67,5 @@ def revoke_share_link(actor: Actor, link_id: str) -> None:
 
 def find_active_link(token: str) -> ShareLink | None:
     return db.session.scalar(
-        select(ShareLink).where(
-            ShareLink.token_digest == calculate_digest(token), _build_active_condition()
-        )
+        select(ShareLink).where(ShareLink.token_digest == calculate_digest(token), _IS_ACTIVE)
     )
-
-
-def _build_active_condition() -> ColumnElement[bool]:
-    return and_(ShareLink.expires_at > get_now(), ~ShareLink.revoked)

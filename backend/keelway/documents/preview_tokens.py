@@ -1,6 +1,7 @@
 """Signed URLs for previews. A WebView sends no custom header with the requests for its images."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import lru_cache
 
 import jwt
 from sqlalchemy import select
@@ -21,8 +22,7 @@ _ALGORITHM = "HS256"
 def build_preview_path(actor: Actor, document_id: str) -> str:
     # Rounding keeps the URL constant within an hour, so a refreshed list reloads no thumbnail.
     expires_at = get_now().replace(minute=0, second=0, microsecond=0) + timedelta(hours=2)
-    claims = {"sub": actor.user_id, "org": actor.org_id, "doc": document_id, "exp": expires_at}
-    return f"{PREVIEW_PREFIX}/{jwt.encode(claims, _derive_key(), _ALGORITHM)}"
+    return _sign_path(actor.user_id, actor.org_id, document_id, expires_at)
 
 
 def get_previewed_document(token: str) -> Document:
@@ -41,6 +41,12 @@ def get_previewed_document(token: str) -> Document:
         raise NotFoundError
     actor = Actor(claims["sub"], claims["org"], role, is_verified=False)
     return get_visible_document(actor, claims["doc"])
+
+
+@lru_cache(maxsize=10_000)
+def _sign_path(user_id: str, org_id: str, document_id: str, expires_at: datetime) -> str:
+    claims = {"sub": user_id, "org": org_id, "doc": document_id, "exp": expires_at}
+    return f"{PREVIEW_PREFIX}/{jwt.encode(claims, _derive_key(), _ALGORITHM)}"
 
 
 def _derive_key() -> jwt.Key:

@@ -1,13 +1,17 @@
 """Shares a document with the other party of a booking."""
 
-from sqlalchemy import ColumnElement, and_, case, delete, exists, or_, select
+from functools import cache
+
+from sqlalchemy import ColumnElement, and_, bindparam, case, delete, exists, or_, select
 
 from keelway.bookings.access import get_visible_booking
 from keelway.bookings.models import LIVE_STATUSES, Booking, BookingStatus
+from keelway.core.columns import is_one_of
 from keelway.core.database import db, get_entity
 from keelway.core.errors import ConflictError, NotFoundError
 from keelway.core.i18n import _
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.core.status_events import EntityType
 from keelway.documents.access import get_document_for_action, lock_document_for_action
 from keelway.documents.models import Document, DocumentEntityType, DocumentReader, DocumentShare
@@ -24,36 +28,27 @@ _BOOKING_COLUMNS = {
     DocumentEntityType.CARGO_ORDER: Booking.cargo_order_id,
     DocumentEntityType.BOOKING: Booking.id,
 }
+_IS_SHIPPER = Booking.shipper_org_id == bindparam("org_id")
+_COUNTERPARTY_ID = case((_IS_SHIPPER, Booking.carrier_org_id), else_=Booking.shipper_org_id)
 
 
 def list_shares(actor: Actor, document_id: str, query: PageQuery) -> DocumentSharePage:
     """Return the bookings that the document is shared with, or can be shared with."""
     document = get_document_for_action(actor, document_id, "share")
-    is_shared = exists().where(
-        DocumentShare.document_id == document.id, DocumentShare.booking_id == Booking.id
+    rows, next_cursor = _build_shares_statement(document.entity_type).fetch_page(
+        query, document_id=document.id, org_id=document.org_id, entity_id=document.entity_id
     )
-    statement = (
-        select(
-            Booking.id.label("booking_id"),
-            Booking.reference.label("booking_reference"),
-            Organization.name.label("counterparty_name"),
-            is_shared.label("is_shared"),
-        )
-        .join(Organization, Organization.id == _build_counterparty_id(document))
-        .where(
-            _build_related_condition(document),
-            or_(Booking.status.in_(_SHAREABLE_STATUSES), is_shared),
-        )
-    )
-    rows, next_cursor = fetch_page(statement, query, Booking.id)
-    items = [DocumentShareResponse.model_validate(row) for row in rows]
+    items = [row[0] for row in rows]
     return DocumentSharePage(items=items, next_cursor=next_cursor)
 
 
 def add_share(actor: Actor, document_id: str, booking_id: str) -> None:
     document = lock_document_for_action(actor, document_id, "share")
     booking = db.session.scalar(
-        select(Booking).where(Booking.id == booking_id, _build_related_condition(document))
+        select(Booking).where(
+            Booking.id == booking_id, _build_related_condition(document.entity_type)
+        ),
+        {"org_id": document.org_id, "entity_id": document.entity_id},
     )
     if booking is None:
         raise NotFoundError
@@ -77,27 +72,46 @@ def remove_share(actor: Actor, document_id: str, booking_id: str) -> None:
     has_other_share = exists().where(
         DocumentShare.document_id == document.id,
         DocumentShare.booking_id == Booking.id,
-        _build_counterparty_id(document) == recipient_id,
+        bindparam("recipient_id") == _COUNTERPARTY_ID,
     )
-    if not db.session.scalar(select(has_other_share)):
+    parameters = {"org_id": document.org_id, "recipient_id": recipient_id}
+    if not db.session.scalar(select(has_other_share), parameters):
         db.session.execute(
             delete(DocumentReader).filter_by(org_id=recipient_id, document_id=document.id)
         )
 
 
-def _build_related_condition(document: Document) -> ColumnElement[bool]:
-    """Match the owner's bookings of the entity that the document is attached to."""
+def _build_related_condition(entity_type: DocumentEntityType) -> ColumnElement[bool]:
+    """Match the bookings of parameter `entity_id` that have parameter `org_id` as a party."""
     return and_(
-        _BOOKING_COLUMNS[document.entity_type] == document.entity_id,
-        or_(Booking.shipper_org_id == document.org_id, Booking.carrier_org_id == document.org_id),
+        _BOOKING_COLUMNS[entity_type] == bindparam("entity_id"),
+        or_(_IS_SHIPPER, Booking.carrier_org_id == bindparam("org_id")),
     )
 
 
-def _build_counterparty_id(document: Document) -> ColumnElement[str]:
-    return case(
-        (Booking.shipper_org_id == document.org_id, Booking.carrier_org_id),
-        else_=Booking.shipper_org_id,
+@cache
+def _build_shares_statement(entity_type: DocumentEntityType) -> PagedStatement:
+    is_shared = exists().where(
+        DocumentShare.document_id == bindparam("document_id"),
+        DocumentShare.booking_id == Booking.id,
     )
+    share = build_model_column(
+        DocumentShareResponse,
+        None,
+        booking_id=Booking.id,
+        booking_reference=Booking.reference,
+        counterparty_name=Organization.name,
+        is_shared=is_shared,
+    )
+    statement = (
+        select(share)
+        .join_from(Booking, Organization, Organization.id == _COUNTERPARTY_ID)
+        .where(
+            _build_related_condition(entity_type),
+            or_(is_one_of(Booking.status, _SHAREABLE_STATUSES), is_shared),
+        )
+    )
+    return PagedStatement(statement, Booking.id)
 
 
 def _build_notification(document: Document, booking: Booking) -> NotificationContent:

@@ -1,16 +1,15 @@
 """Lists and searches the documents that an organization owns or has received."""
 
-from typing import Any
+from functools import cache, lru_cache
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Row, Select, case, exists, func, or_, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import JSON, ColumnElement, bindparam, case, exists, func, or_, select
 
 from keelway.accounts.models import User
 from keelway.bookings.models import Booking
 from keelway.cargo.models import CargoOrder
-from keelway.core.database import db
-from keelway.core.errors import NotFoundError
-from keelway.core.pagination import fetch_page
+from keelway.core.database import AnyRow, db, fetch_row, fetch_rows
+from keelway.core.pagination import AnySelect, Details, PagedStatement
 from keelway.documents.access import build_visibility_condition, list_allowed_actions
 from keelway.documents.models import (
     Document,
@@ -31,6 +30,7 @@ from keelway.documents.schemas import (
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
+from keelway.organizations.permissions import Permission
 from keelway.voyages.models import Voyage
 
 MAX_SUMMARY_TAG_COUNT = 30
@@ -52,57 +52,65 @@ _ENTITY_NAME = case(
     ),
     else_=Organization.name,
 )
-_DOCUMENT_STATEMENT = (
+_TAGS = select(
+    func.json_arrayagg(func.json_array(DocumentTag.position, DocumentTag.name), type_=JSON)
+).where(DocumentTag.document_id == Document.id)
+_DOCUMENTS = (
     select(
-        Document,
+        *Document.__table__.c[
+            "id",
+            "org_id",
+            "entity_type",
+            "entity_id",
+            "name",
+            "mime",
+            "size_bytes",
+            "page_count",
+            "preview_error",
+            "is_approved",
+            "uploaded_by",
+            "uploaded_at",
+        ],
         Organization.name.label("org_name"),
-        User.display_name,
+        User.display_name.label("uploaded_by_name"),
         _ENTITY_NAME.label("entity_name"),
+        _TAGS.label("tags"),
         exists().where(DocumentShare.document_id == Document.id).label("is_shared"),
     )
-    .join(Organization, Organization.id == Document.org_id)
+    .join_from(Document, Organization, Organization.id == Document.org_id)
     .join(User, User.id == Document.uploaded_by)
-    .options(selectinload(Document.tags))
 )
 
 
+class _Scope(NamedTuple):
+    """What decides the conditions of a list. They take the parameters `org_id` and `entity_id`."""
+
+    is_admin: bool
+    entity_type: DocumentEntityType | None
+    has_entity_id: bool
+
+
 def list_documents(actor: Actor, query: DocumentQuery) -> DocumentPage:
-    statement = _select_visible_documents(actor).where(*_build_scope_conditions(query))
-    for word in (query.query or "").split():
-        statement = statement.where(
-            or_(
-                Document.name.contains(word, autoescape=True),
-                Document.tags.any(DocumentTag.name.contains(word, autoescape=True)),
-            )
-        )
-    if query.tag:
-        statement = statement.where(Document.tags.any(DocumentTag.name == query.tag))
-    rows, next_cursor = fetch_page(statement, query, DocumentReader.document_id)
+    statement = _build_list_statement(_get_scope(actor, query), query.query or "", query.tag)
+    rows, next_cursor = statement.fetch_page(query, org_id=actor.org_id, entity_id=query.entity_id)
     return DocumentPage(
         items=[_build_response(actor, row) for row in rows], next_cursor=next_cursor
     )
 
 
 def get_document_response(actor: Actor, document_id: str) -> DocumentResponse:
-    statement = _select_visible_documents(actor).where(Document.id == document_id)
-    row = db.session.execute(statement).first()
-    if row is None:
-        raise NotFoundError
-    return _build_response(actor, row)
+    statement = _build_detail_statement(actor.has_permission(Permission.ADMINISTER))
+    return _build_response(
+        actor, fetch_row(statement, org_id=actor.org_id, document_id=document_id)
+    )
 
 
 def summarize_documents(actor: Actor, scope: DocumentScopeQuery) -> DocumentSummaryResponse:
-    conditions = [build_visibility_condition(actor), *_build_scope_conditions(scope)]
-    tags = db.session.scalars(
-        select(DocumentTag.name)
-        .where(DocumentTag.document_id == Document.id, *conditions)
-        .group_by(DocumentTag.name)
-        .order_by(func.count().desc(), DocumentTag.name)
-        .limit(MAX_SUMMARY_TAG_COUNT)
-    ).all()
-    count_statement = select(func.count(Document.id)).where(*conditions)
+    count_statement, tags_statement = _build_summary_statements(_get_scope(actor, scope))
+    parameters = {"org_id": actor.org_id, "entity_id": scope.entity_id}
     return DocumentSummaryResponse(
-        document_count=db.session.execute(count_statement).scalar_one(), tags=list(tags)
+        document_count=fetch_row(count_statement, **parameters)[0],
+        tags=[row.name for row in fetch_rows(tags_statement, **parameters)],
     )
 
 
@@ -114,48 +122,75 @@ def list_company_documents(org_id: str) -> list[Document]:
     return list(db.session.scalars(statement.order_by(Document.id)))
 
 
-def _select_visible_documents(actor: Actor) -> Select[*tuple[Any, ...]]:
-    return _DOCUMENT_STATEMENT.join(DocumentReader, build_visibility_condition(actor))
+def _get_scope(actor: Actor, query: DocumentScopeQuery) -> _Scope:
+    is_admin = actor.has_permission(Permission.ADMINISTER)
+    return _Scope(is_admin, query.entity_type, query.entity_id is not None)
 
 
-def _build_scope_conditions(scope: DocumentScopeQuery) -> list[ColumnElement[bool]]:
-    if scope.entity_id is None:
+@lru_cache(maxsize=128)
+def _build_list_statement(scope: _Scope, text: str, tag: str | None) -> PagedStatement:
+    statement = select().where(
+        build_visibility_condition(scope.is_admin), *_build_scope_conditions(scope)
+    )
+    for word in text.split():
+        statement = statement.where(
+            or_(
+                Document.name.contains(word, autoescape=True),
+                Document.tags.any(DocumentTag.name.contains(word, autoescape=True)),
+            )
+        )
+    if tag:
+        statement = statement.where(Document.tags.any(DocumentTag.name == tag))
+    return PagedStatement(
+        statement, DocumentReader.document_id, details=Details(_DOCUMENTS, Document.id)
+    )
+
+
+@cache
+def _build_detail_statement(is_admin: bool) -> AnySelect:
+    statement = _DOCUMENTS.join(DocumentReader, build_visibility_condition(is_admin))
+    return statement.where(Document.id == bindparam("document_id"))
+
+
+@cache
+def _build_summary_statements(scope: _Scope) -> tuple[AnySelect, AnySelect]:
+    """Return the statements for the count of documents and for their most frequent tags."""
+    conditions = [build_visibility_condition(scope.is_admin), *_build_scope_conditions(scope)]
+    return (
+        select(func.count(Document.id)).where(*conditions),
+        select(DocumentTag.name)
+        .where(DocumentTag.document_id == Document.id, *conditions)
+        .group_by(DocumentTag.name)
+        .order_by(func.count().desc(), DocumentTag.name)
+        .limit(MAX_SUMMARY_TAG_COUNT),
+    )
+
+
+def _build_scope_conditions(scope: _Scope) -> list[ColumnElement[bool]]:
+    if not scope.has_entity_id:
         return [Document.entity_type == scope.entity_type] if scope.entity_type else []
-    is_attached = Document.entity_id == scope.entity_id
+    entity_id = bindparam("entity_id", type_=Document.entity_id.type)
+    is_attached = Document.entity_id == entity_id
     match scope.entity_type:
         case DocumentEntityType.BOOKING:
-            shared_ids = select(DocumentShare.document_id).filter_by(booking_id=scope.entity_id)
+            shared_ids = select(DocumentShare.document_id).filter_by(booking_id=entity_id)
             return [or_(is_attached, Document.id.in_(shared_ids))]
         case DocumentEntityType.VOYAGE:
-            booking_ids = select(Booking.id).filter_by(voyage_id=scope.entity_id)
+            booking_ids = select(Booking.id).filter_by(voyage_id=entity_id)
         case DocumentEntityType.CARGO_ORDER:
-            booking_ids = select(Booking.id).filter_by(cargo_order_id=scope.entity_id)
+            booking_ids = select(Booking.id).filter_by(cargo_order_id=entity_id)
         case _:
             return [is_attached]
     return [or_(is_attached, Document.entity_id.in_(booking_ids))]
 
 
-def _build_response(actor: Actor, row: Row[*tuple[Any, ...]]) -> DocumentResponse:
-    document: Document = row[0]
-    is_own = document.org_id == actor.org_id
-    return DocumentResponse(
-        id=document.id,
-        org_id=document.org_id,
-        org_name=row.org_name,
-        entity_type=document.entity_type,
-        entity_id=document.entity_id,
-        entity_name=row.entity_name,
-        name=document.name,
-        file_name=build_file_name(document),
-        mime=document.mime,
-        size_bytes=document.size_bytes,
-        tags=[tag.name for tag in document.tags],
-        uploaded_by=document.uploaded_by if is_own else None,
-        uploaded_by_name=row.display_name if is_own else None,
-        uploaded_at=document.uploaded_at,
-        page_count=document.page_count,
-        preview_error=document.preview_error,
-        preview_path=None if document.preview_error else build_preview_path(actor, document.id),
-        is_shared=row.is_shared,
-        allowed_actions=list_allowed_actions(actor, document),
-    )
+def _build_response(actor: Actor, row: AnyRow) -> DocumentResponse:
+    fields = row._asdict() | {
+        "file_name": build_file_name(row),
+        "tags": [name for _position, name in sorted(row.tags or [])],
+        "preview_path": None if row.preview_error else build_preview_path(actor, row.id),
+        "allowed_actions": list_allowed_actions(actor, row),
+    }
+    if row.org_id != actor.org_id:
+        fields.update(uploaded_by=None, uploaded_by_name=None)
+    return DocumentResponse.model_validate(fields)

@@ -1,13 +1,13 @@
 """Reads one enquiry, its messages and its quotes."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keelway.accounts.models import User
 from keelway.bookings.models import BookingRole
 from keelway.bookings.pricing import calculate_freight
 from keelway.cargo.access import get_visible_target_rate
 from keelway.core.database import get_entity
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.enquiries.access import get_visible_enquiry, list_allowed_actions
 from keelway.enquiries.models import Enquiry, EnquiryMessage, Quote
 from keelway.enquiries.quote_status import get_quote_status
@@ -21,6 +21,14 @@ from keelway.enquiries.schemas import (
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
 from keelway.voyages.models import DEFAULT_DEPOSIT_PCT
+
+_MESSAGES_STATEMENT = PagedStatement(
+    select(EnquiryMessage, Quote, User.display_name)
+    .outerjoin(Quote, Quote.id == EnquiryMessage.quote_id)
+    .outerjoin(User, User.id == EnquiryMessage.author_id)
+    .where(EnquiryMessage.enquiry_id == bindparam("enquiry_id")),
+    EnquiryMessage.number,
+)
 
 
 def get_enquiry_response(actor: Actor, enquiry_id: str) -> EnquiryResponse:
@@ -52,13 +60,7 @@ def get_quote_response(actor: Actor, quote_id: str) -> QuoteResponse:
 def list_messages(actor: Actor, enquiry_id: str, query: PageQuery) -> EnquiryMessagePage:
     """List the messages of an enquiry, newest first."""
     enquiry = get_visible_enquiry(actor, enquiry_id)
-    statement = (
-        select(EnquiryMessage, Quote, User.display_name)
-        .outerjoin(Quote, Quote.id == EnquiryMessage.quote_id)
-        .outerjoin(User, User.id == EnquiryMessage.author_id)
-        .where(EnquiryMessage.enquiry_id == enquiry.id)
-    )
-    rows, next_cursor = fetch_page(statement, query, EnquiryMessage.number)
+    rows, next_cursor = _MESSAGES_STATEMENT.fetch_page(query, enquiry_id=enquiry.id)
     items = [
         build_message_response(enquiry, row.EnquiryMessage, row.Quote, row.display_name)
         for row in rows

@@ -1,13 +1,25 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
-from keelway.core.database import db
+from keelway.core.database import AnyRow, db, fetch_rows
 from keelway.core.errors import ConflictError, FieldError
 from keelway.core.i18n import _
 from keelway.fleet.models import Hold, Vessel
 from keelway.fleet.schemas import HoldRequest
+
+_HOLDS_STATEMENT = (
+    select(Hold.id, Hold.number, Hold.capacity_t)
+    .filter_by(vessel_id=bindparam("vessel_id"))
+    .order_by(Hold.number)
+)
+
+
+def list_hold_rows(vessel_id: str) -> Sequence[AnyRow]:
+    """Return each hold's `id`, `number` and `capacity_t`, without loading the vessel."""
+    return fetch_rows(_HOLDS_STATEMENT, vessel_id=vessel_id)
 
 
 def resolve_holds(holds: Sequence[HoldRequest], dwt: Decimal) -> Sequence[HoldRequest]:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, literal, null, or_, select, union_all
+from sqlalchemy import ColumnElement, bindparam, case, literal, null, select, union_all
 
 from keelway.bookings.models import Booking, BookingRole, BookingStatus
 from keelway.core.columns import NOW
@@ -36,7 +36,7 @@ _ORG_ID = bindparam("org_id", type_=Organization.id.type)
 _IS_SHIPPER = Booking.shipper_org_id == _ORG_ID
 _IS_CARRIER = Booking.carrier_org_id == _ORG_ID
 _COUNTERPARTY_ID = case((_IS_SHIPPER, Booking.carrier_org_id), else_=Booking.shipper_org_id)
-_PROPOSER = Booking.cancellation_proposed_by
+_HAS_NO_PROPOSER = Booking.cancellation_proposed_by.is_(None)
 
 _STATEMENT_KIND = case(
     (FreightStatement.status == StatementStatus.ISSUED, HomeActionKind.REVIEW_STATEMENT.value),
@@ -68,7 +68,7 @@ _ACTIONS = union_all(
         HomeActionKind.PAY_DEPOSIT,
         _IS_SHIPPER,
         Booking.status == BookingStatus.CONFIRMED,
-        _PROPOSER.is_(None),
+        _HAS_NO_PROPOSER,
         Booking.deposit_due_at > NOW,
     )
     .order_by(Booking.deposit_due_at, Booking.id)
@@ -77,17 +77,21 @@ _ACTIONS = union_all(
         HomeActionKind.CONFIRM_BOOKING,
         _IS_CARRIER,
         Booking.status == BookingStatus.REQUESTED,
-        _PROPOSER.is_(None),
+        _HAS_NO_PROPOSER,
     )
     .order_by(Booking.id)
     .limit(MAX_ACTION_COUNT),
-    _select_bookings(
-        HomeActionKind.ANSWER_CANCELLATION,
-        Booking.status == BookingStatus.ACTIVE,
-        or_(
-            and_(_IS_SHIPPER, _PROPOSER == BookingRole.CARRIER),
-            and_(_IS_CARRIER, _PROPOSER == BookingRole.SHIPPER),
-        ),
+    *(
+        _select_bookings(
+            HomeActionKind.ANSWER_CANCELLATION,
+            is_party,
+            Booking.status == BookingStatus.ACTIVE,
+            Booking.cancellation_proposed_by == proposer,
+        )
+        for is_party, proposer in (
+            (_IS_SHIPPER, BookingRole.CARRIER),
+            (_IS_CARRIER, BookingRole.SHIPPER),
+        )
     ),
     select(
         literal(HomeActionKind.ANSWER_QUOTE.value),

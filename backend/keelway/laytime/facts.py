@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 from zoneinfo import ZoneInfo
 
-from keelway.sof.models import PortCall, SofEntry, SofEventType
+from keelway.sof.models import PortCall, SofEventType
+from keelway.sof.schemas import SofEntryResponse
 from keelway.voyages.laytime_terms import StoppageReason
 
 CARGO_START_EVENTS = {
@@ -39,7 +40,7 @@ class PortCallFacts:
 
 def build_port_call_facts(
     port_call: PortCall,
-    voyage_entries: Sequence[SofEntry],
+    voyage_entries: Sequence[SofEntryResponse],
     *,
     time_zone: ZoneInfo,
     has_departed: bool,
@@ -73,5 +74,5 @@ def build_port_call_facts(
     )
 
 
-def _get_instant(entry: SofEntry) -> int:
+def _get_instant(entry: SofEntryResponse) -> int:
     return int(entry.at.timestamp())

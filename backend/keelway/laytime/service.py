@@ -16,7 +16,7 @@ from keelway.laytime.facts import PortCallFacts, build_port_call_facts
 from keelway.laytime.models import LaytimeState
 from keelway.ports.catalog import get_port
 from keelway.sof.models import PortCall
-from keelway.sof.views import list_current_entries
+from keelway.sof.views import list_current_responses
 from keelway.voyages.models import Voyage
 
 _EMPTY_RESULT = LaytimeResult([], Decimal("0.00"), Decimal("0.00"))
@@ -56,7 +56,7 @@ def calculate_booking_laytime(
 
 def load_port_call_facts(voyage: Voyage) -> list[PortCallFacts]:
     """Return the load and the discharge port call. The laycan is left to each booking."""
-    entries = list_current_entries(voyage.id)
+    entries = list_current_responses(voyage.id)
     has_reached_discharge = any(entry.port_call == PortCall.DISCHARGE for entry in entries)
     return [
         build_port_call_facts(

@@ -4,11 +4,13 @@ from datetime import UTC, datetime
 from decimal import Decimal
 from fractions import Fraction
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
+from sqlalchemy.orm import load_only
 
 from keelway.bookings.access import get_visible_booking
 from keelway.bookings.models import LIVE_STATUSES, Booking
 from keelway.core.clock import get_now
+from keelway.core.columns import is_one_of
 from keelway.core.database import db
 from keelway.laytime.calculator import Allowance, LaytimeResult, PortCallResult
 from keelway.laytime.periods import Period
@@ -30,6 +32,21 @@ from keelway.organizations.access import Actor
 from keelway.ports.schemas import get_port_summary
 from keelway.sof.models import PortCall
 from keelway.voyages.access import get_followed_voyage
+
+_BOOKINGS_STATEMENT = (
+    select(Booking)
+    .options(load_only(Booking.reference, Booking.laycan_start, Booking.laytime_terms))
+    .where(
+        Booking.voyage_id == bindparam("voyage_id"),
+        is_one_of(Booking.status, LIVE_STATUSES),
+        Booking.laytime_terms.is_not(None),
+        or_(
+            Booking.shipper_org_id == bindparam("org_id"),
+            Booking.carrier_org_id == bindparam("org_id"),
+        ),
+    )
+    .order_by(Booking.id)
+)
 
 
 def get_laytime_response(actor: Actor, booking_id: str) -> LaytimeResponse:
@@ -59,13 +76,8 @@ def get_laytime_response(actor: Actor, booking_id: str) -> LaytimeResponse:
 def get_voyage_laytime_response(actor: Actor, voyage_id: str) -> VoyageLaytimeResponse:
     """Summarize the voyage's live bookings with terms to which the actor is a party."""
     voyage = get_followed_voyage(actor, voyage_id)
-    statement = select(Booking).where(
-        Booking.voyage_id == voyage_id,
-        Booking.status.in_(LIVE_STATUSES),
-        Booking.laytime_terms.is_not(None),
-        or_(Booking.shipper_org_id == actor.org_id, Booking.carrier_org_id == actor.org_id),
-    )
-    bookings = db.session.scalars(statement.order_by(Booking.id)).all()
+    parameters = {"voyage_id": voyage_id, "org_id": actor.org_id}
+    bookings = db.session.scalars(_BOOKINGS_STATEMENT, parameters).all()
     if not bookings:
         return VoyageLaytimeResponse(bookings=[])
     tonnes_by_booking_id = get_tonnes_by_booking_id(voyage_id)

@@ -26,7 +26,7 @@ from keelway.market.filters import (
     select_visible_listings,
 )
 from keelway.market.models import Listing, MarketTab
-from keelway.matches.fit import MAX_BALLAST_NM, MAX_DEVIATION_NM, Position, calculate_passage
+from keelway.matches.fit import MAX_BALLAST_NM, MAX_DEVIATION_NM, TradeWindow, calculate_passage
 from keelway.organizations.models import Organization
 from keelway.ports.catalog import find_ports_within, get_cell
 
@@ -48,7 +48,7 @@ class Band:
 
 
 def select_ship_candidates(
-    org_id: str, cargo: Position, packaging: Packaging
+    org_id: str, cargo: TradeWindow, packaging: Packaging
 ) -> Iterator[Sequence[Candidate]]:
     """Yield the candidates of each band. A band is queried only when the caller asks for it."""
     for band in _get_bands(cargo.load_port):
@@ -70,7 +70,7 @@ def select_ship_candidates(
 
 
 def select_cargo_candidates(
-    org_id: str, ship: Position, vessel_type: VesselType
+    org_id: str, ship: TradeWindow, vessel_type: VesselType
 ) -> Iterator[Sequence[Candidate]]:
     """Yield the candidates of each band. A band is queried only when the caller asks for it."""
     departure_date = max(ship.start_date, get_today())

@@ -2,9 +2,9 @@
 
 import math
 from collections.abc import Callable
-from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from typing import NamedTuple
 
 BALLAST_SPEED_KN = 12
 MAX_BALLAST_NM = 3000
@@ -14,8 +14,7 @@ MAX_DEVIATION_NM = 300
 DistanceFunction = Callable[[str, str], float]
 
 
-@dataclass(frozen=True)
-class Position:
+class TradeWindow(NamedTuple):
     """A cargo order, a voyage, or an availability window, which has no `discharge_port`."""
 
     load_port: str
@@ -25,8 +24,7 @@ class Position:
     available_t: Decimal
 
 
-@dataclass(frozen=True)
-class Fit:
+class Fit(NamedTuple):
     load_distance_nm: float
     discharge_distance_nm: float | None
     arrival_date: date
@@ -50,7 +48,7 @@ def calculate_passage(distance_nm: float) -> timedelta:
 
 
 def evaluate_fit(
-    ship: Position, cargo: Position, today: date, get_distance_nm: DistanceFunction
+    ship: TradeWindow, cargo: TradeWindow, today: date, get_distance_nm: DistanceFunction
 ) -> Fit | None:
     """Return None unless `ship` has the capacity for `cargo` and can arrive within its laycan."""
     if ship.available_t < cargo.available_t:

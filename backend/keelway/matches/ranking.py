@@ -1,44 +1,43 @@
 """Turns candidates into ranked matches, with a bounded number of sea route lookups."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from keelway.core.clock import get_today
 from keelway.core.shipping import Packaging, VesselType
 from keelway.matches.candidates import Candidate, select_cargo_candidates, select_ship_candidates
 from keelway.matches.distances import get_direct_distance_nm, get_sea_distance_nm
-from keelway.matches.fit import DistanceFunction, Fit, Position, evaluate_fit
+from keelway.matches.fit import DistanceFunction, Fit, TradeWindow, evaluate_fit
 
 MAX_MATCH_COUNT = 20
 # More than MAX_MATCH_COUNT, since the distance by sea rules some candidates out.
 SHORTLIST_SIZE = 30
 
 
-@dataclass(frozen=True)
-class Match:
+class Match(NamedTuple):
     candidate: Candidate
-    ship: Position
-    cargo: Position
+    ship: TradeWindow
+    cargo: TradeWindow
     fit: Fit
 
 
-Pairing = tuple[Candidate, Position, Position]
+Pairing = tuple[Candidate, TradeWindow, TradeWindow]
 
 
-def match_ships(org_id: str, cargo: Position, packaging: Packaging) -> list[Match]:
+def match_ships(org_id: str, cargo: TradeWindow, packaging: Packaging) -> list[Match]:
     bands = (
-        [(candidate, _build_position(candidate), cargo) for candidate in candidates]
+        [(candidate, _build_window(candidate), cargo) for candidate in candidates]
         for candidates in select_ship_candidates(org_id, cargo, packaging)
     )
     return _rank_by_sea(_collect_estimates(bands))
 
 
-def match_cargo(org_id: str, ships: Sequence[Position], vessel_type: VesselType) -> list[Match]:
+def match_cargo(org_id: str, ships: Sequence[TradeWindow], vessel_type: VesselType) -> list[Match]:
     """Return the cargo that fits any of `ships`, which are the positions of one vessel."""
     estimates: list[Match] = []
     for ship in ships:
         estimates += _collect_estimates(
-            [(candidate, ship, _build_position(candidate)) for candidate in candidates]
+            [(candidate, ship, _build_window(candidate)) for candidate in candidates]
             for candidates in select_cargo_candidates(org_id, ship, vessel_type)
         )
     return _rank_by_sea(estimates)
@@ -75,8 +74,8 @@ def _get_sort_key(match: Match) -> tuple[object, ...]:
     return (*match.fit.rank, match.candidate.id)
 
 
-def _build_position(candidate: Candidate) -> Position:
-    return Position(
+def _build_window(candidate: Candidate) -> TradeWindow:
+    return TradeWindow(
         candidate.load_port,
         candidate.discharge_port,
         candidate.sort_date,

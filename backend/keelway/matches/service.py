@@ -1,31 +1,30 @@
 """Finds the Market's listings that fit an organization's own cargo order, voyage or vessel."""
 
 from decimal import Decimal
-from typing import TypeVar
 
-from keelway.cargo.models import CargoOrder, CargoOrderStatus
+from keelway.cargo.access import get_own_cargo_order
+from keelway.cargo.models import CargoOrderStatus
 from keelway.core.clock import get_today
 from keelway.core.database import get_entity
 from keelway.core.errors import NotFoundError
 from keelway.fleet.models import Vessel
 from keelway.market.schemas import ListingResponse
 from keelway.market.search import build_listing_item
-from keelway.matches.fit import BALLAST_SPEED_KN, Position
+from keelway.matches.fit import BALLAST_SPEED_KN, TradeWindow
 from keelway.matches.ranking import MAX_MATCH_COUNT, Match, match_cargo, match_ships
 from keelway.matches.schemas import MatchAction, MatchList, MatchReason, MatchResponse
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
 from keelway.ports.itinerary import Itinerary
-from keelway.voyages.models import EDITABLE_STATUSES, Voyage, VoyageStatus
+from keelway.voyages.access import get_own_voyage
+from keelway.voyages.models import EDITABLE_STATUSES, VoyageStatus
 
 MAX_WINDOW_COUNT = 5
 
-RecordT = TypeVar("RecordT", CargoOrder, Voyage, Vessel)
-
 
 def list_cargo_order_matches(actor: Actor, cargo_order_id: str) -> MatchList:
-    order = _get_own_record(actor, CargoOrder, cargo_order_id)
-    cargo = _build_position(order, order.remaining_t)
+    order = get_own_cargo_order(actor, cargo_order_id)
+    cargo = _build_window(order, order.remaining_t)
     if cargo is None or order.status not in (CargoOrderStatus.DRAFT, CargoOrderStatus.OPEN):
         return _build_list(order.commodity, [], is_matchable=False)
     can_trade = actor.has_permission(Permission.TRADE) and order.status == CargoOrderStatus.OPEN
@@ -37,17 +36,19 @@ def list_cargo_order_matches(actor: Actor, cargo_order_id: str) -> MatchList:
 
 
 def list_voyage_matches(actor: Actor, voyage_id: str) -> MatchList:
-    voyage = _get_own_record(actor, Voyage, voyage_id)
-    ship = _build_position(voyage, voyage.free_t)
+    voyage = get_own_voyage(actor, voyage_id)
+    ship = _build_window(voyage, voyage.free_t)
     ships = [ship] if ship and voyage.status in EDITABLE_STATUSES else []
     can_offer = actor.has_permission(Permission.TRADE) and voyage.status == VoyageStatus.PUBLISHED
-    return _list_cargo_matches(voyage.vessel, ships, can_offer)
+    return _list_cargo_matches(get_entity(Vessel, voyage.vessel_id), ships, can_offer)
 
 
 def list_vessel_matches(actor: Actor, vessel_id: str) -> MatchList:
-    vessel = _get_own_record(actor, Vessel, vessel_id)
+    vessel = get_entity(Vessel, vessel_id)
+    if vessel.org_id != actor.org_id:
+        raise NotFoundError
     ships = [
-        Position(window.open_port, None, window.from_date, window.to_date, vessel.dwt)
+        TradeWindow(window.open_port, None, window.from_date, window.to_date, vessel.dwt)
         for window in vessel.availability
         if window.to_date >= get_today() and not vessel.is_archived
     ]
@@ -55,7 +56,7 @@ def list_vessel_matches(actor: Actor, vessel_id: str) -> MatchList:
     return _list_cargo_matches(vessel, ships[:MAX_WINDOW_COUNT], can_offer)
 
 
-def _list_cargo_matches(vessel: Vessel, ships: list[Position], can_offer: bool) -> MatchList:
+def _list_cargo_matches(vessel: Vessel, ships: list[TradeWindow], can_offer: bool) -> MatchList:
     items = [
         _build_response(match, [MatchAction.OFFER] if can_offer else [])
         for match in match_cargo(vessel.org_id, ships, vessel.type)
@@ -63,17 +64,10 @@ def _list_cargo_matches(vessel: Vessel, ships: list[Position], can_offer: bool) 
     return _build_list(vessel.name, items, is_matchable=bool(ships))
 
 
-def _get_own_record(actor: Actor, model: type[RecordT], record_id: str) -> RecordT:
-    record = get_entity(model, record_id)
-    if record.org_id != actor.org_id:
-        raise NotFoundError
-    return record
-
-
-def _build_position(itinerary: Itinerary, available_t: Decimal) -> Position | None:
+def _build_window(itinerary: Itinerary, available_t: Decimal) -> TradeWindow | None:
     if itinerary.has_laycan_passed or available_t <= 0:
         return None
-    return Position(
+    return TradeWindow(
         itinerary.load_port,
         itinerary.discharge_port,
         itinerary.laycan_start,
@@ -92,7 +86,7 @@ def _build_response(match: Match, actions: list[MatchAction]) -> MatchResponse:
     listing = build_listing_item(match.candidate.card, match.candidate.name)
     return MatchResponse(
         listing=ListingResponse.model_validate(listing),
-        reason=MatchReason.model_validate(vars(match.fit)),
+        reason=MatchReason.model_validate(match.fit),
         allowed_actions=actions,
     )
 

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, select
 from keelway.bookings.manifest import ManifestBooking, list_manifest_bookings
 from keelway.bookings.models import LIVE_STATUSES
 from keelway.core.database import fetch_rows
+from keelway.fleet.holds import list_hold_rows
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
 from keelway.stowage.models import StowageLine
@@ -50,7 +51,7 @@ def get_stowage_response(actor: Actor, voyage_id: str) -> StowageResponse:
             capacity_t=hold.capacity_t,
             stowed_t=sum((line.tonnes for line in lines if line.hold_id == hold.id), Decimal()),
         )
-        for hold in voyage.vessel.holds
+        for hold in list_hold_rows(voyage.vessel_id)
     ]
     is_carrier = actor.org_id == voyage.org_id
     can_edit = (
@@ -68,7 +69,7 @@ def get_stowage_response(actor: Actor, voyage_id: str) -> StowageResponse:
 def get_suggestion_response(actor: Actor, voyage_id: str) -> StowageSuggestionResponse:
     voyage = get_own_voyage(actor, voyage_id)
     allocations = suggest_allocations(
-        {hold.id: hold.capacity_t for hold in voyage.vessel.holds},
+        {hold.id: hold.capacity_t for hold in list_hold_rows(voyage.vessel_id)},
         {item.id: item.quantity_t for item in list_stowable_bookings(voyage, actor.org_id)},
     )
     return StowageSuggestionResponse(lines=allocations)

@@ -5,6 +5,7 @@ from keelway.bookings.models import Booking, BookingStatus
 from keelway.core.database import fetch_rows
 from keelway.core.model_columns import build_model_column
 from keelway.core.pagination import Details, PagedStatement, PageQuery
+from keelway.fleet.holds import list_hold_rows
 from keelway.fleet.models import Hold
 from keelway.organizations.access import Actor
 from keelway.tally.discrepancy import TOLERANCE_PCT, exceeds_tolerance, has_discharge_ended
@@ -48,9 +49,6 @@ _ENTRIES_STATEMENT = PagedStatement(
         TallyEntry.id,
     ),
 )
-_HOLDS_STATEMENT = (
-    select(Hold.id, Hold.number).filter_by(vessel_id=bindparam("vessel_id")).order_by(Hold.number)
-)
 _RECENT_ENTRIES_STATEMENT = (
     select(TallyEntry.id)
     .filter_by(voyage_id=bindparam("voyage_id"), clerk_id=bindparam("clerk_id"))
@@ -89,7 +87,7 @@ def get_tally_response(actor: Actor, voyage_id: str) -> TallyResponse:
             number=hold.number,
             totals=sum_subtotals([item for item in subtotals if item.hold_id == hold.id]),
         )
-        for hold in fetch_rows(_HOLDS_STATEMENT, vessel_id=voyage.vessel_id)
+        for hold in list_hold_rows(voyage.vessel_id)
     ]
     voyage_totals = sum_subtotals(subtotals)
     is_carrier = actor.org_id == voyage.org_id
