@@ -14,11 +14,13 @@ from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import JSON, String, bindparam, delete, select
 from sqlalchemy.orm import Mapped, mapped_column
 
+from keelway.core.batching import BatchSender
 from keelway.core.clock import get_now
 from keelway.core.columns import ID
 from keelway.core.database import Entity, db, execute_statement, insert_rows
 from keelway.core.ids import generate_id
 from keelway.core.jobs import register_periodic_job
+from keelway.core.settings import get_settings
 from keelway.core.transactions import call_after_commit, call_before_commit, run_in_transaction
 
 logger = logging.getLogger(__name__)
@@ -26,6 +28,8 @@ logger = logging.getLogger(__name__)
 RETRY_INTERVAL = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(minutes=5)
 RETRY_BATCH_SIZE = 1000
+# Publishing a task costs a tenth of a write, so the writes of this interval share one.
+DISPATCH_INTERVAL_SECONDS = 0.03
 # A batch is one transaction, so a worker that is killed repeats at most this many messages.
 DELIVERY_BATCH_SIZE = 10
 
@@ -84,10 +88,21 @@ def _insert_enqueued_messages() -> None:
 
 
 def _dispatch_enqueued_messages() -> None:
+    message_ids = db.session.info.pop("outbox_ids")
+    if get_settings().redis_url:
+        _task_sender.add_items(message_ids)
+    else:
+        _publish_task(message_ids)
+
+
+def _publish_task(message_ids: list[str]) -> None:
     try:
-        deliver_messages.delay(db.session.info.pop("outbox_ids"))
+        deliver_messages.delay(message_ids)
     except BrokerError:
         logger.warning("Broker unavailable; retry_due_messages will deliver", exc_info=True)
+
+
+_task_sender = BatchSender(_publish_task, DISPATCH_INTERVAL_SECONDS)
 
 
 @shared_task
