@@ -1,10 +1,12 @@
 """Updates a voyage's position and ETA, once per batch of reports."""
 
 from collections.abc import Sequence
+from operator import attrgetter
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 
-from keelway.core.database import db, execute_statement
+from keelway.core.columns import UtcDateTime
+from keelway.core.database import db
 from keelway.core.sockets import enqueue_socket_event, get_voyage_room
 from keelway.tracking.jumps import trust_plausible_reports
 from keelway.tracking.models import PositionReport
@@ -13,29 +15,33 @@ from keelway.tracking.track import extend_track
 from keelway.voyages.lifecycle import set_latest_position
 from keelway.voyages.models import LatestPosition, Voyage
 
-_LAST_TRUSTED_STATEMENT = (
+_EARLIEST_AT = bindparam("earliest_at", type_=UtcDateTime)
+_LAST_TRUSTED_AT = (
     select(PositionReport.reported_at)
     .filter_by(voyage_id=bindparam("voyage_id"), is_flagged=False)
-    .where(PositionReport.reported_at < bindparam("before"))
+    .where(PositionReport.reported_at < _EARLIEST_AT)
     .order_by(PositionReport.reported_at.desc())
     .limit(1)
+    .correlate(None)
+    .scalar_subquery()
 )
+# Without a flush, a new report is inserted once, with its verdict.
 _REPORTS_STATEMENT = (
     select(PositionReport)
     .filter_by(voyage_id=bindparam("voyage_id"))
-    .where(PositionReport.reported_at >= bindparam("since"))
-    .order_by(PositionReport.reported_at, PositionReport.is_flagged, PositionReport.id)
+    .where(PositionReport.reported_at >= func.coalesce(_LAST_TRUSTED_AT, _EARLIEST_AT))
+    .execution_options(autoflush=False)
 )
 
 
 def apply_new_reports(voyage: Voyage, new_reports: Sequence[PositionReport]) -> None:
     """Judge the reports that were just added to a locked voyage, and publish the result."""
     earliest_at = min(report.reported_at for report in new_reports)
-    last_trusted_at = execute_statement(
-        _LAST_TRUSTED_STATEMENT, voyage_id=voyage.id, before=earliest_at
-    ).scalar()
-    parameters = {"voyage_id": voyage.id, "since": last_trusted_at or earliest_at}
-    reports = db.session.scalars(_REPORTS_STATEMENT, parameters).all()
+    parameters = {"voyage_id": voyage.id, "earliest_at": earliest_at}
+    reports = sorted(
+        {*db.session.scalars(_REPORTS_STATEMENT, parameters), *new_reports},
+        key=attrgetter("reported_at", "is_flagged", "id"),
+    )
     extend_track(voyage.id, trust_plausible_reports(reports))
     publish_position(voyage)
 
