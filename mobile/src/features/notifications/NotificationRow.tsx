@@ -54,17 +54,19 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     >
       <IconTile icon={CATEGORY_ICONS[category] ?? Bell} tone={read ? 'neutral' : 'brand'} />
       <Stack gap="none" fill>
-        <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
+        <Row align="flex-start" justify="space-between">
+          <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
+          <Row style={styles.time}>
+            {!read && <Dot color={colors.primaryText} />}
+            <Text variant="footnote" tabular>
+              {time}
+            </Text>
+          </Row>
+        </Row>
         <Text variant="caption" numberOfLines={3}>
           {body}
         </Text>
       </Stack>
-      <Row style={styles.time}>
-        {!read && <Dot color={colors.primaryText} />}
-        <Text variant="footnote" tabular>
-          {time}
-        </Text>
-      </Row>
     </Touchable>
   );
 }
