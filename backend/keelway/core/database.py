@@ -128,14 +128,18 @@ def insert_entity(entity: EntityT) -> EntityT:
     return entity
 
 
-def get_entity(model: type[EntityT], entity_id: str) -> EntityT:
+def find_loaded_entity(model: type[EntityT], entity_id: str) -> EntityT | None:
+    """Return the entity if the session has loaded it already."""
     session = db.session()
-    entity: EntityT | None
-    if session.identity_key(model, entity_id) in session.identity_map:
-        entity = session.get(model, entity_id)
-    else:
-        # `Session.get` would build this statement again.
-        entity = session.scalar(_build_get_statement(model), {"entity_id": entity_id})
+    is_loaded = session.identity_key(model, entity_id) in session.identity_map
+    return session.get(model, entity_id) if is_loaded else None
+
+
+def get_entity(model: type[EntityT], entity_id: str) -> EntityT:
+    # `Session.get` would build this statement again.
+    entity: EntityT | None = find_loaded_entity(model, entity_id) or db.session.scalar(
+        _build_get_statement(model), {"entity_id": entity_id}
+    )
     if entity is None:
         raise NotFoundError
     return entity

@@ -5,7 +5,7 @@ from enum import StrEnum
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
-from keelway.core.database import db, lock_entity
+from keelway.core.database import db, find_loaded_entity, lock_entity
 from keelway.core.errors import ConflictError, NotFoundError
 from keelway.core.i18n import _
 from keelway.enquiries.models import Enquiry
@@ -37,7 +37,10 @@ class EnquiryAction(StrEnum):
 
 def get_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:
     """Return an enquiry that has the actor's organization as a party, or raise a 404."""
-    return _check_party(actor, db.session.scalar(_DETAIL_STATEMENT, {"enquiry_id": enquiry_id}))
+    enquiry = find_loaded_entity(Enquiry, enquiry_id) or db.session.scalar(
+        _DETAIL_STATEMENT, {"enquiry_id": enquiry_id}
+    )
+    return _check_party(actor, enquiry)
 
 
 def lock_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:

@@ -27,7 +27,9 @@ from keelway.ports.catalog import get_cell, get_port
 from keelway.ports.search import normalize_name
 
 _UPDATE_STATEMENT = update(Listing).where(Listing.id == bindparam("listing_id"))
-_SAME_TEXT_UPDATE_STATEMENT = _UPDATE_STATEMENT.where(Listing.search_text == bindparam("text"))
+_TEXT_STATEMENT = (
+    select(Listing.search_text).filter_by(id=bindparam("listing_id")).with_for_update()
+)
 _DELETE_WORDS_STATEMENT = delete(ListingWord).filter_by(listing_id=bindparam("listing_id"))
 _VISIBLE_VESSEL_STATEMENT = (
     select_visible_listings(Listing.id).where(Listing.vessel_id == bindparam("vessel_id")).limit(1)
@@ -172,15 +174,13 @@ def _store_listings(source_id: str, cards: Sequence[ListingCard]) -> None:
 
 def _update_listing(listing_id: str, columns: dict[str, Any]) -> bool:
     """Return whether the listing exists. Its words are rewritten only if its text changed."""
-    parameters = columns | {"listing_id": listing_id}
-    if execute_statement(
-        _SAME_TEXT_UPDATE_STATEMENT, **parameters, text=columns["search_text"]
-    ).rowcount:
-        return True
-    if not execute_statement(_UPDATE_STATEMENT, **parameters).rowcount:
+    stored_text = execute_statement(_TEXT_STATEMENT, listing_id=listing_id).scalar()
+    if stored_text is None:
         return False
-    execute_statement(_DELETE_WORDS_STATEMENT, listing_id=listing_id)
-    insert_rows(ListingWord, build_word_rows(listing_id, columns))
+    execute_statement(_UPDATE_STATEMENT, listing_id=listing_id, **columns)
+    if stored_text != columns["search_text"]:
+        execute_statement(_DELETE_WORDS_STATEMENT, listing_id=listing_id)
+        insert_rows(ListingWord, build_word_rows(listing_id, columns))
     return True
 
 
