@@ -11,7 +11,7 @@ from keelway.bookings.actions import BookingAction, BookingState, check_action
 from keelway.bookings.models import Booking, BookingGroup
 from keelway.bookings.transitions import STATUS_GROUPS
 from keelway.cargo.models import CargoOrder
-from keelway.core.database import db, execute_statement, fetch_rows, lock_entity
+from keelway.core.database import execute_statement, fetch_rows, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
 from keelway.organizations.access import Actor
 from keelway.voyages.models import Voyage
@@ -46,7 +46,7 @@ def check_party(actor: Actor, booking: BookingT | None) -> BookingT:
 
 
 def get_visible_booking(actor: Actor, booking_id: str) -> Booking:
-    return check_party(actor, db.session.get(Booking, booking_id))
+    return check_party(actor, get_entity(Booking, booking_id))
 
 
 def lock_booking(booking: BookingState) -> LockedBooking:

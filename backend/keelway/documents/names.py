@@ -3,8 +3,8 @@
 import re
 import unicodedata
 
-from keelway.core.database import AnyRow
 from keelway.documents.models import MAX_NAME_LENGTH, Document, DocumentMime
+from keelway.documents.schemas import DocumentResponse
 
 EXTENSIONS = {
     DocumentMime.PDF: (".pdf",),
@@ -22,10 +22,8 @@ def normalize_name(name: str) -> str:
     return printable_name.strip()[:MAX_NAME_LENGTH] or "document"
 
 
-def build_file_name(document: Document | AnyRow) -> str:
+def build_file_name(document: Document | DocumentResponse) -> str:
     """Return the name without path separators, and with the extension of the detected type."""
-    name: str = (
-        re.sub(r"[/\\]", "-", document.name).encode()[:_MAX_STEM_BYTES].decode(errors="ignore")
-    )
+    name = re.sub(r"[/\\]", "-", document.name).encode()[:_MAX_STEM_BYTES].decode(errors="ignore")
     extensions = EXTENSIONS[document.mime]
     return name if name.lower().endswith(extensions) else name + extensions[0]

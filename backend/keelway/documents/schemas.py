@@ -62,7 +62,9 @@ class DocumentResponse(ResponseModel):
     entity_id: str
     entity_name: str
     name: str
-    file_name: str = Field(description="`name` as a safe file name with the extension of `mime`.")
+    file_name: str = Field(
+        default_factory=str, description="`name` as a safe file name with the extension of `mime`."
+    )
     mime: DocumentMime
     size_bytes: int
     tags: list[str]
@@ -72,11 +74,12 @@ class DocumentResponse(ResponseModel):
     page_count: int
     preview_error: DocumentPreviewError | None
     preview_path: str | None = Field(
+        default=None,
         description="Append /thumbnail or /pages/{number} for a JPEG. Needs no headers, "
-        "is relative to the server's root, and is valid for at least an hour."
+        "is relative to the server's root, and is valid for at least an hour.",
     )
     is_shared: bool
-    allowed_actions: list[DocumentAction]
+    allowed_actions: list[DocumentAction] = Field(default_factory=list)
 
 
 class DocumentPage(Page[DocumentResponse]):

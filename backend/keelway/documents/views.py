@@ -9,6 +9,7 @@ from keelway.accounts.models import User
 from keelway.bookings.models import Booking
 from keelway.cargo.models import CargoOrder
 from keelway.core.database import AnyRow, db, fetch_row, fetch_rows
+from keelway.core.model_columns import build_model_column
 from keelway.core.pagination import AnySelect, Details, PagedStatement
 from keelway.documents.access import build_visibility_condition, list_allowed_actions
 from keelway.documents.models import (
@@ -55,27 +56,22 @@ _ENTITY_NAME = case(
 _TAGS = select(
     func.json_arrayagg(func.json_array(DocumentTag.position, DocumentTag.name), type_=JSON)
 ).where(DocumentTag.document_id == Document.id)
+_RESPONSE = build_model_column(
+    DocumentResponse,
+    Document,
+    org_name=Organization.name,
+    entity_name=_ENTITY_NAME,
+    uploaded_by_name=User.display_name,
+    tags=func.json_array(),
+    is_shared=exists().where(DocumentShare.document_id == Document.id),
+)
 _DOCUMENTS = (
     select(
-        *Document.__table__.c[
-            "id",
-            "org_id",
-            "entity_type",
-            "entity_id",
-            "name",
-            "mime",
-            "size_bytes",
-            "page_count",
-            "preview_error",
-            "is_approved",
-            "uploaded_by",
-            "uploaded_at",
-        ],
-        Organization.name.label("org_name"),
-        User.display_name.label("uploaded_by_name"),
-        _ENTITY_NAME.label("entity_name"),
+        _RESPONSE.label("response"),
         _TAGS.label("tags"),
-        exists().where(DocumentShare.document_id == Document.id).label("is_shared"),
+        Document.org_id,
+        Document.entity_type,
+        Document.is_approved,
     )
     .join_from(Document, Organization, Organization.id == Document.org_id)
     .join(User, User.id == Document.uploaded_by)
@@ -185,12 +181,12 @@ def _build_scope_conditions(scope: _Scope) -> list[ColumnElement[bool]]:
 
 
 def _build_response(actor: Actor, row: AnyRow) -> DocumentResponse:
-    fields = row._asdict() | {
-        "file_name": build_file_name(row),
-        "tags": [name for _position, name in sorted(row.tags or [])],
-        "preview_path": None if row.preview_error else build_preview_path(actor, row.id),
-        "allowed_actions": list_allowed_actions(actor, row),
-    }
-    if row.org_id != actor.org_id:
-        fields.update(uploaded_by=None, uploaded_by_name=None)
-    return DocumentResponse.model_validate(fields)
+    document: DocumentResponse = row.response
+    document.file_name = build_file_name(document)
+    document.tags = [name for _position, name in sorted(row.tags or [])]
+    document.allowed_actions = list_allowed_actions(actor, row)
+    if not document.preview_error:
+        document.preview_path = build_preview_path(actor, document.id)
+    if document.org_id != actor.org_id:
+        document.uploaded_by = document.uploaded_by_name = None
+    return document

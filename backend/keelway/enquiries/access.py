@@ -5,6 +5,7 @@ from enum import StrEnum
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
+from keelway.cargo.models import CargoOrder
 from keelway.core.database import db, find_loaded_entity, lock_entity
 from keelway.core.errors import ConflictError, NotFoundError
 from keelway.core.i18n import _
@@ -13,6 +14,8 @@ from keelway.enquiries.quote_status import QuoteStatus, get_quote_status
 from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.organizations.permissions import Permission
+from keelway.ports.itinerary import ItineraryRequest
+from keelway.voyages.models import Voyage
 
 _DETAIL_STATEMENT = (
     select(Enquiry)
@@ -22,6 +25,20 @@ _DETAIL_STATEMENT = (
         joinedload(Enquiry.voyage),
         joinedload(Enquiry.cargo_order),
         joinedload(Enquiry.latest_quote),
+    )
+)
+_SNAPSHOT_STATEMENT = (
+    select(Enquiry)
+    .where(Enquiry.id == bindparam("enquiry_id"))
+    .options(
+        joinedload(Enquiry.voyage).load_only(
+            Voyage.vessel_id, *(getattr(Voyage, name) for name in ItineraryRequest.model_fields)
+        ),
+        joinedload(Enquiry.cargo_order).load_only(
+            CargoOrder.commodity,
+            CargoOrder.packaging,
+            *(getattr(CargoOrder, name) for name in ItineraryRequest.model_fields),
+        ),
     )
 )
 
@@ -41,6 +58,11 @@ def get_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:
         _DETAIL_STATEMENT, {"enquiry_id": enquiry_id}
     )
     return _check_party(actor, enquiry)
+
+
+def get_enquiry_for_quote_status(actor: Actor, enquiry_id: str) -> Enquiry:
+    """Like `get_visible_enquiry`, but load only what `get_quote_status` reads."""
+    return _check_party(actor, db.session.scalar(_SNAPSHOT_STATEMENT, {"enquiry_id": enquiry_id}))
 
 
 def lock_visible_enquiry(actor: Actor, enquiry_id: str) -> Enquiry:

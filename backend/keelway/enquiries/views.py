@@ -1,14 +1,19 @@
 """Reads one enquiry, its messages and its quotes."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, null, select
 
 from keelway.accounts.models import User
 from keelway.bookings.models import BookingRole
 from keelway.bookings.pricing import calculate_freight
 from keelway.cargo.access import get_visible_target_rate
 from keelway.core.database import get_entity
+from keelway.core.model_columns import build_model_column
 from keelway.core.pagination import PagedStatement, PageQuery
-from keelway.enquiries.access import get_visible_enquiry, list_allowed_actions
+from keelway.enquiries.access import (
+    get_enquiry_for_quote_status,
+    get_visible_enquiry,
+    list_allowed_actions,
+)
 from keelway.enquiries.models import Enquiry, EnquiryMessage, Quote
 from keelway.enquiries.quote_status import get_quote_status
 from keelway.enquiries.schemas import (
@@ -23,8 +28,13 @@ from keelway.organizations.models import Organization
 from keelway.voyages.models import DEFAULT_DEPOSIT_PCT
 
 _MESSAGES_STATEMENT = PagedStatement(
-    select(EnquiryMessage, Quote, User.display_name)
-    .outerjoin(Quote, Quote.id == EnquiryMessage.quote_id)
+    select(
+        build_model_column(
+            EnquiryMessageResponse, EnquiryMessage, author_name=User.display_name, quote=null()
+        ),
+        Quote,
+    )
+    .outerjoin_from(EnquiryMessage, Quote, Quote.id == EnquiryMessage.quote_id)
     .outerjoin(User, User.id == EnquiryMessage.author_id)
     .where(EnquiryMessage.enquiry_id == bindparam("enquiry_id")),
     EnquiryMessage.number,
@@ -54,18 +64,17 @@ def get_enquiry_response(actor: Actor, enquiry_id: str) -> EnquiryResponse:
 
 def get_quote_response(actor: Actor, quote_id: str) -> QuoteResponse:
     quote = get_entity(Quote, quote_id)
-    return _build_quote_response(get_visible_enquiry(actor, quote.enquiry_id), quote)
+    return _build_quote_response(get_enquiry_for_quote_status(actor, quote.enquiry_id), quote)
 
 
 def list_messages(actor: Actor, enquiry_id: str, query: PageQuery) -> EnquiryMessagePage:
     """List the messages of an enquiry, newest first."""
-    enquiry = get_visible_enquiry(actor, enquiry_id)
+    enquiry = get_enquiry_for_quote_status(actor, enquiry_id)
     rows, next_cursor = _MESSAGES_STATEMENT.fetch_page(query, enquiry_id=enquiry.id)
-    items = [
-        build_message_response(enquiry, row.EnquiryMessage, row.Quote, row.display_name)
-        for row in rows
-    ]
-    return EnquiryMessagePage(items=items, next_cursor=next_cursor)
+    for message, quote, _sort_key in rows:
+        if quote:
+            message.quote = _build_quote_response(enquiry, quote)
+    return EnquiryMessagePage(items=[row[0] for row in rows], next_cursor=next_cursor)
 
 
 def build_message_response(

@@ -1,6 +1,6 @@
 """The voyages that an organization runs or has cargo on, without reading its past ones."""
 
-from sqlalchemy import bindparam, exists, func, or_, select, union
+from sqlalchemy import and_, bindparam, exists, func, or_, select, union
 
 from keelway.bookings.models import LIVE_STATUSES, Booking, BookingStatus
 from keelway.core.columns import TODAY, is_one_of
@@ -20,6 +20,12 @@ _VOYAGES = select(
     Voyage.id, _IS_IN_PROGRESS.label("is_in_progress"), Voyage.eta_at, Voyage.laycan_start
 )
 _IS_CURRENT = or_(_IS_IN_PROGRESS, Voyage.booked_t > 0, Voyage.laycan_end >= TODAY)
+_HAS_CARGO_AT_SEA = (
+    exists()
+    .where(Booking.shipper_org_id == _ORG_ID, Booking.status == BookingStatus.ACTIVE)
+    .correlate(None)
+)
+# An upcoming voyage is shown only if none is in progress.
 _CANDIDATES = union(
     _VOYAGES.where(_IS_OWN, _IS_IN_PROGRESS),
     _VOYAGES.where(
@@ -31,7 +37,7 @@ _CANDIDATES = union(
     _VOYAGES.join_from(Booking, Voyage).where(
         Booking.shipper_org_id == _ORG_ID,
         is_one_of(Booking.status, LIVE_STATUSES - {BookingStatus.COMPLETED}),
-        _IS_CURRENT,
+        or_(_IS_IN_PROGRESS, and_(_IS_CURRENT, ~_HAS_CARGO_AT_SEA)),
     ),
 ).subquery()
 _FIRST_VOYAGES = (

@@ -1,9 +1,9 @@
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
-from keelway.core.database import db, get_entity, insert_entity
+from keelway.core.database import AnyRow, db, get_entity, insert_entity
 from keelway.core.errors import ConflictError, NotFoundError
 from keelway.core.i18n import _
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.market.models import SavedSearch
 from keelway.market.schemas import (
     SavedFilters,
@@ -15,6 +15,13 @@ from keelway.organizations.access import Actor
 from keelway.ports.schemas import get_port_summary
 
 MAX_SAVED_SEARCH_COUNT = 50
+
+_LIST_STATEMENT = PagedStatement(
+    select(SavedSearch.id, SavedSearch.name, SavedSearch.tab, SavedSearch.filters).filter_by(
+        user_id=bindparam("user_id"), org_id=bindparam("org_id")
+    ),
+    SavedSearch.id,
+)
 
 
 def create_saved_search(actor: Actor, body: SavedSearchRequest) -> SavedSearchResponse:
@@ -36,9 +43,10 @@ def create_saved_search(actor: Actor, body: SavedSearchRequest) -> SavedSearchRe
 
 
 def list_saved_searches(actor: Actor, query: PageQuery) -> SavedSearchPage:
-    statement = select(SavedSearch).filter_by(user_id=actor.user_id, org_id=actor.org_id)
-    rows, next_cursor = fetch_page(statement, query, SavedSearch.id)
-    items = [_build_response(row.SavedSearch) for row in rows]
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(
+        query, user_id=actor.user_id, org_id=actor.org_id
+    )
+    items = [_build_response(row) for row in rows]
     return SavedSearchPage(items=items, next_cursor=next_cursor)
 
 
@@ -59,7 +67,7 @@ def _get_own_search(actor: Actor, search_id: str) -> SavedSearch:
     return search
 
 
-def _build_response(search: SavedSearch) -> SavedSearchResponse:
+def _build_response(search: SavedSearch | AnyRow) -> SavedSearchResponse:
     filters = SavedFilters.model_validate(search.filters)
     port_codes = filter(None, (filters.load_port, filters.discharge_port, filters.near_port))
     return SavedSearchResponse(

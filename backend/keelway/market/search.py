@@ -1,8 +1,7 @@
+import json
 from datetime import timedelta
 from functools import lru_cache
-from typing import Any
 
-from pydantic_core import from_json, to_json
 from sqlalchemy import and_, bindparam, func, or_, select
 from sqlalchemy.orm import aliased
 
@@ -43,22 +42,21 @@ _HAS_ANY_START_DATE = or_(
 )
 
 
-def search_listings(tab: MarketTab, query: MarketQuery) -> bytes:
+def search_listings(tab: MarketTab, query: MarketQuery) -> str:
     """Return a ListingPage as JSON. The cards were validated when they were stored."""
     parameters = build_parameters(tab, query)
     if not (query.load_port or query.discharge_port or query.vessel_id):
         parameters |= _find_rare_word(tab, query) or _build_skipped_dates(query)
     statement = _build_statement(tuple(parameters), query.sort)
     rows, next_cursor = statement.fetch_page(query, **parameters)
-    items = [build_listing_item(row[0], row[1]) for row in rows]
-    return to_json({"items": items, "nextCursor": next_cursor})
+    items = ",".join(encode_listing(row[0], row[1]) for row in rows)
+    return f'{{"items":[{items}],"nextCursor":{json.dumps(next_cursor)}}}'
 
 
-def build_listing_item(card: str, organization_name: str) -> dict[str, Any]:
-    """Return a ListingResponse for a visible listing, whose organization is always verified."""
-    item: dict[str, Any] = from_json(card)
-    item.update(organizationName=organization_name, isVerified=True)
-    return item
+def encode_listing(card: str, organization_name: str) -> str:
+    """Extend the JSON object `card` to a ListingResponse. A visible listing's owner is verified."""
+    name = json.dumps(organization_name)
+    return f'{card.removesuffix("}")},"organizationName":{name},"isVerified":true}}'
 
 
 def _find_rare_word(tab: MarketTab, query: MarketQuery) -> Parameters:

@@ -9,7 +9,7 @@ from keelway.core.database import get_entity
 from keelway.core.errors import NotFoundError
 from keelway.fleet.models import Vessel
 from keelway.market.schemas import ListingResponse
-from keelway.market.search import build_listing_item
+from keelway.market.search import encode_listing
 from keelway.matches.fit import BALLAST_SPEED_KN, TradeWindow
 from keelway.matches.ranking import MAX_MATCH_COUNT, Match, match_cargo, match_ships
 from keelway.matches.schemas import MatchAction, MatchList, MatchReason, MatchResponse
@@ -83,9 +83,9 @@ def _get_shipper_actions(match: Match) -> list[MatchAction]:
 
 
 def _build_response(match: Match, actions: list[MatchAction]) -> MatchResponse:
-    listing = build_listing_item(match.candidate.card, match.candidate.name)
+    listing = encode_listing(match.candidate.card, match.candidate.name)
     return MatchResponse(
-        listing=ListingResponse.model_validate(listing),
+        listing=ListingResponse.model_validate_json(listing),
         reason=MatchReason.model_validate(match.fit),
         allowed_actions=actions,
     )

@@ -3,14 +3,15 @@
 Every change locks the organization first, so that concurrent changes cannot remove its last admin.
 """
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, bindparam, func, select
 
 from keelway.accounts.models import User
 from keelway.accounts.users import get_user
-from keelway.core.database import db, lock_entity
+from keelway.core.database import db, fetch_row, lock_entity
 from keelway.core.errors import ConflictError, NotFoundError
 from keelway.core.i18n import _
-from keelway.core.pagination import PageQuery, fetch_page
+from keelway.core.model_columns import build_model_column
+from keelway.core.pagination import PagedStatement, PageQuery
 from keelway.core.sockets import enqueue_socket_disconnect, get_user_room
 from keelway.members import messages
 from keelway.members.schemas import MemberAction, MemberPage, MemberResponse
@@ -18,32 +19,40 @@ from keelway.organizations.access import Actor
 from keelway.organizations.models import Membership, MembershipStatus, Organization
 from keelway.organizations.permissions import Role
 
+_IS_MEMBER = and_(
+    Membership.org_id == bindparam("org_id"), Membership.status == MembershipStatus.ACTIVE
+)
+_LIST_STATEMENT = PagedStatement(
+    select(
+        build_model_column(
+            MemberResponse,
+            Membership,
+            display_name=User.display_name,
+            email=User.email,
+            allowed_actions=func.json_array(),
+        )
+    )
+    .join_from(Membership, User)
+    .where(_IS_MEMBER),
+    Membership.id,
+    is_descending=False,
+)
+_ADMIN_COUNT_STATEMENT = select(func.count()).where(_IS_MEMBER, Membership.role == Role.ADMIN)
+
 
 def list_members(actor: Actor, query: PageQuery) -> MemberPage:
-    statement = (
-        select(Membership.id, Membership.user_id, Membership.role, User.display_name, User.email)
-        .join(User, User.id == Membership.user_id)
-        .where(Membership.org_id == actor.org_id, Membership.status == MembershipStatus.ACTIVE)
-    )
-    rows, next_cursor = fetch_page(statement, query, Membership.id, is_descending=False)
+    rows, next_cursor = _LIST_STATEMENT.fetch_page(query, org_id=actor.org_id)
     own_actions: list[MemberAction] = ["change_role"] if count_admins(actor.org_id) > 1 else []
-    items = [
-        MemberResponse(
-            **row._asdict(),
-            allowed_actions=(
-                own_actions if row.user_id == actor.user_id else ["change_role", "remove"]
-            ),
-        )
-        for row in rows
-    ]
-    return MemberPage(items=items, next_cursor=next_cursor)
+    members: list[MemberResponse] = [row[0] for row in rows]
+    for member in members:
+        is_actor = member.user_id == actor.user_id
+        member.allowed_actions = own_actions if is_actor else ["change_role", "remove"]
+    return MemberPage(items=members, next_cursor=next_cursor)
 
 
 def count_admins(org_id: str) -> int:
-    statement = select(func.count(Membership.id)).filter_by(
-        org_id=org_id, role=Role.ADMIN, status=MembershipStatus.ACTIVE
-    )
-    return db.session.scalars(statement).one()
+    admin_count: int = fetch_row(_ADMIN_COUNT_STATEMENT, org_id=org_id)[0]
+    return admin_count
 
 
 def change_role(actor: Actor, membership_id: str, role: Role) -> None:

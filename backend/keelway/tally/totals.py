@@ -6,6 +6,7 @@ from decimal import Decimal
 from sqlalchemy import and_, bindparam, func, select
 
 from keelway.core.database import fetch_rows
+from keelway.core.model_columns import build_model_column
 from keelway.tally.models import TallyDirection, TallyEntry
 from keelway.tally.schemas import TallySubtotal, TallyTotals
 
@@ -13,9 +14,12 @@ IS_CURRENT = and_(~TallyEntry.is_replaced, ~TallyEntry.is_void)
 _KEYS = (TallyEntry.hold_id, TallyEntry.booking_id, TallyEntry.direction)
 _SUBTOTALS_STATEMENT = (
     select(
-        *_KEYS,
-        func.sum(TallyEntry.tonnes).label("tonnes"),
-        func.coalesce(func.sum(TallyEntry.pieces), 0).label("pieces"),
+        build_model_column(
+            TallySubtotal,
+            TallyEntry,
+            tonnes=func.sum(TallyEntry.tonnes),
+            pieces=func.coalesce(func.sum(TallyEntry.pieces), 0),
+        )
     )
     .where(TallyEntry.voyage_id == bindparam("voyage_id"), IS_CURRENT)
     .group_by(*_KEYS)
@@ -25,7 +29,7 @@ _SUBTOTALS_STATEMENT = (
 def list_subtotals(voyage_id: str) -> list[TallySubtotal]:
     """Return one sum for each combination of hold, booking and direction that has entries."""
     rows = fetch_rows(_SUBTOTALS_STATEMENT, voyage_id=voyage_id)
-    return [TallySubtotal.model_validate(row) for row in rows]
+    return [row[0] for row in rows]
 
 
 def sum_subtotals(subtotals: Sequence[TallySubtotal]) -> TallyTotals:

@@ -1,9 +1,9 @@
 """Reads a voyage's position, route and track, with a constant number of statements."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from math import ceil
 
-import numpy as np
 from pydantic_core import from_json
 from sqlalchemy import bindparam, func, select, true
 
@@ -15,11 +15,16 @@ from keelway.tracking.schemas import TrackingResponse
 from keelway.voyages.models import Voyage
 
 MAX_ROUTE_POINT_COUNT = 400
+DECIMAL_PLACES = 4
 
 # One JSON array, because the driver is slow to decode hundreds of rows.
 _TRACK_STATEMENT = select(
     func.json_arrayagg(
-        func.json_array(PositionReport.reported_at, PositionReport.lat, PositionReport.lon)
+        func.json_array(
+            PositionReport.reported_at,
+            func.round(PositionReport.lat, DECIMAL_PLACES),
+            func.round(PositionReport.lon, DECIMAL_PLACES),
+        )
     )
 ).where(
     IS_USABLE,
@@ -30,7 +35,7 @@ _TRACK_STATEMENT = select(
 
 def build_tracking(voyage: Voyage, *, is_public: bool = False) -> TrackingResponse:
     passage = Passage(voyage, is_public=is_public)
-    latest, waypoints = passage.latest_report, passage.plan.waypoints
+    latest, waypoints = passage.latest_report, _round_line(passage.plan.waypoints)
     route = _thin_line(waypoints)
     tracking = TrackingResponse(
         **vars(passage.build_position_event()),
@@ -55,4 +60,9 @@ def build_tracking(voyage: Voyage, *, is_public: bool = False) -> TrackingRespon
 def _thin_line(line: Sequence[Position]) -> list[Position]:
     """Bound the size of `line` in a response. Both of its ends are kept."""
     stride = max(1, ceil(len(line) / MAX_ROUTE_POINT_COUNT))
-    return [(lat, lon) for lat, lon in np.round([*line[:-1:stride], *line[-1:]], 4).tolist()]
+    return [*line[:-1:stride], *line[-1:]]
+
+
+@lru_cache(maxsize=1024)
+def _round_line(line: tuple[Position, ...]) -> Sequence[Position]:
+    return [(round(lat, DECIMAL_PLACES), round(lon, DECIMAL_PLACES)) for lat, lon in line]

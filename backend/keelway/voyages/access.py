@@ -2,7 +2,7 @@
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import defer
+from sqlalchemy.orm import load_only
 
 from keelway.core.database import db, execute_statement, fetch_row, get_entity, lock_entity
 from keelway.core.errors import NotFoundError
@@ -30,8 +30,18 @@ _FOLLOWED_CARRIER_STATEMENT = (
         VoyageParty.is_following,
     )
 )
+# The operations need no other column. One that is read later costs a statement.
 _FOLLOWED_VOYAGE_STATEMENT = _FOLLOWED_CARRIER_STATEMENT.with_only_columns(Voyage).options(
-    defer(Voyage.laytime_terms)
+    load_only(
+        Voyage.org_id,
+        Voyage.vessel_id,
+        Voyage.status,
+        Voyage.load_port,
+        Voyage.discharge_port,
+        Voyage.currency,
+        Voyage.sailed_at,
+        Voyage.completed_at,
+    )
 )
 
 
