@@ -13,6 +13,8 @@ const MIDDLE_CHARACTER_WIDTH = 7;
 const MARGINS_AND_MARKERS_WIDTH = 130;
 /** Names estimated at up to this share of the free width still fit, or wrap once. */
 const MAX_NAMES_WIDTH_RATIO = 1.1;
+/** Larger captions do not fit on one line. */
+const MAX_FONT_SCALE = 1.4;
 
 export interface RouteLineProps {
   origin: string;
@@ -29,7 +31,11 @@ export function RouteLine(props: RouteLineProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const freeWidth = (width - MARGINS_AND_MARKERS_WIDTH) / fontScale;
   const namesWidth = (origin.length + destination.length) * NAME_CHARACTER_WIDTH;
-  if (namesWidth > freeWidth * MAX_NAMES_WIDTH_RATIO) return <StackedRoute {...props} />;
+  if (
+    namesWidth > freeWidth * MAX_NAMES_WIDTH_RATIO ||
+    (fontScale > MAX_FONT_SCALE && originCaption)
+  )
+    return <StackedRoute {...props} />;
 
   const doesMiddleFit = namesWidth + middle.length * MIDDLE_CHARACTER_WIDTH <= freeWidth;
   const line = <View style={[styles.line, { backgroundColor: colors.inputBorder }]} />;

@@ -13,7 +13,7 @@ export function StackedRoute(props: RouteLineProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const markerStyle = [styles.marker, { height: typography.bodyStrong.lineHeight * fontScale }];
-  const originDetails = [props.originCaption, props.middle].filter(Boolean).join(' · ');
+  const originDetails = [props.originCaption, props.middle].filter(Boolean);
   return (
     <View>
       <Row align="stretch">
@@ -25,7 +25,13 @@ export function StackedRoute(props: RouteLineProps): ReactNode {
         </Stack>
         <Stack gap="none" fill style={styles.origin}>
           <Text variant="bodyStrong">{props.origin}</Text>
-          {originDetails ? <Text variant="footnote">{originDetails}</Text> : null}
+          <Row wrap gap="none" style={styles.details}>
+            {originDetails.map((detail) => (
+              <Text key={detail} variant="footnote">
+                {detail}
+              </Text>
+            ))}
+          </Row>
         </Stack>
       </Row>
       <Row align="flex-start">
@@ -46,5 +52,6 @@ export function StackedRoute(props: RouteLineProps): ReactNode {
 const styles = StyleSheet.create({
   marker: { justifyContent: 'center' },
   line: { flex: 1, width: 1 },
+  details: { columnGap: spacing.md },
   origin: { paddingBottom: spacing.xs },
 });

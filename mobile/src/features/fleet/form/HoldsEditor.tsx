@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useFormat } from '../../../i18n/useFormat';
 import { Button, IconButton, ProgressBar, Row, Section, Stack, Text } from '../../../ui';
@@ -11,8 +12,8 @@ import { FieldMessage, TonnesField, useFieldSchemas, useParsedValue } from '../.
 import type { VesselFormControl } from './useVesselForm';
 
 const MAX_HOLD_COUNT = 50;
-/** Aligns a button with the input below a field's label. */
-const LABEL_OFFSET = { paddingTop: 27 };
+/** Aligns a button with the input below a field's label, at normal text size. */
+const LABEL_OFFSET = 27;
 
 function HoldTotal({ control }: { control: VesselFormControl }): ReactNode {
   const { t } = useTranslation('fleet');
@@ -39,6 +40,7 @@ function HoldTotal({ control }: { control: VesselFormControl }): ReactNode {
 
 export function HoldsEditor({ control }: { control: VesselFormControl }): ReactNode {
   const { t } = useTranslation('fleet');
+  const { fontScale } = useWindowDimensions();
   const { fields: holds, insert, remove } = useFieldArray({ control, name: 'holds' });
 
   /** Takes the lowest free number, since renumbering would move stowage to another hold. */
@@ -60,7 +62,7 @@ export function HoldsEditor({ control }: { control: VesselFormControl }): ReactN
               label={t('hold', { number })}
             />
           </Stack>
-          <Stack style={LABEL_OFFSET}>
+          <Stack style={{ paddingTop: LABEL_OFFSET * fontScale }}>
             <IconButton
               icon={Trash}
               label={t('removeItem', { ns: 'common', name: t('hold', { number }) })}
