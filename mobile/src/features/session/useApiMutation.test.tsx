@@ -106,3 +106,14 @@ test('verification_required opens the sheet that links to Verification', async (
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Verification'));
 });
+
+test('a double tap sends one request', async () => {
+  fakeApi.on('patch', URL, {});
+  await renderElement(<NameEditor />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'First' }));
+  fireEvent.press(screen.getByRole('button', { name: 'First' }));
+
+  await screen.findByText('success');
+  expect(fakeApi.getRequests('patch', URL)).toHaveLength(1);
+});

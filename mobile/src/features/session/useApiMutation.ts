@@ -33,6 +33,7 @@ export function useApiMutation<Result, Variables = void>(
   const showError = useErrorToast();
   const { createId, haptics } = usePlatform();
   const idempotencyKeys = useRef(new Map<string, string>());
+  const pendingVariablesHash = useRef<string>(undefined);
 
   const mutation = useMutation<Result, Error, Variables>({
     async mutationFn(variables) {
@@ -56,11 +57,18 @@ export function useApiMutation<Result, Variables = void>(
   });
 
   const mutate: typeof mutation.mutate = (...mutateArguments) => {
-    mutation.mutateAsync(...mutateArguments).catch((error: unknown) => {
-      if (errorToast && !isVerificationRequired(error)) {
-        showError(error, () => mutate(...mutateArguments));
-      }
-    });
+    // The second tap of a double tap can arrive before `isPending` has disabled the button.
+    const variablesHash = hashKey([mutateArguments[0]]);
+    if (pendingVariablesHash.current === variablesHash) return;
+    pendingVariablesHash.current = variablesHash;
+    mutation
+      .mutateAsync(...mutateArguments)
+      .finally(() => (pendingVariablesHash.current = undefined))
+      .catch((error: unknown) => {
+        if (errorToast && !isVerificationRequired(error)) {
+          showError(error, () => mutate(...mutateArguments));
+        }
+      });
   };
 
   return { ...mutation, mutate };
