@@ -5,6 +5,7 @@ import { Banner } from './Banner';
 import { QueryFallback } from './QueryFallback';
 import { getVisibleData } from './queryState';
 import type { QueryViewProps } from './QueryView';
+import { RefreshBannerContext } from './RetryNotice';
 import { Screen, ScreenBannerContext } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -30,10 +31,11 @@ export function QueryScreen<Data>({
       </Screen>
     );
   }
+  const hasRefreshError = Boolean(query.error) && !query.isPaused;
   const banner = (
     <>
       {parentBanner}
-      {query.error && !query.isPaused ? (
+      {hasRefreshError ? (
         <Banner
           message={t('errors.refreshFailed')}
           action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
@@ -41,5 +43,9 @@ export function QueryScreen<Data>({
       ) : null}
     </>
   );
-  return <ScreenBannerContext value={banner}>{children(data)}</ScreenBannerContext>;
+  return (
+    <ScreenBannerContext value={banner}>
+      <RefreshBannerContext value={hasRefreshError}>{children(data)}</RefreshBannerContext>
+    </ScreenBannerContext>
+  );
 }

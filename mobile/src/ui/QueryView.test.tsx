@@ -23,6 +23,29 @@ function VesselScreen({ fetchName }: { fetchName: () => Promise<string> }) {
   );
 }
 
+function NestedVesselScreen({ fetchName }: { fetchName: () => Promise<string> }) {
+  const query = useQuery({ queryKey: ['vessel'], queryFn: fetchName });
+  return (
+    <QueryScreen query={query} title="Vessel">
+      {() => (
+        <Screen>
+          <QueryView query={query}>{(name) => <Text>{name}</Text>}</QueryView>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+test('a screen and its section report a failed refresh once', async () => {
+  const fetchName = jest.fn().mockResolvedValueOnce('Tern').mockRejectedValue(new NetworkError());
+  const { queryClient } = renderUi(<NestedVesselScreen fetchName={fetchName} />);
+  await screen.findByText('Tern');
+
+  await act(() => queryClient.refetchQueries());
+
+  expect(await screen.findAllByText(/Couldn’t refresh/)).toHaveLength(1);
+});
+
 describe.each([
   ['QueryView', VesselView],
   ['QueryScreen', VesselScreen],

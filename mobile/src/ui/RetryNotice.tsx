@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from './Notice';
+
+/** Whether the screen's banner already reports a failed refresh. */
+export const RefreshBannerContext = createContext(false);
 
 interface RetryNoticeProps {
   reason: 'refreshFailed' | 'nextPageFailed';
@@ -10,6 +13,8 @@ interface RetryNoticeProps {
 
 export function RetryNotice({ reason, onRetry }: RetryNoticeProps): ReactNode {
   const { t } = useTranslation();
+  const hasRefreshBanner = useContext(RefreshBannerContext);
+  if (reason === 'refreshFailed' && hasRefreshBanner) return null;
   return (
     <Notice
       tone="warning"

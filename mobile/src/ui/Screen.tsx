@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing, useTheme, type Spacing } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
+import { useToastClearance } from './useToastClearance';
 
 /** The element that every `Screen` renders below its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -44,6 +45,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer ? footerHeight : 0);
   // The tab bar already covers the bottom safe area.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 

@@ -1,11 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { renderUi } from '../../test/renderUi';
-import { hideToast, showToast, Text } from '.';
+import { hideToast, Screen, showToast, Text } from '.';
 
 beforeEach(async () => {
   hideToast();
-  renderUi(<Text>Content</Text>);
+  renderUi(
+    <Screen footer={<Text>Footer</Text>}>
+      <Text>Content</Text>
+    </Screen>,
+  );
   await screen.findByText('Content');
   jest.useFakeTimers();
 });
@@ -33,4 +38,10 @@ test('pressing the action runs it and hides the toast', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Failed')).toBeNull();
+});
+
+test('a toast stays above a tall footer', () => {
+  fireEvent(screen.getByText('Footer'), 'layout', { nativeEvent: { layout: { height: 200 } } });
+  act(() => showToast({ message: 'Saved' }));
+  expect(StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom).toBeGreaterThan(200);
 });

@@ -14,10 +14,10 @@ const MAX_WIDTH = 480;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10000;
 /** Clears the tab bar or a one-line screen footer. */
-const BOTTOM_OFFSET = 84;
+const MIN_BOTTOM_OFFSET = 84;
 
 export function ToastHost(): ReactNode {
-  const { toast, openSheetCount } = useToastStore();
+  const { toast, openSheetCount, footers } = useToastStore();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -30,11 +30,12 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { message, icon, action } = toast;
   const isAtTop = openSheetCount > 0;
+  const footerOffsets = footers.map(({ height }) => height + spacing.sm);
   const position = isAtTop
     ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+    : { bottom: insets.bottom + Math.max(MIN_BOTTOM_OFFSET, ...footerOffsets) };
   return (
-    <KeyboardStickyView enabled={!isAtTop} style={[styles.host, position]}>
+    <KeyboardStickyView testID="toast" enabled={!isAtTop} style={[styles.host, position]}>
       <InverseSurface style={[styles.toast, { pointerEvents: action ? 'auto' : 'none' }]}>
         {icon && <Icon icon={icon} size={18} />}
         <View style={styles.message}>

@@ -9,10 +9,28 @@ export interface Toast {
   action?: Action;
 }
 
-export const useToastStore = create<{ toast: Toast | null; openSheetCount: number }>(() => ({
+interface ToastState {
+  toast: Toast | null;
+  openSheetCount: number;
+  /** The heights of the focused screens' footers. */
+  footers: readonly { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({
   toast: null,
   openSheetCount: 0,
+  footers: [],
 }));
+
+/** Keeps toasts above a screen footer of `height` until the result is called. */
+export function registerFooter(height: number): () => void {
+  const footer = { height };
+  useToastStore.setState(({ footers }) => ({ footers: [...footers, footer] }));
+  return () =>
+    useToastStore.setState(({ footers }) => ({
+      footers: footers.filter((other) => other !== footer),
+    }));
+}
 
 /** Keeps toasts at the top of the window, clear of a sheet's buttons, until the result is called. */
 export function registerOpenSheet(): () => void {
