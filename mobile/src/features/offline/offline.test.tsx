@@ -2,13 +2,18 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '../../../test/fakeAdapters';
-import { createDeferredReply, createErrorResponse, fakeApi } from '../../../test/fakeApi';
+import {
+  createDeferredReply,
+  createErrorResponse,
+  fakeApi,
+  NETWORK_FAILURE,
+} from '../../../test/fakeApi';
 import { acceptEntries, buildNewEntry, rejectEntries } from '../../../test/queuedEntries';
 import { renderElement, renderScreen } from '../../../test/renderScreen';
 import { buildSession, buildUser } from '../../../test/sessionFactories';
 import { getEntryQueue } from '../../core/queue/entryQueue';
 
-import { Text } from '../../ui';
+import { Button, Text } from '../../ui';
 import { SignOutSheet } from '../accounts/SignOutSheet';
 import { useApiQuery } from '../session';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -153,5 +158,45 @@ describe('useQueuedEntries', () => {
     await renderElement(<EntryCount items={[entry.item]} />, await storeEntries([entry]));
 
     expect(await screen.findByText('Selat Dawn: none')).toBeOnTheScreen();
+  });
+});
+
+describe('with Home open', () => {
+  const HOME_URL = '/api/v1/home';
+
+  function SyncedHome() {
+    const { status, refetch } = useApiQuery(HOME_URL);
+    return (
+      <>
+        <SyncService />
+        <Button label={status} onPress={() => void refetch()} />
+      </>
+    );
+  }
+
+  test('refetches Home after a sync', async () => {
+    const reply = createDeferredReply();
+    fakeApi.on('post', ENTRIES_URL, (request) => reply.reply().then(() => acceptEntries(request)));
+    await renderElement(<SyncedHome />, await storeEntries());
+    await screen.findByText('success');
+
+    reply.resolve(undefined);
+
+    await waitFor(() => expect(fakeApi.getRequests('get', HOME_URL)).toHaveLength(2));
+  });
+
+  test('skips the backoff once the API answers again', async () => {
+    fakeApi.on('get', HOME_URL, NETWORK_FAILURE);
+    fakeApi.on('post', ENTRIES_URL, NETWORK_FAILURE);
+    await renderElement(<SyncedHome />, await storeEntries());
+    const retryButton = await screen.findByText('error');
+    const attemptCount = fakeApi.getRequests('post', ENTRIES_URL).length;
+    fakeApi.on('get', HOME_URL, {});
+
+    fireEvent.press(retryButton);
+    await screen.findByText('success');
+    await act(async () => {});
+
+    expect(fakeApi.getRequests('post', ENTRIES_URL).length).toBeGreaterThan(attemptCount);
   });
 });
