@@ -14,7 +14,7 @@ import {
 } from '../../ui/form';
 import type { Voyage } from '../voyages/queries';
 import { buildAmountShape } from './amountSchema';
-import { BookingWarning } from './TallyWarnings';
+import { LoadingWarning } from './TallyWarnings';
 import { sumSubtotals, type Selection } from './totals';
 import type { RunningTally } from './useRunningTally';
 import { useTallyActions } from './useTallyActions';
@@ -57,7 +57,11 @@ export function EntryPad({ voyage, tally, defaultSelection }: EntryPadProps): Re
 
   return (
     <>
-      <BookingWarning tally={tally} selection={selection} />
+      <LoadingWarning
+        tally={tally}
+        selection={selection}
+        hasSailed={Boolean(tally.queuedSailedAt ?? voyage.sailedAt)}
+      />
       <ChipRow>
         {SELECTION_NAMES.map((name) => (
           <Chip

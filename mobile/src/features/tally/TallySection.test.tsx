@@ -140,3 +140,8 @@ test('is read-only without the operate action', async () => {
   await renderTally(buildTally(), { allowedActions: [] });
   expect(screen.queryByText('Add entry')).toBeNull();
 });
+
+test('warns before a load entry after the vessel has sailed', async () => {
+  await renderTally(buildTally(), { sailedAt: '2019-01-01T00:00:00Z' });
+  expect(screen.getByText(/A load entry adds to the freight/)).toBeOnTheScreen();
+});

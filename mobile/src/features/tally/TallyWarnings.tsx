@@ -48,17 +48,28 @@ export function DiscrepancyNotices({ tally }: { tally: Tally }): ReactNode {
   });
 }
 
-interface BookingWarningProps {
+interface LoadingWarningProps {
   tally: Tally;
   selection: Selection;
+  hasSailed: boolean;
 }
 
-/** Warns before loading a booking that is unpaid or cancelled. */
-export function BookingWarning({ tally, selection }: BookingWarningProps): ReactNode {
+/** Warns before loading after the departure, or for a booking that is unpaid or cancelled. */
+export function LoadingWarning({ tally, selection, hasSailed }: LoadingWarningProps): ReactNode {
   const { t } = useTranslation('tally');
   const booking = tally.bookings.find(({ id }) => id === selection.bookingId);
   if (selection.direction !== 'load') return null;
-  if (booking?.status !== 'confirmed' && booking?.status !== 'cancelled') return null;
+  if (booking?.status !== 'confirmed' && booking?.status !== 'cancelled') {
+    return (
+      hasSailed && (
+        <Notice
+          tone="warning"
+          lead={t('warnings.sailed.lead')}
+          message={t('warnings.sailed.message')}
+        />
+      )
+    );
+  }
   return (
     <Notice
       tone="warning"
