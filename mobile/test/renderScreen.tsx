@@ -40,6 +40,8 @@ export async function createProviderProps({
     fakeApi.setDefault('get', '/api/v1/home/tracking', { tracking: null });
     fakeApi.setDefault('get', '/api/v1/me', session.account.user);
     fakeApi.setDefault('get', '/api/v1/me/memberships', createPage(session.account.memberships));
+    fakeApi.setDefault('get', '/api/v1/me/invitations', createPage([]));
+    fakeApi.setDefault('get', '/api/v1/notifications/unread-counts', { countsByOrgId: {} });
     // Every record screen shows its document count.
     fakeApi.setDefault('get', '/api/v1/documents/summary', { documentCount: 0, tags: [] });
   }

@@ -168,7 +168,7 @@ def _insert_booking(
     insert_rows(BookingParty, [{"org_id": each, "booking_id": booking.id} for each in party_ids])
     add_voyage_party(voyage.id, order.org_id)
     add_cargo_order_party(order.id, voyage.org_id)
-    notify_requested(booking)
+    notify_requested(booking, actor.user_id)
     return booking
 
 

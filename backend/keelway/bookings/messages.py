@@ -26,12 +26,14 @@ def fetch_party_names(booking: Booking) -> dict[str, object]:
     return result.one()._asdict()
 
 
-def notify_requested(booking: Booking) -> None:
+def notify_requested(booking: Booking, actor_id: str) -> None:
+    """`actor_id` is one of the carrier's members if it accepted the shipper's quote."""
     body = _(
         "{shipper} requests {quantity} t at {rate} per tonne. Confirm or reject {reference}.",
         **_build_parameters(booking),
     )
-    _notify(booking, booking.carrier_org_id, "booking.requested", _("New booking request"), body)
+    content = _build_content(booking, "booking.requested", _("New booking request"), body)
+    notify_members(booking.carrier_org_id, Permission.TRADE, content, except_user_id=actor_id)
 
 
 def notify_confirmed(booking: Booking) -> None:

@@ -116,6 +116,7 @@ def _insert_enquiry(actor: Actor, enquiry: Enquiry) -> Enquiry:
             "org_id": org_id,
             "counterparty_id": enquiry.get_counterparty_id(org_id),
             "box": box,
+            "is_unanswered": box == EnquiryBox.INBOX,
         }
         for org_id, box in boxes.items()
     ]

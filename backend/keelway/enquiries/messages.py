@@ -1,6 +1,6 @@
 """Every change to an enquiry appends a message, which also informs the counterparty."""
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Boolean, and_, bindparam, select, update
 
 from keelway.accounts.models import User
 from keelway.core.database import execute_statement, insert_entity
@@ -23,7 +23,18 @@ from keelway.fleet.models import Vessel
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Organization
 
-_PARTIES_STATEMENT = update(EnquiryParty).where(EnquiryParty.enquiry_id == bindparam("id"))
+_PARTIES_STATEMENT = (
+    update(EnquiryParty)
+    .where(EnquiryParty.enquiry_id == bindparam("id"))
+    .values(
+        last_message_id=bindparam("message_id"),
+        is_unanswered=and_(
+            EnquiryParty.is_unanswered,
+            EnquiryParty.org_id != bindparam("sender_id"),
+            bindparam("is_open", type_=Boolean),
+        ),
+    )
+)
 _NAMES_STATEMENT = select(
     select(User.display_name).filter_by(id=bindparam("user_id")).label("author"),
     select(Organization.name).filter_by(id=bindparam("org_id")).label("sender"),
@@ -68,7 +79,13 @@ def append_message(
             quote_id=quote.id if quote else None,
         )
     )
-    execute_statement(_PARTIES_STATEMENT, id=enquiry.id, last_message_id=message.id)
+    execute_statement(
+        _PARTIES_STATEMENT,
+        id=enquiry.id,
+        message_id=message.id,
+        sender_id=actor.org_id,
+        is_open=enquiry.status == EnquiryStatus.OPEN,
+    )
     clear_unread_count(actor, enquiry.id)
     increment_unread_counts(enquiry.id, enquiry.get_counterparty_id(actor.org_id))
     names = execute_statement(

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import JSON, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import JSON, ForeignKey, Index, Text, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keelway.cargo.models import CargoOrder
@@ -116,6 +116,7 @@ class EnquiryParty(Base):
     __table_args__ = (
         Index(None, "org_id", "box", "last_message_id"),
         Index(None, "org_id", "answer_due_at"),
+        Index(None, "org_id", "is_unanswered"),
         Index(None, "org_id", "counterparty_id"),
     )
 
@@ -126,6 +127,8 @@ class EnquiryParty(Base):
     last_message_id: Mapped[str] = mapped_column(ID, default="")
     # The expiry of the counterparty's quote, until this organization answers it.
     answer_due_at: Mapped[datetime | None]
+    # True for the recipient of an open enquiry until its first message.
+    is_unanswered: Mapped[bool] = mapped_column(default=False, server_default=false())
 
 
 class EnquiryUnreadCount(Base):

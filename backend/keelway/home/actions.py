@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, bindparam, case, literal, null, select, union_all
+from sqlalchemy import ColumnElement, bindparam, case, literal, null, select, true, union_all
 
 from keelway.bookings.models import Booking, BookingRole, BookingStatus
 from keelway.core.columns import NOW
@@ -25,6 +25,7 @@ REQUIRED_PERMISSIONS = {
     HomeActionKind.CONFIRM_BOOKING: Permission.TRADE,
     HomeActionKind.PAY_DEPOSIT: Permission.PAY,
     HomeActionKind.ANSWER_CANCELLATION: Permission.TRADE,
+    HomeActionKind.ANSWER_ENQUIRY: Permission.TRADE,
     HomeActionKind.ANSWER_QUOTE: Permission.TRADE,
     HomeActionKind.REVIEW_STATEMENT: Permission.PAY,
     HomeActionKind.ANSWER_DISPUTE: Permission.TRADE,
@@ -93,6 +94,20 @@ _ACTIONS = union_all(
             (_IS_CARRIER, BookingRole.SHIPPER),
         )
     ),
+    select(
+        literal(HomeActionKind.ANSWER_ENQUIRY.value),
+        Enquiry.id,
+        Enquiry.vessel_id,
+        EnquiryParty.counterparty_id,
+        null(),
+        null(),
+        null(),
+        null(),
+    )
+    .join_from(EnquiryParty, Enquiry)
+    .where(EnquiryParty.org_id == _ORG_ID, EnquiryParty.is_unanswered == true())
+    .order_by(EnquiryParty.enquiry_id)
+    .limit(MAX_ACTION_COUNT),
     select(
         literal(HomeActionKind.ANSWER_QUOTE.value),
         Enquiry.id,

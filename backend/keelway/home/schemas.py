@@ -14,6 +14,7 @@ class HomeActionKind(StrEnum):
     CONFIRM_BOOKING = "confirm_booking"
     PAY_DEPOSIT = "pay_deposit"
     ANSWER_CANCELLATION = "answer_cancellation"
+    ANSWER_ENQUIRY = "answer_enquiry"
     ANSWER_QUOTE = "answer_quote"
     REVIEW_STATEMENT = "review_statement"
     ANSWER_DISPUTE = "answer_dispute"
@@ -23,7 +24,7 @@ class HomeActionKind(StrEnum):
 
 class HomeAction(ResponseModel):
     kind: HomeActionKind
-    record_id: str = Field(description="The enquiry of a quote, a position's voyage, or a booking")
+    record_id: str = Field(description="An enquiry, a position's voyage, or a booking")
     vessel_name: str
     counterparty_name: str | None = None
     quantity_t: DecimalNumber | None = None

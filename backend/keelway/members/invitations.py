@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from sqlalchemy import bindparam, delete, select
 
+from keelway.accounts.models import User
 from keelway.accounts.users import find_user_by_email, get_user
 from keelway.core.clock import get_now
 from keelway.core.columns import NOW
@@ -22,10 +23,13 @@ from keelway.members.schemas import (
     InvitationPage,
     InvitationRequest,
     InvitationResponse,
+    ReceivedInvitationPage,
+    ReceivedInvitationResponse,
 )
 from keelway.organizations.access import Actor
 from keelway.organizations.memberships import add_member, find_membership
 from keelway.organizations.models import Invitation, Membership, MembershipStatus, Organization
+from keelway.organizations.schemas import OrganizationSummary
 
 INVITATION_LIFETIME = timedelta(days=7)
 # Omits 0, 1, I, L and O, which are easy to mistype.
@@ -48,6 +52,19 @@ _LIST_STATEMENT = PagedStatement(
     select(build_model_column(InvitationResponse, Invitation)).where(
         Invitation.org_id == bindparam("org_id"), Invitation.expires_at > NOW
     ),
+    Invitation.id,
+)
+_RECEIVED_STATEMENT = PagedStatement(
+    select(
+        build_model_column(
+            ReceivedInvitationResponse,
+            Invitation,
+            organization=build_model_column(OrganizationSummary, Organization),
+        )
+    )
+    .join_from(Invitation, Organization)
+    .join(User, User.email == Invitation.email)
+    .where(User.id == bindparam("user_id"), Invitation.expires_at > NOW),
     Invitation.id,
 )
 
@@ -87,6 +104,11 @@ def list_invitations(actor: Actor, query: PageQuery) -> InvitationPage:
     return InvitationPage(items=[row[0] for row in rows], next_cursor=next_cursor)
 
 
+def list_received_invitations(user_id: str, query: PageQuery) -> ReceivedInvitationPage:
+    rows, next_cursor = _RECEIVED_STATEMENT.fetch_page(query, user_id=user_id)
+    return ReceivedInvitationPage(items=[row[0] for row in rows], next_cursor=next_cursor)
+
+
 def resend_invitation(actor: Actor, invitation_id: str) -> CreatedInvitationResponse:
     """Replace the invitation with a new one, because only its code's digest is stored."""
     invitation = _lock_invitation(actor, invitation_id)
@@ -111,12 +133,25 @@ def accept_invitation(user_id: str, invite_code: str) -> Membership:
             "inviteCode",
             _("This code is wrong, has expired or was sent to another e-mail address."),
         )
+    return _add_invited_member(user, invitation)
+
+
+def accept_received_invitation(user_id: str, invitation_id: str) -> Membership:
+    """Accept without the code, because signing in has proved that the address is the user's."""
+    user = get_user(user_id)
+    invitation = lock_entity(Invitation, invitation_id)
+    if invitation.email != user.email or invitation.expires_at <= get_now():
+        raise NotFoundError
+    return _add_invited_member(user, invitation)
+
+
+def _add_invited_member(user: User, invitation: Invitation) -> Membership:
     db.session.delete(invitation)
-    membership = find_membership(invitation.org_id, user_id)
+    membership = find_membership(invitation.org_id, user.id)
     if membership and membership.status == MembershipStatus.ACTIVE:
         # Appointed by the back office since. The invited role could demote the last admin.
         return membership
-    membership = add_member(invitation.org_id, user_id, invitation.role)
+    membership = add_member(invitation.org_id, user.id, invitation.role)
     messages.notify_joined(user, membership)
     return membership
 

@@ -12,6 +12,7 @@ from keelway.members.schemas import (
     InvitationRequest,
     MemberPage,
     MemberPatch,
+    ReceivedInvitationPage,
 )
 from keelway.organizations.access import Actor, require_permission
 from keelway.organizations.models import Membership
@@ -97,3 +98,18 @@ def revoke_invitation(actor: Actor, invitation_id: str) -> None:
 @blueprint.output(MembershipResponse)
 def accept_invitation(identity: Identity, body: InvitationAcceptanceRequest) -> Membership:
     return invitations.accept_invitation(identity.user_id, body.invite_code)
+
+
+@blueprint.get("/me/invitations")
+@require_session
+@blueprint.input(PageQuery, "query", arg_name="query")
+@blueprint.output(ReceivedInvitationPage)
+def list_received_invitations(identity: Identity, query: PageQuery) -> ReceivedInvitationPage:
+    return invitations.list_received_invitations(identity.user_id, query)
+
+
+@blueprint.post("/me/invitations/<invitation_id>/accept")
+@require_session
+@blueprint.output(MembershipResponse)
+def accept_received_invitation(identity: Identity, invitation_id: str) -> Membership:
+    return invitations.accept_received_invitation(identity.user_id, invitation_id)

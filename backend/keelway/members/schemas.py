@@ -6,6 +6,7 @@ from pydantic import Field
 from keelway.core.pagination import Page
 from keelway.core.schemas import Email, RequestModel, ResponseModel
 from keelway.organizations.permissions import Role
+from keelway.organizations.schemas import OrganizationSummary
 
 MemberAction = Literal["change_role", "remove"]
 
@@ -45,6 +46,16 @@ class InvitationPage(Page[InvitationResponse]):
 
 class CreatedInvitationResponse(InvitationResponse):
     invite_code: str
+
+
+class ReceivedInvitationResponse(ResponseModel):
+    id: str
+    role: Role
+    organization: OrganizationSummary
+
+
+class ReceivedInvitationPage(Page[ReceivedInvitationResponse]):
+    pass
 
 
 class InvitationAcceptanceRequest(RequestModel):

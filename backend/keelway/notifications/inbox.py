@@ -4,8 +4,8 @@ from keelway.core.database import db, get_entity
 from keelway.core.errors import NotFoundError
 from keelway.core.model_columns import build_model_column
 from keelway.core.pagination import PagedStatement, PageQuery
-from keelway.notifications.models import Notification
-from keelway.notifications.schemas import NotificationPage, NotificationResponse
+from keelway.notifications.models import Notification, NotificationCategory
+from keelway.notifications.schemas import NotificationPage, NotificationResponse, RecordReadRequest
 from keelway.organizations.access import Actor
 
 _LIST_STATEMENT = PagedStatement(
@@ -39,6 +39,18 @@ def mark_notification_read(actor: Actor, notification_id: str) -> Notification:
         raise NotFoundError
     notification.read = True
     return notification
+
+
+def mark_record_notifications_read(actor: Actor, record: RecordReadRequest) -> None:
+    """Voyage notifications stay unread: a booking's screen does not show a tally discrepancy."""
+    db.session.execute(
+        update(Notification)
+        .filter_by(user_id=actor.user_id, org_id=actor.org_id, read=False)
+        .filter_by(entity_type=record.entity_type, entity_id=record.entity_id)
+        .where(~Notification.kind.startswith(f"{NotificationCategory.VOYAGE}."))
+        .values(read=True)
+        .execution_options(synchronize_session=False)
+    )
 
 
 def mark_all_notifications_read(actor: Actor) -> None:

@@ -9,6 +9,7 @@ from keelway.notifications.schemas import (
     NotificationPreferencePage,
     NotificationPreferencePatch,
     NotificationResponse,
+    RecordReadRequest,
     UnreadCountsResponse,
 )
 from keelway.organizations.access import Actor, require_permission
@@ -39,6 +40,14 @@ def count_unread_notifications(identity: Identity) -> UnreadCountsResponse:
 @blueprint.output(NotificationResponse)
 def mark_notification_read(actor: Actor, notification_id: str) -> Notification:
     return inbox.mark_notification_read(actor, notification_id)
+
+
+@blueprint.post("/notifications/read-record")
+@require_permission(Permission.READ)
+@blueprint.input(RecordReadRequest, arg_name="body")
+@blueprint.output({}, 204)
+def mark_record_notifications_read(actor: Actor, body: RecordReadRequest) -> None:
+    inbox.mark_record_notifications_read(actor, body)
 
 
 @blueprint.post("/notifications/read-all")

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from keelway.core.pagination import Page
-from keelway.core.schemas import RequestModel, ResponseModel
+from keelway.core.schemas import EntityId, RequestModel, ResponseModel
 from keelway.core.sockets import declare_socket_payload
 from keelway.core.status_events import EntityType
 from keelway.notifications.models import NotificationCategory
@@ -24,6 +24,11 @@ class NotificationResponse(ResponseModel):
 
 class NotificationPage(Page[NotificationResponse]):
     pass
+
+
+class RecordReadRequest(RequestModel):
+    entity_type: EntityType
+    entity_id: EntityId
 
 
 class UnreadCountsResponse(ResponseModel):

@@ -45,6 +45,13 @@ def test_carrier_accepts_counter_at_its_rate_and_own_deposit(listing):
     assert "confirm" in booking["allowedActions"]
 
 
+def test_carrier_is_not_notified_of_the_request_that_it_created():
+    enquiry = create_enquiry()
+    get_json(post_acceptance(enquiry.carrier, enquiry.create_quote(enquiry.shipper)))
+    notifications = get_json(enquiry.carrier.get("/notifications"))["items"]
+    assert "booking.requested" not in [notification["kind"] for notification in notifications]
+
+
 def test_own_quote_cannot_be_accepted():
     enquiry = create_enquiry()
     quote = enquiry.create_quote(enquiry.shipper, rate="1.00")

@@ -86,6 +86,29 @@ def test_cancellation_proposal_awaits_the_other_party():
     assert "answer_cancellation" not in list_action_kinds(booking.carrier)
 
 
+def test_enquiry_awaits_its_recipient_despite_a_reminder():
+    enquiry = create_enquiry()
+    get_json(enquiry.post_message(enquiry.shipper))
+
+    assert list_action_kinds(enquiry.carrier) == ["answer_enquiry"]
+    assert list_action_kinds(enquiry.shipper) == []
+
+
+def test_answered_enquiry_awaits_nobody():
+    enquiry = create_enquiry()
+    get_json(enquiry.post_message(enquiry.carrier))
+    get_json(enquiry.post_message(enquiry.shipper, "Thank you"))
+
+    assert list_action_kinds(enquiry.carrier) == []
+
+
+def test_enquiry_that_its_sender_closed_awaits_nobody():
+    enquiry = create_enquiry()
+    get_json(enquiry.shipper.post(f"{enquiry.path}/close"))
+
+    assert list_action_kinds(enquiry.carrier) == []
+
+
 def test_quote_awaits_its_recipient_before_a_later_deposit():
     enquiry = create_enquiry()
     create_booking("confirmed", shipper=enquiry.shipper)

@@ -8,9 +8,9 @@ from tests.support.client import get_json
 from tests.support.push import push_sender
 
 
-def notify_traders(admin, entity_id="booking-1"):
+def notify_traders(admin, entity_id="booking-1", kind="booking.confirmed"):
     content = NotificationContent(
-        kind="booking.confirmed",
+        kind=kind,
         entity_type=EntityType.BOOKING,
         entity_id=entity_id,
         title=_("Booking confirmed"),
@@ -81,3 +81,29 @@ def test_reading_all_leaves_other_organizations_unread():
     admin.post("/notifications/read-all")
 
     assert get_unread_counts(admin) == {other_admin.org_id: 1}
+
+
+def read_booking_notifications(member):
+    body = {"entityType": "booking", "entityId": "booking-1"}
+    assert member.post("/notifications/read-record", body).status_code == 204
+
+
+def test_reading_a_record_affects_only_that_record_and_user():
+    admin = create_admin()
+    manager = create_member(admin, "manager")
+    notify_traders(admin)
+    notify_traders(admin, "booking-2")
+
+    read_booking_notifications(manager)
+
+    assert [item["read"] for item in list_notifications(manager)] == [False, True]
+    assert not any(item["read"] for item in list_notifications(admin))
+
+
+def test_reading_a_booking_keeps_a_voyage_notification_unread():
+    admin = create_admin()
+    notify_traders(admin, kind="voyage.tally_discrepancy")
+
+    read_booking_notifications(admin)
+
+    assert get_unread_counts(admin) == {admin.org_id: 1}

@@ -10,4 +10,6 @@ ROUTES = {
     "POST /invitations/<invitation_id>/resend": ADMINS,
     "DELETE /invitations/<invitation_id>": ADMINS,
     "POST /invitations/accept": USERS,
+    "GET /me/invitations": USERS,
+    "POST /me/invitations/<invitation_id>/accept": USERS,
 }

@@ -17,6 +17,7 @@ const APPEARANCES: Record<HomeAction['kind'], { icon: IconComponent; tone: Tone 
   confirm_booking: { icon: ClipboardCheck, tone: 'success' },
   pay_deposit: { icon: Timer, tone: 'warning' },
   answer_cancellation: { icon: Ban, tone: 'error' },
+  answer_enquiry: { icon: MessageSquare, tone: 'info' },
   answer_quote: { icon: MessageSquare, tone: 'info' },
   review_statement: { icon: ReceiptText, tone: 'info' },
   answer_dispute: { icon: ReceiptText, tone: 'error' },
@@ -42,6 +43,7 @@ function DetailRow({ action, detail }: { action: HomeAction; detail: string }): 
       case 'pay_deposit':
       case 'answer_cancellation':
         return navigation.navigate('Booking', { bookingId: recordId });
+      case 'answer_enquiry':
       case 'answer_quote':
         return navigation.navigate('Enquiry', { enquiryId: recordId });
       case 'review_statement':

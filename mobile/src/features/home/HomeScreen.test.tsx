@@ -157,6 +157,7 @@ test.each([
 
 test.each([
   ['confirm_booking', /Confirm request · 12,000/, 'Booking', 'bookingId'],
+  ['answer_enquiry', /Answer enquiry/, 'Enquiry', 'enquiryId'],
   ['answer_quote', /New quote/, 'Enquiry', 'enquiryId'],
   ['review_statement', /Review freight statement/, 'FreightStatement', 'bookingId'],
   ['report_position', /Report position/, 'PositionForm', 'voyageId'],
@@ -210,4 +211,12 @@ test('shows a viewer the open bookings instead of actions', async () => {
 
   expect(await screen.findByText(/^KW-/)).toBeOnTheScreen();
   expect(screen.queryByText(/First steps|Needs your action/)).toBeNull();
+});
+
+test('lists a waiting action above the first steps', async () => {
+  await renderHome({ actions: [buildHomeAction()] }, { verificationStatus: 'unverified' });
+
+  const [firstHeading] = screen.getAllByText(/^(Needs your action|First steps)$/);
+
+  expect(firstHeading).toHaveTextContent('Needs your action');
 });

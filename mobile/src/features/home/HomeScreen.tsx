@@ -35,6 +35,8 @@ function HomeContent({ home, isTrackingLoading }: HomeContentProps): ReactNode {
   const hasSteps = steps.length > 0;
   return (
     <Stack gap="lg">
+      {/* Below the first steps, a payment that is due would be off the screen. */}
+      {hasSteps && home.actions.length > 0 && <ActionsSection actions={home.actions} />}
       {hasSteps && <FirstSteps steps={steps} />}
       {isTrackingLoading && home.activeVoyageCount > 0 ? (
         <Skeleton height={HERO_HEIGHT} />
@@ -43,7 +45,7 @@ function HomeContent({ home, isTrackingLoading }: HomeContentProps): ReactNode {
       )}
       {membership.role === 'operator' && <OperatorShortcuts voyages={home.voyages} />}
       <HomeSummary home={home} />
-      {(home.actions.length > 0 || !hasSteps) && <ActionsSection actions={home.actions} />}
+      {!hasSteps && <ActionsSection actions={home.actions} />}
       <OtherOrganizations />
     </Stack>
   );

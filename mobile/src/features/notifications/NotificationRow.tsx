@@ -63,9 +63,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             </Text>
           </Row>
         </Row>
-        <Text variant="caption" numberOfLines={3}>
-          {body}
-        </Text>
+        <Text variant="caption">{body}</Text>
       </Stack>
     </Touchable>
   );

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { createFakeLocalNotifications } from '../../../test/fakeLocalNotifications';
@@ -6,28 +8,43 @@ import { getSocket } from '../../../test/fakeSocket';
 import { buildNotification } from '../../../test/notificationFactories';
 import { renderElement } from '../../../test/renderScreen';
 import type { LocalNotifications } from '../../platform/localNotifications';
+import { Button } from '../../ui';
 import { RealtimeService } from '../realtime/RealtimeService';
 import { NotificationService } from './NotificationService';
 import { PermissionNotice } from './PermissionNotice';
 
+const UNREAD_URL = '/api/v1/notifications/unread-counts';
+const READ_RECORD_URL = '/api/v1/notifications/read-record';
 const LINK_ROUTE = {
   name: 'RecordLink',
   params: { entityId: 'booking-1', orgId: 'org-1', notificationId: 'notification-1' },
 };
 
-async function renderService(overrides: Partial<LocalNotifications> = {}) {
+async function renderService(overrides: Partial<LocalNotifications> = {}, content?: ReactNode) {
   const localNotifications = createFakeLocalNotifications(overrides);
   const element = (
     <>
       <RealtimeService />
       <NotificationService />
       <PermissionNotice />
+      {content}
     </>
   );
   return {
     localNotifications,
     ...(await renderElement(element, { adapters: { localNotifications } })),
   };
+}
+
+async function renderServiceOverEnquiry() {
+  function EnquiryOpener() {
+    const navigation = useNavigation();
+    const openEnquiry = () => navigation.navigate('Enquiry', { enquiryId: 'enquiry-1' });
+    return <Button label="Open enquiry" onPress={openEnquiry} />;
+  }
+  const rendered = await renderService({}, <EnquiryOpener />);
+  await act(async () => fireEvent.press(screen.getByText('Open enquiry')));
+  return rendered;
 }
 
 async function tapNotification(notification: ReturnType<typeof buildNotification>) {
@@ -91,4 +108,26 @@ test('does not display a notification whose category has push turned off', async
   await getSocket().receive('notification', buildNotification({ isSilent: true }));
 
   expect(localNotifications.display).not.toHaveBeenCalled();
+});
+
+test('does not display a message of the open enquiry', async () => {
+  const { localNotifications } = await renderServiceOverEnquiry();
+  const notification = buildNotification({ entityType: 'enquiry', entityId: 'enquiry-1' });
+
+  await getSocket().receive('notification', notification);
+
+  expect(localNotifications.display).not.toHaveBeenCalled();
+});
+
+test('marks the notifications of the open record as read', async () => {
+  fakeApi.on('get', UNREAD_URL, { countsByOrgId: { 'org-1': 2 } });
+  fakeApi.on('post', READ_RECORD_URL);
+
+  await renderServiceOverEnquiry();
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests('post', READ_RECORD_URL)).toMatchObject([
+      { body: { entityType: 'enquiry', entityId: 'enquiry-1' } },
+    ]),
+  );
 });

@@ -8,14 +8,25 @@ import { showToast } from '../../ui';
 import { useSocketEvent } from '../realtime';
 import { useUser } from '../session';
 import { SessionContext } from '../session/useSession';
-import type { Notification } from './queries';
+import { useMarkRecordRead, useUnreadCount, type Notification } from './queries';
+import { useOpenRecord } from './useOpenRecord';
 
-/** Displays each notification that arrives over the socket, and opens its record on a tap. */
+/**
+ * Displays each notification that arrives over the socket, opens its record on a tap, and marks
+ * those of the open record as read.
+ */
 export function NotificationService(): null {
   const { t } = useTranslation('notifications');
   const { localNotifications, reportError } = usePlatform();
   const navigation = useNavigation();
   const currentUserId = useUser().id;
+  const visibleRecord = useOpenRecord();
+  const unreadCount = useUnreadCount();
+
+  const markRecordRead = useEffectEvent(useMarkRecordRead().mutate);
+  useEffect(() => {
+    if (visibleRecord && unreadCount) markRecordRead(visibleRecord);
+  }, [visibleRecord, unreadCount]);
 
   function openRecord({ id, userId, orgId, entityType, entityId }: Notification): void {
     if (userId !== currentUserId) return;
@@ -32,7 +43,9 @@ export function NotificationService(): null {
   }
 
   useSocketEvent('notification', (notification) => {
-    if (!notification.isSilent) displayNotification(notification).catch(reportError);
+    const { entityType, entityId, isSilent } = notification;
+    const isInOpenThread = entityType === 'enquiry' && entityId === visibleRecord?.entityId;
+    if (!isSilent && !isInOpenThread) displayNotification(notification).catch(reportError);
   });
 
   const handleTap = useEffectEvent(openRecord);

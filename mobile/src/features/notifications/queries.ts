@@ -39,3 +39,11 @@ export function useMarkAllRead(): ApiMutation<void> {
     invalidates: [NOTIFICATIONS_URL],
   });
 }
+
+/** Fails without a toast, because the user did not ask for it. */
+export function useMarkRecordRead(): ApiMutation<void, Schema<'RecordReadRequest'>> {
+  return useApiMutation((api, body) => api.post('/api/v1/notifications/read-record', { body }), {
+    invalidates: [NOTIFICATIONS_URL],
+    errorToast: false,
+  });
+}

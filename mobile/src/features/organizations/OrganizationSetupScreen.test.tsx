@@ -75,3 +75,19 @@ test('shows why an invite code was refused', async () => {
 
   expect(await screen.findByText('This code has expired.')).toBeOnTheScreen();
 });
+
+test('accepts a received invitation without its code', async () => {
+  const invitation = {
+    id: 'invitation-1',
+    role: 'operator',
+    organization: newMembership.organization,
+  };
+  fakeApi.on('get', '/api/v1/me/invitations', createPage([invitation]));
+  fakeApi.on('post', '/api/v1/me/invitations/invitation-1/accept', newMembership);
+  fakeApi.on('get', '/api/v1/me/memberships', updatedMemberships);
+  const { getActiveId } = await renderSetup();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Accept invitation' }));
+
+  await waitFor(() => expect(getActiveId()).toBe('org-2'));
+});

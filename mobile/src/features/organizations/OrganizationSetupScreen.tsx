@@ -10,6 +10,7 @@ import { FormScreen, TextField, useFieldSchemas, useZodForm } from '../../ui/for
 import { useAccount } from '../session';
 import { OrganizationFields, useOrganizationForm } from './OrganizationFields';
 import { useAcceptInvitation, useCreateOrganization } from './queries';
+import { ReceivedInvitations } from './ReceivedInvitations';
 
 const MODES = ['create', 'join'] as const;
 
@@ -60,6 +61,7 @@ function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): Re
         submitLabel={t('setup.join')}
         onSubmit={(values) => acceptInvitation.mutateAsync(values)}
       >
+        {!inviteCode && <ReceivedInvitations />}
         {modeControl}
         <Text tone="secondary">{t('setup.joinExplanation', { email: user.email })}</Text>
         <TextField
@@ -81,6 +83,7 @@ function SetupForms({ navigation, route }: ScreenProps<'OrganizationSetup'>): Re
       submitLabel={t('setup.create')}
       onSubmit={(values) => createOrganization.mutateAsync(values)}
     >
+      <ReceivedInvitations />
       {modeControl}
       <Text tone="secondary">{t('setup.createExplanation')}</Text>
       <OrganizationFields control={createForm.control} />

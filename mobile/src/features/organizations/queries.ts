@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import type { ApiClient } from '../../core/api/client';
 import type { Schema } from '../../core/api/types';
 import { useLinkedInvitation } from '../../navigation/linkedInvitation';
-import { useApiMutation, useSessionActions, type ApiMutation } from '../session';
+import { useApiMutation, useApiQuery, useSessionActions, type ApiMutation } from '../session';
 
 /** Activates the organization whose id `sendRequest` returns. */
 function useAddMembership<Body>(
@@ -32,6 +32,19 @@ export function useCreateOrganization(): ApiMutation<void, Schema<'OrganizationR
 export function useAcceptInvitation(): ApiMutation<void, Schema<'InvitationAcceptanceRequest'>> {
   return useAddMembership(
     async (api, body) => (await api.post('/api/v1/invitations/accept', { body })).organization,
+  );
+}
+
+/** The newest invitations to the user's address; empty until they have loaded. */
+export function useReceivedInvitations(): Schema<'ReceivedInvitationResponse'>[] {
+  return useApiQuery('/api/v1/me/invitations', { staleTime: 0 }).data?.items ?? [];
+}
+
+export function useAcceptReceivedInvitation(invitationId: string): ApiMutation<void> {
+  const path = { invitation_id: invitationId };
+  return useAddMembership(
+    async (api) =>
+      (await api.post('/api/v1/me/invitations/{invitation_id}/accept', { path })).organization,
   );
 }
 
