@@ -25,7 +25,7 @@ export function StackedRoute(props: RouteLineProps): ReactNode {
         </Stack>
         <Stack gap="none" fill style={styles.origin}>
           <Text variant="bodyStrong">{props.origin}</Text>
-          <Row wrap gap="none" style={styles.details}>
+          <Row wrap gap="none" style={{ columnGap: spacing.md }}>
             {originDetails.map((detail) => (
               <Text key={detail} variant="footnote">
                 {detail}
@@ -52,6 +52,5 @@ export function StackedRoute(props: RouteLineProps): ReactNode {
 const styles = StyleSheet.create({
   marker: { justifyContent: 'center' },
   line: { flex: 1, width: 1 },
-  details: { columnGap: spacing.md },
   origin: { paddingBottom: spacing.xs },
 });

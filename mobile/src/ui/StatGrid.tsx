@@ -50,5 +50,5 @@ export function StatGrid({ stats, columnCount = 3, variant = 'spec' }: StatGridP
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { flexGrow: 1, padding: spacing.xs },
-  tile: { flexGrow: 1, paddingRight: spacing.xs, justifyContent: 'flex-start' },
+  tile: { flexGrow: 1, justifyContent: 'flex-start' },
 });

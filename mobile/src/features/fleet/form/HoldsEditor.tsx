@@ -12,8 +12,9 @@ import { FieldMessage, TonnesField, useFieldSchemas, useParsedValue } from '../.
 import type { VesselFormControl } from './useVesselForm';
 
 const MAX_HOLD_COUNT = 50;
-/** Aligns a button with the input below a field's label, at normal text size. */
-const LABEL_OFFSET = 27;
+/** These align a button with the input below a field's label. */
+const LABEL_HEIGHT = 20;
+const LABEL_GAP = 7;
 
 function HoldTotal({ control }: { control: VesselFormControl }): ReactNode {
   const { t } = useTranslation('fleet');
@@ -62,7 +63,7 @@ export function HoldsEditor({ control }: { control: VesselFormControl }): ReactN
               label={t('hold', { number })}
             />
           </Stack>
-          <Stack style={{ paddingTop: LABEL_OFFSET * fontScale }}>
+          <Stack style={{ paddingTop: LABEL_HEIGHT * fontScale + LABEL_GAP }}>
             <IconButton
               icon={Trash}
               label={t('removeItem', { ns: 'common', name: t('hold', { number }) })}
