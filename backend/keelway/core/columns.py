@@ -14,7 +14,7 @@ from sqlalchemy import (
     String,
     TypeDecorator,
     bindparam,
-    literal,
+    literal_column,
 )
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import QueryableAttribute
@@ -67,5 +67,5 @@ STRING_ENUM = Enum(
 
 
 def is_one_of(column: QueryableAttribute[Any], members: Iterable[StrEnum]) -> ColumnElement[bool]:
-    """Like `column.in_(members)`, without the expansion of parameters at each execution."""
-    return column.in_([literal(member.value) for member in sorted(members)])
+    """Like `column.in_(members)`, without parameters to expand and escape at each execution."""
+    return column.in_([literal_column(f"'{member.value}'") for member in sorted(members)])
