@@ -10,9 +10,11 @@ from tests.organizations.factories import create_admin
 from tests.sof.factories import SIGNATURE
 
 PUBLIC_RECORD_ROUTES = {"GET /ports/<code>", "GET /organizations/<org_id>/profile"}
+# Its record belongs to an e-mail address; test_received_invitations.py tests that isolation.
+INVITEE_ROUTES = {"POST /me/invitations/<invitation_id>/accept"}
 # `test_tables_list_every_route` keeps ROUTES complete, so a new route is tested here at once.
 PRIVATE_RECORD_ROUTES = [
-    route for route in ROUTES if "<" in route and route not in PUBLIC_RECORD_ROUTES
+    route for route in ROUTES if "<" in route and route not in PUBLIC_RECORD_ROUTES | INVITEE_ROUTES
 ]
 
 _STATEMENT_PATH = "/bookings/<booking_id>/freight-statement"
