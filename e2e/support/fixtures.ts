@@ -6,8 +6,8 @@ import type { Actor } from './actors';
 import { captureVariants } from './capture';
 import { API_URL, PREVIEW_URL } from './environment';
 
-/** Chromium logs these for a 4xx response or while offline; both are states the app handles. */
-const HANDLED_FAILURE = /status of 4\d\d|ERR_INTERNET_DISCONNECTED/;
+/** Chromium logs these for a 4xx response, while offline, and when an event meets a closing socket. */
+const HANDLED_FAILURE = /status of 4\d\d|ERR_INTERNET_DISCONNECTED|Data frame received after close/;
 
 interface Fixtures {
   /** Opens `url` on a device of its own, signed in as `actor`, or signed out if it is null. */

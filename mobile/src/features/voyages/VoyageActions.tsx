@@ -98,6 +98,8 @@ function CarrierActions({ voyage }: { voyage: Voyage }): ReactNode {
       isSecondary: true,
       onPress: openTrackingLinks,
     });
+    // Cancel stays last.
+    actions.sort((left, right) => Number(left.destructive ?? 0) - Number(right.destructive ?? 0));
   }
 
   function closeCancelSheet(): void {
