@@ -7,11 +7,12 @@ from fractions import Fraction
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import load_only
 
-from keelway.bookings.access import get_visible_booking
+from keelway.bookings.access import check_party
 from keelway.bookings.models import LIVE_STATUSES, Booking
 from keelway.core.clock import get_now
 from keelway.core.columns import is_one_of
 from keelway.core.database import db
+from keelway.core.errors import NotFoundError
 from keelway.laytime.calculator import Allowance, LaytimeResult, PortCallResult
 from keelway.laytime.periods import Period
 from keelway.laytime.schemas import (
@@ -32,7 +33,28 @@ from keelway.organizations.access import Actor
 from keelway.ports.schemas import get_port_summary
 from keelway.sof.models import PortCall
 from keelway.voyages.access import get_followed_voyage
+from keelway.voyages.models import Voyage
 
+_BOOKING_STATEMENT = (
+    select(Booking, Voyage)
+    .join_from(Booking, Voyage)
+    .options(
+        load_only(
+            Booking.reference,
+            Booking.voyage_id,
+            Booking.shipper_org_id,
+            Booking.carrier_org_id,
+            Booking.load_port,
+            Booking.discharge_port,
+            Booking.laycan_start,
+            Booking.quantity_t,
+            Booking.currency,
+            Booking.laytime_terms,
+        ),
+        load_only(Voyage.load_port, Voyage.discharge_port, Voyage.sailed_at, Voyage.completed_at),
+    )
+    .where(Booking.id == bindparam("booking_id"))
+)
 _BOOKINGS_STATEMENT = (
     select(Booking)
     .options(load_only(Booking.reference, Booking.laycan_start, Booking.laytime_terms))
@@ -50,9 +72,13 @@ _BOOKINGS_STATEMENT = (
 
 
 def get_laytime_response(actor: Actor, booking_id: str) -> LaytimeResponse:
-    booking = get_visible_booking(actor, booking_id)
+    row = db.session.execute(_BOOKING_STATEMENT, {"booking_id": booking_id}).first()
+    if row is None:
+        raise NotFoundError
+    booking = check_party(actor, row.Booking)
     tonnes_by_booking_id = get_tonnes_by_booking_id(booking.voyage_id)
-    result = calculate_booking_laytime(booking, tonnes_by_booking_id)
+    port_calls = load_port_call_facts(row.Voyage)
+    result = calculate_booking_laytime(booking, tonnes_by_booking_id, port_calls)
     share_t = tonnes_by_booking_id.get(booking.id, Decimal(0))
     return LaytimeResponse(
         reference=booking.reference,
