@@ -129,3 +129,22 @@ test('shares the statement', async () => {
     ),
   );
 });
+
+test('opens on the currency that has funds when the default wallet is empty', async () => {
+  const emptyAmounts = { balance: '0.00', held: '0.00', reserved: '0.00' };
+  const items = [
+    buildWallet(emptyAmounts),
+    buildWallet({
+      ...emptyAmounts,
+      id: 'wallet-2',
+      currency: 'IDR',
+      isDefault: false,
+      held: '5.00',
+    }),
+  ];
+  fakeApi.on('get', '/api/v1/wallets', buildWalletOverview({ items }));
+
+  await renderScreen(WalletScreen);
+
+  expect(await screen.findByText('Available · IDR')).toBeOnTheScreen();
+});

@@ -26,7 +26,7 @@ import {
   type WalletOverview,
 } from './queries';
 import { TransactionRow } from './transaction/TransactionRow';
-import { findWallet, getDefaultCurrency } from './wallets';
+import { findWallet, getInitialCurrency } from './wallets';
 
 const CATEGORIES: TransactionCategory[] = ['deposits', 'top_ups', 'payments', 'withdrawals'];
 
@@ -54,7 +54,7 @@ interface WalletContentProps {
 function WalletContent({ overview, onRefresh }: WalletContentProps): ReactNode {
   const { t } = useTranslation('wallet');
   const format = useFormat();
-  const [currency, setCurrency] = useState<Currency>(getDefaultCurrency(overview));
+  const [currency, setCurrency] = useState<Currency>(getInitialCurrency(overview));
   const [category, setCategory] = useState<TransactionCategory>();
   const transactions = useTransactions(currency, category);
   const wallet = findWallet(overview, currency);

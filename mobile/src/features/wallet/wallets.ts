@@ -13,6 +13,17 @@ export function getDefaultCurrency({ items }: WalletOverview): Currency {
   return wallet.currency;
 }
 
+function hasFunds({ balance, held, reserved }: Wallet): boolean {
+  return [balance, held, reserved].some((amount) => Number(amount) > 0);
+}
+
+/** Returns the default currency, unless only another wallet has funds. */
+export function getInitialCurrency(overview: WalletOverview): Currency {
+  const fundedWallets = overview.items.filter(hasFunds);
+  const wallet = fundedWallets.find(({ isDefault }) => isDefault) ?? fundedWallets[0];
+  return wallet?.currency ?? getDefaultCurrency(overview);
+}
+
 export function findWallet({ items }: WalletOverview, currency: Currency): Wallet | undefined {
   return items.find((wallet) => wallet.currency === currency);
 }
