@@ -1,4 +1,4 @@
-import { addMember, createOrganization, signIn } from '../support/actors';
+import { addMember, createOrganization, createUser, signIn } from '../support/actors';
 import { closeSheet, expectSheet, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { LONG_ORGANIZATION_NAME, LONG_PERSON_NAME } from '../support/longNames';
@@ -64,4 +64,13 @@ test('invitations', async ({ openApp, capture }) => {
   await pressButton(page, 'Invite a member');
   await page.getByLabel('Work e-mail').fill('kostas@heron.example');
   await capture(page, 'invite-member');
+});
+
+test('received invitation', async ({ openApp, capture }) => {
+  const admin = await createOrganization({ type: 'owner', name: LONG_ORGANIZATION_NAME });
+  const user = await createUser();
+  await admin.api.post('/api/v1/invitations', { body: { email: user.email, role: 'operator' } });
+  const page = await openApp(user);
+  await expect(page.getByRole('button', { name: 'Accept invitation' })).toBeVisible();
+  await capture(page, 'invitation-received');
 });
