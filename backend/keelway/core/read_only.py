@@ -6,7 +6,11 @@ from typing import TypeVar
 from sqlalchemy.exc import OperationalError
 
 from keelway.core.database import READ_ONLY_BIND, db
-from keelway.core.transactions import get_error_number, run_in_transaction
+from keelway.core.transactions import (
+    get_error_number,
+    run_before_commit_callbacks,
+    run_in_transaction,
+)
 
 ER_CANT_EXECUTE_IN_READ_ONLY_TRANSACTION = 1792
 
@@ -33,6 +37,8 @@ def _run_read_only(operation: Callable[[], ResultT]) -> ResultT:
     session.info["bind"] = db.engines[READ_ONLY_BIND]
     try:
         result = operation()
+        # A deferred write, such as an outbox message, must also be refused rather than dropped.
+        run_before_commit_callbacks()
         session.flush()
         return result
     finally:

@@ -52,6 +52,11 @@ def call_after_commit(callback: Callable[[], None]) -> None:
     _register_callback("after_commit", callback)
 
 
+def run_before_commit_callbacks() -> None:
+    for callback in db.session.info.pop("before_commit", []):
+        callback()
+
+
 def get_error_number(error: OperationalError) -> int | None:
     return error.orig.args[0] if error.orig and error.orig.args else None
 
@@ -66,8 +71,7 @@ def _run_once(operation: Callable[[], ResultT]) -> ResultT:
     session = db.session()
     try:
         result = operation()
-        for callback in session.info.pop("before_commit", []):
-            callback()
+        run_before_commit_callbacks()
         session.commit()
     except Exception:
         session.rollback()

@@ -1,6 +1,8 @@
 from sqlalchemy import select, text
 
 from keelway.core.database import db, get_entity, lock_entity
+from keelway.core.i18n import _
+from keelway.core.mail import enqueue_mail
 from keelway.core.read_only import run_read
 from keelway.organizations.models import Organization
 from tests.organizations.factories import create_admin
@@ -40,3 +42,9 @@ def test_read_that_changes_an_entity_commits_the_change_once():
     call_read(extend_name)
 
     assert fetch_all(select(Organization.name)) == [f"{name} Ltd"]
+
+
+def test_read_that_only_enqueues_a_message_delivers_it_once(mailbox):
+    call_read(lambda: enqueue_mail("ana@granaria.example", "en", _("Hello"), _("Hello")))
+
+    assert len(mailbox.list_messages()) == 1
