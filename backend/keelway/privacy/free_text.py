@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, or_, select, union
+from sqlalchemy import ColumnElement, Select, or_, select, union
 
 from keelway.back_office.models import Decision
 from keelway.bookings.models import Booking, BookingParty
@@ -21,17 +21,11 @@ from keelway.wallet.models import Transaction
 def list_text_columns(org_ids: Sequence[str]) -> list[tuple[ModelColumn, ColumnElement[bool]]]:
     """Return each free-text column, with the condition that selects the rows in scope."""
     enquiry_ids = select(EnquiryParty.enquiry_id).where(EnquiryParty.org_id.in_(org_ids))
-    booking_ids = select(BookingParty.booking_id).where(BookingParty.org_id.in_(org_ids))
+    booking_ids = _select_booking_ids(org_ids)
     voyage_ids = select(VoyageParty.voyage_id).where(VoyageParty.org_id.in_(org_ids))
     document_ids = select(Document.id).where(Document.org_id.in_(org_ids))
     statement_ids = select(FreightStatement.id).where(FreightStatement.booking_id.in_(booking_ids))
-    counterparty_ids = union(
-        select(EnquiryParty.counterparty_id).where(EnquiryParty.org_id.in_(org_ids)),
-        select(BookingParty.org_id).where(BookingParty.booking_id.in_(booking_ids)),
-    )
-    is_related_notification = or_(
-        Notification.org_id.in_(org_ids), Notification.org_id.in_(counterparty_ids)
-    )
+    is_related_notification = is_organization_or_counterparty(Notification.org_id, org_ids)
     return [
         (Notification.title, is_related_notification),
         (Notification.body, is_related_notification),
@@ -50,3 +44,20 @@ def list_text_columns(org_ids: Sequence[str]) -> list[tuple[ModelColumn, ColumnE
         (VerificationSubmission.rejection_reason, VerificationSubmission.org_id.in_(org_ids)),
         (Decision.reason, Decision.org_id.in_(org_ids)),
     ]
+
+
+def is_organization_or_counterparty(
+    column: ModelColumn, org_ids: Sequence[str]
+) -> ColumnElement[bool]:
+    """Match `org_ids`, and the other parties to their enquiries and bookings."""
+    counterparty_ids = union(
+        select(EnquiryParty.counterparty_id).where(EnquiryParty.org_id.in_(org_ids)),
+        select(BookingParty.org_id).where(
+            BookingParty.booking_id.in_(_select_booking_ids(org_ids))
+        ),
+    )
+    return or_(column.in_(org_ids), column.in_(counterparty_ids))
+
+
+def _select_booking_ids(org_ids: Sequence[str]) -> Select[str]:
+    return select(BookingParty.booking_id).where(BookingParty.org_id.in_(org_ids))

@@ -20,7 +20,7 @@ from keelway.enquiries.models import Quote
 from keelway.fleet.models import Vessel
 from keelway.organizations.models import Membership, Organization
 from keelway.ports.catalog import get_port
-from keelway.privacy.free_text import list_text_columns
+from keelway.privacy.free_text import is_organization_or_counterparty, list_text_columns
 from keelway.privacy.redactor import Redactor
 from keelway.privacy.references import ModelColumn
 from keelway.voyages.models import Voyage, VoyageParty
@@ -29,16 +29,17 @@ from keelway.voyages.models import Voyage, VoyageParty
 def redact_mentions(user: User) -> None:
     org_ids = _list_related_org_ids(user.id)
     redactor = Redactor(user.email, user.display_name, _list_record_names(org_ids))
+    address_redactor = Redactor(user.email)
     for column, scope in list_text_columns(org_ids):
         # A display name is chosen freely, so redacting it would let a party delete a clause.
         is_contract_text = column is Quote.terms or column is Booking.other_terms
-        _redact_column(column, Redactor(user.email) if is_contract_text else redactor, scope)
+        _redact_column(column, address_redactor if is_contract_text else redactor, scope)
 
-    # Deleting another user's record would let their retried request run twice.
-    terms = redactor.search_terms
-    escaped_terms = [json.dumps(term)[1:-1] for term in terms]
-    for record in _lock_matching_rows(IdempotencyRecord.response_body, terms + escaped_terms):
-        record.response_body = json.dumps(redactor.redact_json(json.loads(record.response_body)))
+    related_user_ids = select(Membership.user_id).where(
+        is_organization_or_counterparty(Membership.org_id, org_ids)
+    )
+    _redact_stored_responses(address_redactor)
+    _redact_stored_responses(redactor, IdempotencyRecord.user_id.in_(related_user_ids))
     for message in db.session.scalars(select(OutboxMessage).with_for_update()).all():
         message.payload = redactor.redact_json(message.payload)
 
@@ -75,6 +76,13 @@ def _redact_column(column: ModelColumn, redactor: Redactor, scope: ColumnElement
     max_length = getattr(column.type, "length", None)
     for row in _lock_matching_rows(column, redactor.search_terms, scope):
         setattr(row, column.key, redactor.redact_text(getattr(row, column.key))[:max_length])
+
+
+def _redact_stored_responses(redactor: Redactor, *conditions: ColumnElement[bool]) -> None:
+    """Deleting another user's idempotency record would let their retried request run twice."""
+    terms = redactor.search_terms + [json.dumps(term)[1:-1] for term in redactor.search_terms]
+    for record in _lock_matching_rows(IdempotencyRecord.response_body, terms, *conditions):
+        record.response_body = json.dumps(redactor.redact_json(json.loads(record.response_body)))
 
 
 def _lock_matching_rows(

@@ -236,6 +236,18 @@ def test_purge_keeps_a_namesake_in_an_unrelated_organization():
     assert "Zoë Quintero" in fetch_all(select(Transaction.account_name))
 
 
+def test_purge_keeps_the_replayed_response_of_an_unrelated_organization(clock):
+    user = create_member(create_admin(), "viewer", create_named_user("Kestrel"))
+    request_deletion(user)
+    clock.advance_and_run_jobs(timedelta(days=27))
+    enquiry = create_enquiry()
+    expected = send_enquiry_message(enquiry.shipper, enquiry.body["id"], "Kestrel")
+
+    clock.advance_and_run_jobs(timedelta(days=1))
+
+    assert send_enquiry_message(enquiry.shipper, enquiry.body["id"], "Kestrel") == expected
+
+
 def test_address_starts_a_new_account_after_the_purge():
     user = create_named_user()
     delete_and_purge(user)
