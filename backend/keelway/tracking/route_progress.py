@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import lru_cache
 
 import numpy as np
 
 from keelway.ports.distance import Position
 from keelway.sea_routes.geometry import calculate_distances_nm, convert_to_vectors, densify_path
+from keelway.tracking.route_cache import Waypoints, cache_short_routes
 
 STEP_NM = 20
 # A vessel off the route is assumed to rejoin it this many times its offset further on.
@@ -40,6 +40,6 @@ class MeasuredRoute:
         )
 
 
-@lru_cache(maxsize=1024)
-def measure_route(waypoints: tuple[Position, ...]) -> MeasuredRoute:
+@cache_short_routes
+def measure_route(waypoints: Waypoints) -> MeasuredRoute:
     return MeasuredRoute(waypoints)

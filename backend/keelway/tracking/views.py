@@ -1,7 +1,6 @@
 """Reads a voyage's position, route and track, with a constant number of statements."""
 
 from collections.abc import Sequence
-from functools import lru_cache
 from math import ceil
 
 from pydantic_core import from_json
@@ -11,6 +10,7 @@ from keelway.core.database import fetch_rows
 from keelway.ports.distance import Position
 from keelway.tracking.models import PositionReport
 from keelway.tracking.passage import IS_USABLE, Passage
+from keelway.tracking.route_cache import Waypoints, cache_short_routes
 from keelway.tracking.schemas import TrackingResponse
 from keelway.voyages.models import Voyage
 
@@ -63,6 +63,6 @@ def _thin_line(line: Sequence[Position]) -> list[Position]:
     return [*line[:-1:stride], *line[-1:]]
 
 
-@lru_cache(maxsize=1024)
-def _round_line(line: tuple[Position, ...]) -> Sequence[Position]:
+@cache_short_routes
+def _round_line(line: Waypoints) -> Sequence[Position]:
     return [(round(lat, DECIMAL_PLACES), round(lon, DECIMAL_PLACES)) for lat, lon in line]
