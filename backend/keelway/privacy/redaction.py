@@ -16,6 +16,7 @@ from keelway.cargo.models import CargoOrder
 from keelway.core.database import db
 from keelway.core.idempotency import IdempotencyRecord
 from keelway.core.outbox import OutboxMessage
+from keelway.core.sockets import get_organization_room, get_user_room, get_voyage_room
 from keelway.enquiries.models import Quote
 from keelway.fleet.models import Vessel
 from keelway.organizations.models import Membership, Organization
@@ -40,8 +41,16 @@ def redact_mentions(user: User) -> None:
     )
     _redact_stored_responses(address_redactor)
     _redact_stored_responses(redactor, IdempotencyRecord.user_id.in_(related_user_ids))
+
+    user_ids = set(db.session.scalars(related_user_ids))
+    rooms = {*map(get_user_room, user_ids), *_list_shared_rooms(org_ids)}
     for message in db.session.scalars(select(OutboxMessage).with_for_update()).all():
-        message.payload = redactor.redact_json(message.payload)
+        is_related = message.user_id in user_ids or not rooms.isdisjoint(
+            message.payload.get("rooms", ())
+        )
+        message.payload = (redactor if is_related else address_redactor).redact_json(
+            message.payload
+        )
 
 
 def _list_related_org_ids(user_id: str) -> Sequence[str]:
@@ -51,6 +60,18 @@ def _list_related_org_ids(user_id: str) -> Sequence[str]:
             select(Decision.org_id).filter_by(reviewer_id=user_id),
         )
     ).all()
+
+
+def _list_shared_rooms(org_ids: Sequence[str]) -> list[str]:
+    """Return the socket rooms of the organizations, their counterparties and their voyages."""
+    party_ids = select(Organization.id).where(
+        is_organization_or_counterparty(Organization.id, org_ids)
+    )
+    voyage_ids = select(VoyageParty.voyage_id).where(VoyageParty.org_id.in_(org_ids))
+    return [
+        *map(get_organization_room, db.session.scalars(party_ids)),
+        *map(get_voyage_room, db.session.scalars(voyage_ids)),
+    ]
 
 
 def _list_record_names(org_ids: Sequence[str]) -> list[str]:

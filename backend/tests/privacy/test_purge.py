@@ -1,5 +1,6 @@
 import json
 from datetime import timedelta
+from functools import partial
 from pathlib import Path
 
 import pytest
@@ -9,6 +10,10 @@ from dev.mailbox import mailbox
 from keelway.accounts.anonymous_user import ANONYMOUS_USER_EMAIL
 from keelway.core.columns import EMAIL, ID
 from keelway.core.database import db
+from keelway.core.i18n import _
+from keelway.core.mail import enqueue_mail
+from keelway.core.outbox import OutboxMessage, enqueue_message
+from keelway.core.sockets import get_organization_room, socketio
 from keelway.privacy.purge import purge_user
 from keelway.privacy.references import ADDRESS_COLUMNS, AUTHOR_COLUMNS, OWNER_COLUMNS
 from keelway.wallet.models import Transaction
@@ -67,7 +72,15 @@ def send_enquiry_message(client, enquiry_id, text):
     return get_json(client.post(path, {"text": text}, headers={"Idempotency-Key": text}))
 
 
-def fail_delivery(*_arguments):
+def enqueue_text(kind, recipient, text):
+    if kind == "mail":
+        enqueue_mail(recipient.email, "en", _("News"), _("{text}", text=text), recipient.user_id)
+    else:
+        rooms = [get_organization_room(recipient.org_id)]
+        enqueue_message("socket", {"rooms": rooms, "event": "status", "data": {"text": text}})
+
+
+def fail_delivery(*_arguments, **_options):
     raise ConnectionError("The SMTP server is down")
 
 
@@ -246,6 +259,24 @@ def test_purge_keeps_the_replayed_response_of_an_unrelated_organization(clock):
     clock.advance_and_run_jobs(timedelta(days=1))
 
     assert send_enquiry_message(enquiry.shipper, enquiry.body["id"], "Kestrel") == expected
+
+
+@pytest.mark.parametrize("kind", ["mail", "socket"])
+def test_purge_redacts_pending_messages_only_for_related_users(kind, clock, monkeypatch):
+    colleague, outsider = create_admin(), create_admin()
+    request_deletion(create_member(colleague, "viewer", create_named_user("Kestrel")))
+    clock.advance_and_run_jobs(timedelta(days=27))
+    monkeypatch.setattr(mailbox, "send_mail", fail_delivery)
+    monkeypatch.setattr(socketio, "emit", fail_delivery)
+    for recipient in (colleague, outsider):
+        call_service(partial(enqueue_text, kind, recipient, "Kestrel has sailed"))
+
+    clock.advance_and_run_jobs(timedelta(days=1))
+
+    payloads = [repr(payload) for payload in fetch_all(select(OutboxMessage.payload))]
+    [unchanged] = [payload for payload in payloads if "Kestrel" in payload]
+    assert outsider.email in unchanged or outsider.org_id in unchanged
+    assert sum("[…] has sailed" in payload for payload in payloads) == 1
 
 
 def test_address_starts_a_new_account_after_the_purge():
