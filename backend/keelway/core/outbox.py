@@ -35,6 +35,7 @@ DELIVERY_BATCH_SIZE = 10
 
 OutboxHandler = Callable[..., None]
 _handlers: dict[str, OutboxHandler] = {}
+_priority_kinds: set[str] = set()
 
 
 class OutboxMessage(Entity):
@@ -53,11 +54,18 @@ _LOCK_STATEMENT = select(OutboxMessage).where(_HAS_ID).with_for_update(skip_lock
 _DELETE_STATEMENT = delete(OutboxMessage).where(_HAS_ID)
 
 
-def register_outbox_handler(kind: str) -> Callable[[OutboxHandler], OutboxHandler]:
-    """Register the function that receives each `kind` payload as keyword arguments."""
+def register_outbox_handler(
+    kind: str, *, has_priority: bool = False
+) -> Callable[[OutboxHandler], OutboxHandler]:
+    """Register the function that receives each `kind` payload as keyword arguments.
+
+    A task delivers the kinds with `has_priority` first, so that a slow SMTP call cannot delay them.
+    """
 
     def register(handler: OutboxHandler) -> OutboxHandler:
         _handlers[kind] = handler
+        if has_priority:
+            _priority_kinds.add(kind)
         return handler
 
     return register
@@ -107,10 +115,9 @@ _task_sender = BatchSender(_publish_task, DISPATCH_INTERVAL_SECONDS)
 
 @shared_task
 def deliver_messages(message_ids: list[str]) -> None:
-    for start in range(0, len(message_ids), DELIVERY_BATCH_SIZE):
-        run_in_transaction(
-            partial(_deliver_batch, message_ids[start : start + DELIVERY_BATCH_SIZE])
-        )
+    sorted_ids = _sort_by_priority(message_ids)
+    for start in range(0, len(sorted_ids), DELIVERY_BATCH_SIZE):
+        run_in_transaction(partial(_deliver_batch, sorted_ids[start : start + DELIVERY_BATCH_SIZE]))
 
 
 @register_periodic_job(RETRY_INTERVAL)
@@ -122,6 +129,17 @@ def retry_due_messages() -> None:
         .limit(RETRY_BATCH_SIZE)
     )
     deliver_messages(list(message_ids))
+
+
+def _sort_by_priority(message_ids: list[str]) -> list[str]:
+    """The sort is stable, so a socket disconnect still precedes the events enqueued after it."""
+    if len(message_ids) <= 1:
+        return message_ids
+    statement = select(OutboxMessage.id).where(
+        OutboxMessage.id.in_(message_ids), OutboxMessage.kind.in_(_priority_kinds)
+    )
+    priority_ids = set(db.session.scalars(statement))
+    return sorted(message_ids, key=lambda message_id: message_id not in priority_ids)
 
 
 def _deliver_batch(message_ids: list[str]) -> None:

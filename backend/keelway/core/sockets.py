@@ -54,7 +54,7 @@ def enqueue_socket_disconnect(room: str) -> None:
     enqueue_message("socket_disconnect", {"room": room})
 
 
-@register_outbox_handler("socket_disconnect")
+@register_outbox_handler("socket_disconnect", has_priority=True)
 def disconnect_sockets(room: str) -> None:
     socketio.close_room(room, namespace="/")
 
@@ -65,7 +65,7 @@ def enqueue_socket_event(rooms: list[str], event: SocketEvent, data: ResponseMod
     enqueue_message("socket", {"rooms": rooms, "event": event, "data": body})
 
 
-@register_outbox_handler("socket")
+@register_outbox_handler("socket", has_priority=True)
 def deliver_socket_event(rooms: list[str], event: str, data: dict[str, Any]) -> None:
     # The stubs omit lists, which reach a socket once even if it is in several of the rooms.
     socketio.emit(event, data, to=rooms)  # type: ignore[arg-type]
