@@ -1,14 +1,16 @@
 """Index the listings by area, size, end date and word"""
 
+import csv
+from importlib.resources import files
+
 import sqlalchemy as sa
 from alembic import op
-
-from keelway.ports.catalog import get_cell, get_port
 
 revision = "0024"
 down_revision = "0023"
 
 BATCH_SIZE = 5000
+CELL_SIZE_DEG = 5
 OLD_INDEX_NAMES = ("laycan", "rate", "newest", "load_port", "discharge_port", "matching")
 SORT_COLUMNS = {
     "laycan": ("sort_date", "end_date"),
@@ -84,16 +86,29 @@ def _create_indexes() -> None:
 def _fill_positions() -> None:
     connection = op.get_bind()
     op.create_index("ix_listings_backfill", "listings", ["load_port"])
+    positions = _read_port_positions()
     codes = sa.text("SELECT DISTINCT load_port FROM listings WHERE load_port IS NOT NULL")
-    for port in map(get_port, connection.scalars(codes).all()):
+    for code in connection.scalars(codes).all():
+        lat, lon = positions[code]
         connection.execute(
             sa.text(
                 "UPDATE listings SET load_cell = :cell, load_lat = :lat, load_lon = :lon"
                 " WHERE load_port = :code"
             ),
-            {"cell": get_cell(port), "lat": port.lat, "lon": port.lon, "code": port.code},
+            {"cell": _calculate_cell(lat, lon), "lat": lat, "lon": lon, "code": code},
         )
     op.drop_index("ix_listings_backfill", "listings")
+
+
+def _read_port_positions() -> dict[str, tuple[float, float]]:
+    """Ports are not in the database, so their positions come from the bundled data file."""
+    with (files("keelway") / "ports/data/ports.csv").open(encoding="utf-8") as file:
+        return {row["code"]: (float(row["lat"]), float(row["lon"])) for row in csv.DictReader(file)}
+
+
+def _calculate_cell(lat: float, lon: float) -> int:
+    row, column = (lat + 90) // CELL_SIZE_DEG, (lon + 180) // CELL_SIZE_DEG
+    return int(row * (360 // CELL_SIZE_DEG) + column)
 
 
 def _fill_words(words: sa.Table) -> None:
