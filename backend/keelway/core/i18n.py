@@ -33,9 +33,12 @@ class Message:
     def render(self, language: str) -> str:
         template = _load_catalog(language).get(self.template, self.template)
         names = _list_placeholders(template)
-        return template.format_map(
-            {name: _format_parameter(self.parameters[name], language) for name in names}
-        )
+        values = {name: _format_parameter(self.parameters[name], language) for name in names}
+        for name, value in values.items():
+            # The full stop of an abbreviation, as in "S.A.", also ends the sentence.
+            if value.endswith("."):
+                template = template.replace(f"{{{name}}}.", f"{{{name}}}")
+        return template.format_map(values)
 
 
 def _(template: str, /, **parameters: object) -> Message:

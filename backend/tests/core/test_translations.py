@@ -3,7 +3,7 @@ from string import Formatter
 
 import pytest
 
-from keelway.core.i18n import Message
+from keelway.core.i18n import Message, _
 from scripts.update_translations import (
     SOURCE_DIRECTORY,
     TARGET_LANGUAGES,
@@ -102,3 +102,14 @@ def test_pdf_is_in_the_request_language():
     response = booking.shipper.send_request("GET", path, {"Accept-Language": "zh"})
 
     assert "订舱确认书" in extract_pages(response.data)[0]
+
+
+@pytest.mark.parametrize("language", ["en", "es", "id", "pt"])
+@pytest.mark.parametrize("organization", ["Granaria S.A.", "Granaria S.A"])
+def test_sentence_ends_with_one_full_stop(organization, language):
+    message = _("{name} left {organization}.", name="Ana Jr.", organization=organization)
+
+    text = message.render(language)
+
+    assert text.startswith("Ana Jr. ")
+    assert text.endswith(" Granaria S.A.")
