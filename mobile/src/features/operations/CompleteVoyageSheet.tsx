@@ -7,6 +7,8 @@ import { useUnsentEntries } from '../offline';
 import { useIsOnline } from '../session';
 import { useSof } from '../sof/queries';
 import { isCurrent } from '../sof/rows';
+import { useTally } from '../tally/queries';
+import { DiscrepancyNotices } from '../tally/TallyWarnings';
 import { useCompleteVoyage } from './queries';
 
 interface CompleteVoyageSheetProps {
@@ -24,6 +26,7 @@ function PresentedSheet({ voyage, onClose }: Omit<CompleteVoyageSheetProps, 'vis
   const isOnline = useIsOnline();
   const completeVoyage = useCompleteVoyage(voyage.id);
   const { data: sof } = useSof(voyage.id);
+  const { data: tally } = useTally(voyage.id);
   // Freight and laytime are settled from the tally and the SOF that the server has.
   const hasUnsentEntries = useUnsentEntries().some(
     ({ voyageId, item }) => voyageId === voyage.id && item.kind !== 'position',
@@ -57,6 +60,7 @@ function PresentedSheet({ voyage, onClose }: Omit<CompleteVoyageSheetProps, 'vis
       {hasDischargeEnded === false && (
         <Notice tone="warning" message={t('complete.dischargeNotEnded')} />
       )}
+      {tally && <DiscrepancyNotices tally={tally} />}
       {unpaidReferences.length > 0 && (
         <Notice
           tone="warning"

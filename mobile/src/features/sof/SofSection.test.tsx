@@ -6,6 +6,7 @@ import { pickDate } from '../../../test/pickDate';
 import { fillField, pressText } from '../../../test/renderForm';
 import { renderElement } from '../../../test/renderScreen';
 import { buildSof, buildSofEntry } from '../../../test/sofFactories';
+import { buildTally } from '../../../test/tallyFactories';
 import { buildVoyage } from '../../../test/voyageFactories';
 import { getEntryQueue } from '../../core/queue/entryQueue';
 import { sofSection } from './SofSection';
@@ -196,6 +197,7 @@ test('renders only the first rows of a long statement', async () => {
 });
 
 test('offers to complete the voyage once discharge has ended', async () => {
+  fakeApi.on('get', '/api/v1/voyages/voyage-1/tally', buildTally());
   const sof = buildSof();
   sof.discharge.entries = [{ ...buildSofEntry('discharge_end', '08:00'), portCall: 'discharge' }];
   await renderSection(sof, true, { allowedActions: ['operate', 'complete'] });
