@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage, fakeApi } from '../../../test/fakeApi';
+import { pressText } from '../../../test/renderForm';
 import { renderScreen } from '../../../test/renderScreen';
 import { MembersScreen } from './MembersScreen';
 
@@ -22,7 +23,7 @@ beforeEach(async () => {
 
 async function pressInOrder(...texts: string[]) {
   await renderScreen(MembersScreen);
-  for (const text of texts) fireEvent.press(await screen.findByText(text));
+  for (const text of texts) await pressText(text);
 }
 
 test('changes a role', async () => {
