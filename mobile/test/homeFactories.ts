@@ -8,6 +8,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     balance: '0.00',
     currency: 'USD',
     hasVessel: true,
+    hasVoyage: true,
     hasCargoOrder: true,
     hasTeammate: true,
     voyages: [],

@@ -12,6 +12,7 @@ from keelway.home.voyages import list_current_voyages
 from keelway.notifications.models import Notification
 from keelway.organizations.access import Actor
 from keelway.organizations.models import Invitation, Membership, Organization
+from keelway.voyages.models import Voyage, VoyageStatus
 from keelway.wallet.models import ZERO, Wallet
 
 _ORG_ID = bindparam("org_id", type_=Organization.id.type)
@@ -28,6 +29,9 @@ _SUMMARY_STATEMENT = (
         func.coalesce(Wallet.balance, ZERO).label("balance"),
         Organization.default_currency.label("currency"),
         exists().where(Vessel.org_id == _ORG_ID).label("has_vessel"),
+        exists()
+        .where(Voyage.org_id == _ORG_ID, Voyage.status != VoyageStatus.DRAFT)
+        .label("has_voyage"),
         exists().where(CargoOrder.org_id == _ORG_ID).label("has_cargo_order"),
         or_(
             exists().where(Membership.org_id == _ORG_ID, Membership.user_id != _USER_ID),

@@ -53,6 +53,7 @@ class HomeResponse(ResponseModel):
     balance: DecimalString = Field(description="Of the default wallet")
     currency: Currency
     has_vessel: bool
+    has_voyage: bool = Field(description="Whether it owns a voyage that is not a draft")
     has_cargo_order: bool
     has_teammate: bool = Field(description="Whether a second member has joined or is invited")
     voyages: list[HomeVoyage] = Field(description="Those in progress, or else the next one")

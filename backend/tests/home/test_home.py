@@ -9,7 +9,7 @@ from tests.settlement.factories import create_statement
 from tests.support.application import record_statements
 from tests.support.client import get_json
 from tests.tracking.factories import NOW, build_report, create_sailed_voyage
-from tests.voyages.factories import create_published_voyage, format_date_in
+from tests.voyages.factories import create_draft_voyage, create_published_voyage, format_date_in
 from tests.wallet.factories import fund_wallet
 
 
@@ -31,6 +31,7 @@ def test_new_organization_sees_nothing_of_others():
         "balance": "0.00",
         "currency": "USD",
         "hasVessel": False,
+        "hasVoyage": False,
         "hasCargoOrder": False,
         "hasTeammate": False,
         "voyages": [],
@@ -46,8 +47,16 @@ def test_counts_and_first_steps_follow_the_records():
 
     assert (carrier_home["openBookingCount"], carrier_home["unreadCount"]) == (1, 1)
     assert carrier_home["hasVessel"]
+    assert carrier_home["hasVoyage"]
     assert shipper_home["hasCargoOrder"]
     assert shipper_home["hasTeammate"]
+
+
+def test_draft_does_not_count_as_a_voyage():
+    carrier = create_admin()
+    create_draft_voyage(carrier)
+
+    assert not get_home(carrier)["hasVoyage"]
 
 
 def test_balance_is_that_of_the_default_wallet():

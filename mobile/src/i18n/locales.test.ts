@@ -19,9 +19,15 @@ function getStrings(language: Language): Map<string, string> {
 
 const englishStrings = getStrings('en');
 
+/** CLDR puts 0 in the Portuguese `one`, but a count of 0 takes the plural, which `_zero` holds. */
+function listPluralCategories(language: Language): Intl.LDMLPluralRule[] {
+  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  return language === 'pt' ? ['zero', ...pluralCategories] : pluralCategories;
+}
+
 /** Maps each key that `language` needs, in its own plural categories, to the English text. */
 function getSourceStrings(language: Language): Map<string, string> {
-  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  const pluralCategories = listPluralCategories(language);
   return new Map(
     [...englishStrings].flatMap(([key, text]): [string, string][] => {
       if (!PLURAL_SUFFIX.test(key)) return [[key, text]];
@@ -68,6 +74,8 @@ test.each([
   ['es', 1, '1 página'],
   ['es', 1_000_000, '1000000 páginas'],
   ['id', 1, '1 halaman'],
+  ['pt', 0, '0 páginas'],
+  ['pt', 1, '1 página'],
   ['pt', 2, '2 páginas'],
   ['pt', 1_000_000, '1000000 páginas'],
   ['zh', 1, '1 页'],

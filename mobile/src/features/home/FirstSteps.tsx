@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Check from 'lucide-react-native/icons/check';
 import Package from 'lucide-react-native/icons/package';
+import Route from 'lucide-react-native/icons/route';
 import Ship from 'lucide-react-native/icons/ship';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import type { FirstStep } from './listFirstSteps';
 const DESTINATIONS = {
   verify: { icon: BadgeCheck, routeName: 'Verification' },
   vessel: { icon: Ship, routeName: 'VesselForm' },
+  voyage: { icon: Route, routeName: 'VoyageForm' },
   cargo: { icon: Package, routeName: 'CargoOrderForm' },
   invite: { icon: UserPlus, routeName: 'InviteMember' },
 } as const;

@@ -198,6 +198,24 @@ test('lists the first steps of a new owner', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'VesselForm' });
 });
 
+test('prompts a verified owner with a vessel to publish a voyage', async () => {
+  const { getCurrentRoute } = await renderHome({ hasVoyage: false }, { type: 'owner' });
+
+  fireEvent.press(screen.getByText('Publish a voyage'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'VoyageForm' });
+});
+
+test.each([
+  ['a voyage', { hasVoyage: true }, 'verified'],
+  ['no vessel', { hasVoyage: false, hasVessel: false }, 'verified'],
+  ['no verification', { hasVoyage: false }, 'pending'],
+] as const)('does not prompt an owner with %s to publish', async (_, home, verificationStatus) => {
+  await renderHome(home, { type: 'owner', verificationStatus });
+
+  expect(screen.queryByText('Publish a voyage')).toBeNull();
+});
+
 test('does not keep the first steps for an invitation alone', async () => {
   await renderHome({ hasTeammate: false });
 

@@ -4,6 +4,7 @@ import type { Home } from './queries';
 const PERMISSIONS = {
   verify: 'administer',
   vessel: 'trade',
+  voyage: 'trade',
   cargo: 'trade',
   invite: 'administer',
 } as const;
@@ -15,11 +16,14 @@ export interface FirstStep {
 
 /** Returns the steps that the role can take, or none once they are done. Inviting is optional. */
 export function listFirstSteps(home: Home, { organization, permissions }: Membership): FirstStep[] {
+  const isVerified = organization.verificationStatus === 'verified';
+  const canPublishVoyage = isCarrier(organization) && isVerified && home.hasVessel;
   const allSteps: FirstStep[] = [
-    { name: 'verify', isDone: organization.verificationStatus === 'verified' },
+    { name: 'verify', isDone: isVerified },
     isCarrier(organization)
       ? { name: 'vessel', isDone: home.hasVessel }
       : { name: 'cargo', isDone: home.hasCargoOrder },
+    ...(canPublishVoyage ? [{ name: 'voyage', isDone: home.hasVoyage } as const] : []),
     { name: 'invite', isDone: home.hasTeammate },
   ];
   const steps = allSteps.filter(({ name }) => permissions.includes(PERMISSIONS[name]));
