@@ -9,6 +9,15 @@ import { expect, test } from '../support/fixtures';
 const LONG_DOCUMENT_NAME =
   'Draught survey report after loading at Santos, signed by the master and both surveyors';
 
+/** A PDF of one page, whose password hashes match no password. */
+const ENCRYPTED_PDF = Buffer.from(`%PDF-1.4
+1 0 obj << /Type /Catalog /Pages 2 0 R >> endobj
+2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 >> endobj
+3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] >> endobj
+4 0 obj << /Filter /Standard /V 1 /R 2 /P -4 /O <${'1'.repeat(64)}> /U <${'2'.repeat(64)}> >> endobj
+trailer << /Root 1 0 R /Encrypt 4 0 R /ID [<00> <00>] >>
+%%EOF`);
+
 async function failFirstPage(page: Page): Promise<void> {
   await page.route('**/pages/1', (route) => route.fulfill({ status: 415 }));
 }
@@ -36,6 +45,8 @@ test('documents', async ({ openApp, capture }) => {
   await closeSheet(page);
 
   await pressButton(page, 'More actions');
+  await expect(page.getByRole('button', { name: 'Name and tags' })).toBeVisible();
+  await capture(page, 'document-menu');
   await pressButton(page, 'Name and tags');
   await expect(page.getByLabel('Tags', { exact: true })).toBeVisible();
   await capture(page, 'document-edit');
@@ -65,10 +76,27 @@ test('document with a long name and a failed page', async ({ openApp, capture, b
   await pressButton(page, 'Close');
   await expect(page.getByText(/^Expires/)).toBeVisible();
   await capture(page, 'document-sharing-link');
+  await pressButton(page, 'Revoke');
+  await expectSheet(page, 'Revoke this link?');
+  await capture(page, 'document-link-revoke');
 
   await page.goto(url);
   await expect(page.getByText(/couldn’t be shown/).first()).toBeVisible();
   await capture(page, 'document-link-page-failed');
+});
+
+test('password-protected document', async ({ openApp, capture }) => {
+  const { carrier, booking } = await createBooking();
+  await uploadPdf(carrier, booking.id, ENCRYPTED_PDF);
+  const page = await openApp(carrier, '/documents');
+  await pressButton(page, /Survey.pdf/);
+  await expect(page.getByText('This PDF is password-protected')).toBeVisible();
+  await capture(page, 'document-password-protected');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+  await expectSheet(page, 'Delete this document?');
+  await capture(page, 'document-delete');
 });
 
 test('refused upload', async ({ openApp, capture }) => {

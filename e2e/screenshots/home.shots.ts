@@ -1,4 +1,6 @@
-import { signIn } from '../support/actors';
+import { createOrganization, signIn } from '../support/actors';
+import { createTrade } from '../support/bookings';
+import { closeSheet, fillField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createLongTextBooking } from '../support/longText';
 
@@ -36,4 +38,20 @@ test('home with long text', async ({ openApp, capture }) => {
   const page = await openApp((await createLongTextBooking()).carrier, '/');
   await expect(page.getByText('Next voyage')).toBeVisible();
   await capture(page, 'home-long-text');
+});
+
+test('record of another organization, opened over an edited form', async ({ openApp, capture }) => {
+  const { carrier, shipper, voyage, order } = await createTrade();
+  const page = await openApp(await createOrganization({ type: 'owner', admin: carrier }), '/');
+  await page.getByText('Add a vessel').click();
+  await fillField(page, 'Name', 'Baltic Heron');
+  await shipper.api.post('/api/v1/bookings', {
+    body: { voyageId: voyage.id, cargoOrderId: order.id, quantityT: 1000 },
+  });
+
+  await pressButton(page, 'Open');
+  await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
+  await closeSheet(page);
+  await expect(page.getByRole('button', { name: 'Switch and open' })).toBeVisible();
+  await capture(page, 'record-link-switch');
 });

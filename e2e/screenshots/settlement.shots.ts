@@ -76,6 +76,14 @@ test('shortfall and dispute', async ({ openApp, capture }) => {
   await capture(carrierPage, 'freight-statement-refer');
 });
 
+test('payment outside Keelway', async ({ openApp, capture }) => {
+  const { carrier, booking } = await createCompletedBooking();
+  const page = await openApp(carrier, `/bookings/${booking.id}/freight-statement`);
+  await pressButton(page, /Record as paid outside Keelway/);
+  await expectSheet(page, 'Record this as paid?');
+  await capture(page, 'freight-statement-record-payment');
+});
+
 test('negative total', async ({ openApp, capture }) => {
   const { carrier, shipper, booking } = await createCompletedBooking();
   await carrier.api.post('/api/v1/bookings/{booking_id}/freight-statement/reissue', {

@@ -61,6 +61,11 @@ test('invitations', async ({ openApp, capture }) => {
   await expect(page.getByText('dimitra@heron.example')).toBeVisible();
   await capture(page, 'invitations');
 
+  await pressButton(page, 'Revoke');
+  await expectSheet(page, 'Revoke this invitation?');
+  await capture(page, 'invitation-revoke');
+  await closeSheet(page);
+
   await pressButton(page, 'Invite a member');
   await page.getByLabel('Work e-mail').fill('kostas@heron.example');
   await capture(page, 'invite-member');

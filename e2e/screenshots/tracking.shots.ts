@@ -72,5 +72,8 @@ test('Pacific crossing and its public page', async ({ openApp, capture }) => {
   await page.reload();
   await expect(page.getByText(/^Expires/)).toBeVisible();
   await capture(page, 'tracking-links');
+  await page.getByRole('button', { name: /^Revoke the link/ }).click();
+  await expect(page.getByRole('dialog', { name: 'Revoke this link?' })).toBeVisible();
+  await capture(page, 'tracking-link-revoke');
   await capture(await openApp(null, url), 'tracking-page');
 });
