@@ -43,6 +43,7 @@ export async function captureCurrentState(page: Page, name: string): Promise<voi
 }
 
 async function writeScreenshot(page: Page, variantName: string, name: string): Promise<void> {
+  await page.evaluate(resetClippedScrolling);
   // Two equal frames in a row mean that sheets and transitions have finished moving.
   let previousFrame = Buffer.alloc(0) as Buffer;
   await expect(async () => {
@@ -54,6 +55,15 @@ async function writeScreenshot(page: Page, variantName: string, name: string): P
     previousFrame = frame;
     expect(isStable, `${name} has stopped changing`).toBe(true);
   }).toPass({ intervals: [250], timeout: 20_000 });
+}
+
+/** A click on a sheet that is still opening scrolls its clipped container, which a phone cannot. */
+function resetClippedScrolling(): void {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+      element.scrollTop = 0;
+    }
+  }
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
