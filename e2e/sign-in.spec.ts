@@ -55,6 +55,16 @@ test('the drawer switches organization', async ({ openApp }) => {
   await expect(page.getByText('First Grain')).toHaveCount(0);
 });
 
+test('the drawer opens without sliding under reduced motion', async ({ openApp }) => {
+  const page = await openApp(await createOrganization({ type: 'shipper' }), '/', (blankPage) =>
+    blankPage.emulateMedia({ reducedMotion: 'reduce' }),
+  );
+
+  await page.getByRole('button', { name: /switch organization$/ }).click();
+
+  expect((await page.getByRole('navigation').boundingBox())?.x).toBe(0);
+});
+
 test('the drawer closes the open screen before it switches organization', async ({ openApp }) => {
   const admin = await createUser();
   await createOrganization({ type: 'owner', name: 'Second Lines', admin });

@@ -1,12 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSession } from '../features/session';
 import { useAndroidBack, useTheme } from '../ui';
 import { DrawerContent } from './DrawerContent';
+import { StaticDrawer } from './StaticDrawer';
 
 const DOCKED_MIN_WINDOW_WIDTH = 900;
 /** A large phone in landscape is as wide as a tablet, but not as tall. */
@@ -28,6 +30,9 @@ export function AppDrawer({ children }: { children: ReactNode }): ReactNode {
   const isAvailable = hasOrganization && !isDocked;
   if (!isAvailable && status !== 'closed') setStatus('closed');
   const isOpen = status === 'open';
+  const isAnimated = !useReducedMotion();
+  const isStaticOpen = isOpen && !isAnimated;
+  const drawerWidth = Math.min(DRAWER_MAX_WIDTH, width - MIN_OVERLAY_WIDTH);
 
   const openDrawer = (): void => setStatus('open');
   const closeDrawer = (): void =>
@@ -36,24 +41,24 @@ export function AppDrawer({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <Drawer
-      open={isOpen}
+      open={isOpen && isAnimated}
       onOpen={openDrawer}
       onClose={closeDrawer}
       onTransitionEnd={() => setStatus((current) => (current === 'closing' ? 'closed' : current))}
       drawerType={isDocked ? 'permanent' : 'front'}
       // An opening swipe would compete with the system's back gesture.
-      swipeEnabled={isOpen}
+      swipeEnabled={isOpen && isAnimated}
       overlayAccessibilityLabel={t('drawer.close')}
-      drawerStyle={{
-        width: Math.min(DRAWER_MAX_WIDTH, width - MIN_OVERLAY_WIDTH),
-        backgroundColor: colors.inverseSurface,
-      }}
+      drawerStyle={{ width: drawerWidth, backgroundColor: colors.inverseSurface }}
       renderDrawerContent={() =>
-        (isDocked || status !== 'closed') && <DrawerContent onClose={closeDrawer} />
+        (isDocked || (isAnimated && status !== 'closed')) && <DrawerContent onClose={closeDrawer} />
       }
     >
       <StatusBar style={isOpen ? 'light' : 'auto'} />
-      <OpenDrawerContext value={isDocked ? null : openDrawer}>{children}</OpenDrawerContext>
+      <View aria-hidden={isStaticOpen} collapsable={false} style={{ flex: 1 }}>
+        <OpenDrawerContext value={isDocked ? null : openDrawer}>{children}</OpenDrawerContext>
+      </View>
+      {isStaticOpen && <StaticDrawer width={drawerWidth} onClose={closeDrawer} />}
     </Drawer>
   );
 }
