@@ -1,4 +1,6 @@
 import pytest
+from celery import Celery
+from redis import Redis
 
 from system_tests.support.client import Client, create_admin, generate_email, wait_for_code
 from system_tests.support.cluster import get_readiness
@@ -33,6 +35,20 @@ def test_write_succeeds_while_redis_is_down(cluster):
     response = Client(cluster).send_once(cluster.apis[0], "POST", "/auth/codes", body)
 
     assert response.status_code == 204
+
+
+def test_worker_with_unacknowledged_tasks_survives_a_redis_restart(cluster):
+    redis_url, email = cluster.environment["REDIS_URL"], generate_email()
+    # The worker holds a delayed task unacknowledged, as it does a backlog.
+    with Celery(broker=redis_url) as celery:
+        celery.send_task("keelway.core.outbox.deliver_messages", [[]], countdown=600)
+    wait_until(lambda: Redis.from_url(redis_url).llen("celery") == 0)
+
+    cluster.redis.kill()
+    cluster.redis.start()
+
+    Client(cluster).fetch_json("POST", "/auth/codes", {"email": email})
+    assert wait_for_code(cluster, email)
 
 
 @pytest.mark.parametrize("dependency", ["mysql", "redis"])

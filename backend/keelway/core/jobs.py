@@ -59,7 +59,9 @@ def init_celery(app: Flask, broker_url: str | None) -> None:
         task_always_eager=broker_url is None,
         task_eager_propagates=True,
         task_ignore_result=True,
-        task_acks_late=True,
+        # With this emulation, a worker that holds unacknowledged tasks exits when it loses Redis
+        # (Celery 5.7). Nothing needs redelivery: the outbox and the next periodic run recover.
+        broker_transport_options={"ack_emulation": False},
         worker_hijack_root_logger=False,
         # A request must not wait for a broker that is down. Periodic jobs recover the work.
         task_publish_retry=False,
